@@ -1,0 +1,27 @@
+/** An inclusive numeric range. */
+export interface Limits {
+  min: number;
+  max: number;
+}
+
+export const HUMIDITY_LIMITS: Limits = { min: 0, max: 100 };
+export const TARGET_LIMITS: Limits = { min: 50, max: 80 };
+export const OFFSET_LIMITS: Limits = { min: -10, max: 10 };
+export const CELSIUS_LIMITS: Limits = { min: -10, max: 50 };
+export const INTERVAL_LIMITS: Limits = { min: 1, max: 365 };
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 1000;
+
+export function isWithinLimits(value: number, { min, max }: Limits): boolean {
+  return value >= min && value <= max;
+}
+
+export function clampToLimits(value: number, { min, max }: Limits): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Counts Unicode code points, as SQLite's `length()` does. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -1,0 +1,194 @@
+import { z } from "zod/v3";
+
+import {
+  CELSIUS_LIMITS,
+  countCharacters,
+  HUMIDITY_LIMITS,
+  INTERVAL_LIMITS,
+  type Limits,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  OFFSET_LIMITS,
+  TARGET_LIMITS,
+} from "./limits";
+
+export const CARD_COLORS = ["cedar", "mahogany", "walnut", "slate"] as const;
+export const HYGROMETER_TYPES = ["analog", "digital"] as const;
+export const BUILT_IN_TASK_KINDS = [
+  "reading",
+  "humidifier",
+  "cleaning",
+  "hygrometerCheck",
+] as const;
+/** In staggering priority order. */
+export const TASK_KINDS = [...BUILT_IN_TASK_KINDS, "custom"] as const;
+
+function createIntegerSchema({ min, max }: Limits) {
+  return z.number().int().min(min).max(max);
+}
+
+function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .refine(
+      (text) => text.trim() !== "" && !text.includes("\0") && countCharacters(text) <= maxLength,
+    );
+}
+
+/** Ids appear in route paths, so they are restricted to URL-safe characters. */
+const id = z.string().regex(/^[\w-]{1,64}$/);
+/** The format of `Date.toISOString()`, in which string order equals chronological order. */
+const timestamp = z.string().datetime({ precision: 3 });
+const humidity = createIntegerSchema(HUMIDITY_LIMITS);
+const offset = createIntegerSchema(OFFSET_LIMITS);
+const name = createTextSchema(MAX_NAME_LENGTH);
+const step = z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4), z.literal(5)]);
+
+export const humidorSchema = z.object({
+  id,
+  name,
+  targetMin: createIntegerSchema(TARGET_LIMITS),
+  targetMax: createIntegerSchema(TARGET_LIMITS),
+  hygrometerType: z.enum(HYGROMETER_TYPES),
+  offset,
+  offsetCalibratedAt: timestamp.nullable(),
+  note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
+  createdAt: timestamp,
+  cardColor: z.enum(CARD_COLORS),
+  saltTestStartedAt: timestamp.nullable(),
+  /** True after "No test / reset": the app stops recommending a salt test. */
+  calibrationSkipped: z.boolean(),
+  setupDismissed: z.boolean(),
+});
+
+export const readingSchema = z.object({
+  id,
+  humidorId: id,
+  rawRh: humidity,
+  correctedRh: humidity,
+  offsetApplied: offset,
+  tempC: z.number().min(CELSIUS_LIMITS.min).max(CELSIUS_LIMITS.max).nullable(),
+  takenAt: timestamp,
+  duringSeasoning: z.boolean(),
+  createdAt: timestamp,
+});
+
+export const calibrationSchema = z.object({
+  id,
+  humidorId: id,
+  referenceRh: humidity,
+  displayedRh: humidity,
+  offset,
+  testedAt: timestamp,
+});
+
+export const seasoningSchema = z.object({
+  humidorId: id,
+  state: z.enum(["notStarted", "active", "paused", "done"]),
+  currentStep: step,
+  stepStartedAt: timestamp,
+  /** A skipped step is absent. */
+  completedSteps: z.array(step).max(5),
+  startedAt: timestamp,
+  /** `stepStartedAt` of each step before `currentStep`, restored when a step is taken back. */
+  earlierStepStarts: z.array(timestamp),
+  finishedAt: timestamp.nullable(),
+});
+
+export const soakSessionSchema = z.object({
+  id,
+  humidorId: id,
+  startedAt: timestamp,
+  stoppedAt: timestamp.nullable(),
+  durationSec: z.number().int().min(0).safe().nullable(),
+});
+
+export const reminderTaskSchema = z.object({
+  id,
+  humidorId: id,
+  kind: z.enum(TASK_KINDS),
+  title: name,
+  intervalDays: createIntegerSchema(INTERVAL_LIMITS),
+  timeOfDay: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  enabled: z.boolean(),
+  lastDoneAt: timestamp.nullable(),
+  nextDueDate: z.string().date(),
+  notificationId: createTextSchema(100).nullable(),
+  createdAt: timestamp,
+});
+
+export const taskCompletionSchema = z.object({
+  id,
+  humidorId: id,
+  kind: z.enum(TASK_KINDS).exclude(["reading"]),
+  title: name,
+  completedAt: timestamp,
+});
+
+export const settingsSchema = z.object({
+  tempUnit: z.enum(["C", "F"]),
+  notificationsAsked: z.boolean(),
+  themeMode: z.enum(["system", "light", "dark"]),
+});
+
+export type Humidor = z.infer<typeof humidorSchema>;
+export type Reading = z.infer<typeof readingSchema>;
+export type Calibration = z.infer<typeof calibrationSchema>;
+export type Seasoning = z.infer<typeof seasoningSchema>;
+export type SoakSession = z.infer<typeof soakSessionSchema>;
+export type ReminderTask = z.infer<typeof reminderTaskSchema>;
+export type TaskCompletion = z.infer<typeof taskCompletionSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type CardColor = Humidor["cardColor"];
+export type TargetRange = Pick<Humidor, "targetMin" | "targetMax">;
+export type SeasoningStep = Seasoning["currentStep"];
+export type TaskKind = ReminderTask["kind"];
+export type TemperatureUnit = Settings["tempUnit"];
+export type ThemeMode = Settings["themeMode"];
+
+/** The record type of each table. The export file uses the same names for its arrays. */
+export interface TableRecords {
+  humidors: Humidor;
+  readings: Reading;
+  calibrations: Calibration;
+  seasonings: Seasoning;
+  soakSessions: SoakSession;
+  reminderTasks: ReminderTask;
+  taskCompletions: TaskCompletion;
+}
+
+export type TableName = keyof TableRecords;
+export type Tables = { [Table in TableName]: TableRecords[Table][] };
+
+/** The tables whose records belong to a humidor. */
+export const CHILD_TABLE_NAMES = [
+  "readings",
+  "calibrations",
+  "seasonings",
+  "soakSessions",
+  "reminderTasks",
+  "taskCompletions",
+] as const;
+export const TABLE_NAMES = ["humidors", ...CHILD_TABLE_NAMES] as const;
+
+export type ChildTableName = (typeof CHILD_TABLE_NAMES)[number];
+
+/** Everything that the app stores. */
+export interface AppData extends Tables {
+  settings: Settings;
+}
+
+/** What Home and the care rules need of one humidor. Its size is independent of the history's. */
+export interface HumidorOverview {
+  humidor: Humidor;
+  seasoning: Seasoning;
+  openSoak: SoakSession | null;
+  /** Oldest first, like every reading list that the domain functions take. */
+  recentReadings: Reading[];
+}
+
+/** Returns the primary key of `record`. A seasoning is identified by its humidor. */
+export function getRecordKey(record: TableRecords[TableName]): string {
+  return "id" in record ? record.id : record.humidorId;
+}

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("./tooling/metroConfig");
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,76 @@
+import type {
+  ChildTableName,
+  Reading,
+  Settings,
+  SoakSession,
+  TableName,
+  TableRecords,
+} from "@/domain/records";
+
+/** The field that orders each history table. */
+export const HISTORY_TIME_FIELDS = {
+  readings: "takenAt",
+  calibrations: "testedAt",
+  soakSessions: "startedAt",
+  taskCompletions: "completedAt",
+} as const satisfies { [Table in ChildTableName]?: keyof TableRecords[Table] };
+
+export type HistoryTableName = keyof typeof HISTORY_TIME_FIELDS;
+
+export interface HistoryQuery {
+  humidorId: string;
+  /** Inclusive lower bound of the table's time field. */
+  since?: string;
+  /** Keeps only the newest `limit` records. */
+  limit?: number;
+}
+
+export interface Reader {
+  /** Resolves to null until settings are first saved. */
+  findSettings(): Promise<Settings | null>;
+  findRecord<Table extends TableName>(
+    table: Table,
+    key: string,
+  ): Promise<TableRecords[Table] | null>;
+  findOpenSoak(humidorId: string): Promise<SoakSession | null>;
+  countRecords(table: TableName): Promise<number>;
+  /** Lists the whole table in insertion order. */
+  listRecords<Table extends TableName>(table: Table): Promise<TableRecords[Table][]>;
+  /** Lists oldest first. Records with equal times are in insertion order. */
+  listHistory<Table extends HistoryTableName>(
+    table: Table,
+    query: HistoryQuery,
+  ): Promise<TableRecords[Table][]>;
+  /** Lists the `duringSeasoning` readings with `createdAt >= savedSince`, in history order. */
+  listSeasoningReadings(humidorId: string, savedSince: string): Promise<Reading[]>;
+}
+
+export interface Transaction extends Reader {
+  saveSettings(settings: Settings): Promise<void>;
+  /** Inserts or updates by primary key. An update keeps the record's insertion order. */
+  saveRecords<Table extends TableName>(
+    table: Table,
+    records: TableRecords[Table][],
+    onBatchSaved?: (recordCount: number) => void,
+  ): Promise<void>;
+  /** Deleting a humidor also deletes every record that belongs to it. */
+  deleteRecord(table: TableName, key: string): Promise<void>;
+  deleteAllRecords(): Promise<void>;
+}
+
+/** Runs one operation at a time, in call order. The first operation opens the database. */
+export interface Repository {
+  runQuery<Result>(query: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** Commits when `operation` resolves and rolls back when it rejects. */
+  runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Removes the content of deleted records from the database files. */
+  purgeDeletedContent(): Promise<void>;
+}
+
+export class NewerDatabaseError extends Error {
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(
+      `Unsupported database: storedVersion=${storedVersion}, supportedVersion=${supportedVersion}`,
+    );
+  }
+}

@@ -1,0 +1,3 @@
+const { createMarkdownModule } = require("./markdownModule");
+
+module.exports = { process: (markdown) => ({ code: createMarkdownModule(markdown) }) };
