@@ -1,0 +1,57 @@
+import type { FileService, TextFile } from "@/services/types";
+
+export interface FakeFiles extends FileService {
+  /** Every file that reached the share sheet, in order. */
+  sharedFiles: TextFile[];
+  /** The shared files that `deleteCachedFiles` has not deleted yet. */
+  cachedFiles: TextFile[];
+  /** Sets the content of the file that the user picks. `null`, the default, cancels the picker. */
+  setPickedFile(content: string | Uint8Array | null): void;
+  rejectNextShare(): void;
+  rejectNextPick(): void;
+}
+
+export function createFakeFiles(): FakeFiles {
+  const sharedFiles: TextFile[] = [];
+  const cachedFiles: TextFile[] = [];
+  let pickedBytes: Uint8Array | null = null;
+  let shouldRejectShare = false;
+  let shouldRejectPick = false;
+
+  return {
+    async shareTextFile(file) {
+      if (shouldRejectShare) {
+        shouldRejectShare = false;
+        throw new Error(`Share rejected: name=${file.name}`);
+      }
+      sharedFiles.push(file);
+      cachedFiles.push(file);
+    },
+
+    async pickTextFile(maxBytes) {
+      if (shouldRejectPick) {
+        shouldRejectPick = false;
+        throw new Error(`Pick rejected: maxBytes=${maxBytes}`);
+      }
+      if (pickedBytes === null) return { status: "canceled" };
+      if (pickedBytes.byteLength > maxBytes) return { status: "tooLarge" };
+      return { status: "picked", text: new TextDecoder().decode(pickedBytes) };
+    },
+
+    async deleteCachedFiles() {
+      cachedFiles.length = 0;
+    },
+
+    sharedFiles,
+    cachedFiles,
+    setPickedFile(content) {
+      pickedBytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
+    },
+    rejectNextShare() {
+      shouldRejectShare = true;
+    },
+    rejectNextPick() {
+      shouldRejectPick = true;
+    },
+  };
+}
