@@ -37,8 +37,10 @@ function createTextSchema(maxLength: number) {
 
 /** Ids appear in route paths, so they are restricted to URL-safe characters. */
 const id = z.string().regex(/^[\w-]{1,64}$/);
+/** Years 1900 to 2999, so that date arithmetic keeps four digits. */
+const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
 /** The format of `Date.toISOString()`, in which string order equals chronological order. */
-const timestamp = z.string().datetime({ precision: 3 });
+export const timestampSchema = z.string().datetime({ precision: 3 }).regex(SUPPORTED_YEAR_PATTERN);
 const humidity = createIntegerSchema(HUMIDITY_LIMITS);
 const offset = createIntegerSchema(OFFSET_LIMITS);
 const name = createTextSchema(MAX_NAME_LENGTH);
@@ -51,11 +53,11 @@ export const humidorSchema = z.object({
   targetMax: createIntegerSchema(TARGET_LIMITS),
   hygrometerType: z.enum(HYGROMETER_TYPES),
   offset,
-  offsetCalibratedAt: timestamp.nullable(),
+  offsetCalibratedAt: timestampSchema.nullable(),
   note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   cardColor: z.enum(CARD_COLORS),
-  saltTestStartedAt: timestamp.nullable(),
+  saltTestStartedAt: timestampSchema.nullable(),
   /** True after "No test / reset": the app stops recommending a salt test. */
   calibrationSkipped: z.boolean(),
   setupDismissed: z.boolean(),
@@ -68,9 +70,9 @@ export const readingSchema = z.object({
   correctedRh: humidity,
   offsetApplied: offset,
   tempC: z.number().min(CELSIUS_LIMITS.min).max(CELSIUS_LIMITS.max).nullable(),
-  takenAt: timestamp,
+  takenAt: timestampSchema,
   duringSeasoning: z.boolean(),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
 });
 
 export const calibrationSchema = z.object({
@@ -79,27 +81,27 @@ export const calibrationSchema = z.object({
   referenceRh: humidity,
   displayedRh: humidity,
   offset,
-  testedAt: timestamp,
+  testedAt: timestampSchema,
 });
 
 export const seasoningSchema = z.object({
   humidorId: id,
   state: z.enum(["notStarted", "active", "paused", "done"]),
   currentStep: step,
-  stepStartedAt: timestamp,
+  stepStartedAt: timestampSchema,
   /** A skipped step is absent. */
   completedSteps: z.array(step).max(5),
-  startedAt: timestamp,
+  startedAt: timestampSchema,
   /** `stepStartedAt` of each step before `currentStep`, restored when a step is taken back. */
-  earlierStepStarts: z.array(timestamp),
-  finishedAt: timestamp.nullable(),
+  earlierStepStarts: z.array(timestampSchema),
+  finishedAt: timestampSchema.nullable(),
 });
 
 export const soakSessionSchema = z.object({
   id,
   humidorId: id,
-  startedAt: timestamp,
-  stoppedAt: timestamp.nullable(),
+  startedAt: timestampSchema,
+  stoppedAt: timestampSchema.nullable(),
   durationSec: z.number().int().min(0).safe().nullable(),
 });
 
@@ -111,10 +113,10 @@ export const reminderTaskSchema = z.object({
   intervalDays: createIntegerSchema(INTERVAL_LIMITS),
   timeOfDay: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   enabled: z.boolean(),
-  lastDoneAt: timestamp.nullable(),
-  nextDueDate: z.string().date(),
+  lastDoneAt: timestampSchema.nullable(),
+  nextDueDate: z.string().date().regex(SUPPORTED_YEAR_PATTERN),
   notificationId: createTextSchema(100).nullable(),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
 });
 
 export const taskCompletionSchema = z.object({
@@ -122,7 +124,7 @@ export const taskCompletionSchema = z.object({
   humidorId: id,
   kind: z.enum(TASK_KINDS).exclude(["reading"]),
   title: name,
-  completedAt: timestamp,
+  completedAt: timestampSchema,
 });
 
 export const settingsSchema = z.object({
@@ -147,18 +149,19 @@ export type TaskKind = ReminderTask["kind"];
 export type TemperatureUnit = Settings["tempUnit"];
 export type ThemeMode = Settings["themeMode"];
 
-/** The record type of each table. The export file uses the same names for its arrays. */
-export interface TableRecords {
-  humidors: Humidor;
-  readings: Reading;
-  calibrations: Calibration;
-  seasonings: Seasoning;
-  soakSessions: SoakSession;
-  reminderTasks: ReminderTask;
-  taskCompletions: TaskCompletion;
-}
+/** The record schema of each table. The export file uses the same names for its arrays. */
+export const RECORD_SCHEMAS = {
+  humidors: humidorSchema,
+  readings: readingSchema,
+  calibrations: calibrationSchema,
+  seasonings: seasoningSchema,
+  soakSessions: soakSessionSchema,
+  reminderTasks: reminderTaskSchema,
+  taskCompletions: taskCompletionSchema,
+};
 
-export type TableName = keyof TableRecords;
+export type TableName = keyof typeof RECORD_SCHEMAS;
+export type TableRecords = { [Table in TableName]: z.infer<(typeof RECORD_SCHEMAS)[Table]> };
 export type Tables = { [Table in TableName]: TableRecords[Table][] };
 
 /** The tables whose records belong to a humidor. */

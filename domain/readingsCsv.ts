@@ -1,0 +1,60 @@
+import { format } from "date-fns/format";
+import { unparse } from "papaparse";
+
+import { roundToDecimals } from "./numbers";
+import type { Reading, TemperatureUnit } from "./records";
+import { convertFromCelsius } from "./temperature";
+
+/** Without it, Excel decodes the file in a legacy code page. */
+const BYTE_ORDER_MARK = "\uFEFF";
+
+/** Text that a spreadsheet would read as a formula, a number, a date or a boolean. */
+const NON_TEXT_PATTERNS = [
+  /^\s*[=+\-@]/,
+  /^[\s($€£.,]*\d[\d\s.,:/%)$€£e+-]*([ap]m)?$/i,
+  /^[\d\s.,/-]*(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)[\d\s.,/-]*$/i,
+  /^(true|false)$/i,
+];
+
+export interface CsvOptions {
+  unit: TemperatureUnit;
+  decimalSeparator: "." | ",";
+}
+
+function formatTextCell(text: string): string {
+  return NON_TEXT_PATTERNS.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+}
+
+function formatTemperatureCell(tempC: number | null, options: CsvOptions): string {
+  if (tempC === null) return "";
+  const temperature = roundToDecimals(convertFromCelsius(tempC, options.unit), 1);
+  return temperature.toFixed(1).replace(".", options.decimalSeparator);
+}
+
+export function serializeReadingsCsv(
+  histories: { humidorName: string; readings: Reading[] }[],
+  options: CsvOptions,
+): string {
+  const fields = [
+    "Humidor",
+    "Local time",
+    "Displayed (%)",
+    "Offset",
+    "Corrected (%)",
+    `Temperature (°${options.unit})`,
+  ];
+  const data = histories.flatMap(({ humidorName, readings }) => {
+    const nameCell = formatTextCell(humidorName);
+    return readings.map((reading) => [
+      nameCell,
+      format(Date.parse(reading.takenAt), "yyyy-MM-dd HH:mm:ss"),
+      reading.rawRh,
+      reading.offsetApplied,
+      reading.correctedRh,
+      formatTemperatureCell(reading.tempC, options),
+    ]);
+  });
+  // Spreadsheets in regions with a decimal comma split columns at semicolons.
+  const delimiter = options.decimalSeparator === "," ? ";" : ",";
+  return BYTE_ORDER_MARK + unparse({ fields, data }, { delimiter });
+}
