@@ -1,0 +1,103 @@
+/**
+ * The statement at index N upgrades a database from version N to N + 1. A released migration is
+ * never edited: a schema change appends one.
+ */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    tempUnit TEXT NOT NULL CHECK (tempUnit IN ('C', 'F')),
+    notificationsAsked INTEGER NOT NULL CHECK (notificationsAsked IN (0, 1)),
+    themeMode TEXT NOT NULL CHECK (themeMode IN ('system', 'light', 'dark'))
+  ) STRICT;
+
+  CREATE TABLE humidors (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 40),
+    targetMin INTEGER NOT NULL CHECK (targetMin BETWEEN 50 AND 80),
+    targetMax INTEGER NOT NULL CHECK (targetMax BETWEEN 50 AND 80),
+    hygrometerType TEXT NOT NULL CHECK (hygrometerType IN ('analog', 'digital')),
+    "offset" INTEGER NOT NULL CHECK ("offset" BETWEEN -10 AND 10),
+    offsetCalibratedAt TEXT,
+    note TEXT,
+    createdAt TEXT NOT NULL,
+    cardColor TEXT NOT NULL CHECK (cardColor IN ('cedar', 'mahogany', 'walnut', 'slate')),
+    saltTestStartedAt TEXT,
+    calibrationSkipped INTEGER NOT NULL CHECK (calibrationSkipped IN (0, 1)),
+    setupDismissed INTEGER NOT NULL CHECK (setupDismissed IN (0, 1)),
+    CHECK (targetMin < targetMax)
+  ) STRICT;
+
+  CREATE TABLE readings (
+    id TEXT PRIMARY KEY,
+    humidorId TEXT NOT NULL REFERENCES humidors (id) ON DELETE CASCADE,
+    rawRh INTEGER NOT NULL CHECK (rawRh BETWEEN 0 AND 100),
+    correctedRh INTEGER NOT NULL CHECK (correctedRh = max(0, min(100, rawRh + offsetApplied))),
+    offsetApplied INTEGER NOT NULL CHECK (offsetApplied BETWEEN -10 AND 10),
+    tempC REAL CHECK (tempC BETWEEN -10 AND 50),
+    takenAt TEXT NOT NULL,
+    duringSeasoning INTEGER NOT NULL CHECK (duringSeasoning IN (0, 1)),
+    createdAt TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX readingsByTime ON readings (humidorId, takenAt);
+  CREATE INDEX seasoningReadingsByTime ON readings (humidorId, takenAt) WHERE duringSeasoning = 1;
+
+  CREATE TABLE calibrations (
+    id TEXT PRIMARY KEY,
+    humidorId TEXT NOT NULL REFERENCES humidors (id) ON DELETE CASCADE,
+    referenceRh INTEGER NOT NULL CHECK (referenceRh BETWEEN 0 AND 100),
+    displayedRh INTEGER NOT NULL CHECK (displayedRh BETWEEN 0 AND 100),
+    "offset" INTEGER NOT NULL CHECK ("offset" BETWEEN -10 AND 10),
+    testedAt TEXT NOT NULL,
+    CHECK ("offset" = referenceRh - displayedRh)
+  ) STRICT;
+  CREATE INDEX calibrationsByTime ON calibrations (humidorId, testedAt);
+
+  CREATE TABLE seasonings (
+    humidorId TEXT PRIMARY KEY REFERENCES humidors (id) ON DELETE CASCADE,
+    state TEXT NOT NULL CHECK (state IN ('notStarted', 'active', 'paused', 'done')),
+    currentStep INTEGER NOT NULL CHECK (currentStep BETWEEN 1 AND 5),
+    stepStartedAt TEXT NOT NULL,
+    completedSteps TEXT NOT NULL,
+    startedAt TEXT NOT NULL,
+    earlierStepStarts TEXT NOT NULL,
+    finishedAt TEXT
+  ) STRICT;
+
+  CREATE TABLE soakSessions (
+    id TEXT PRIMARY KEY,
+    humidorId TEXT NOT NULL REFERENCES humidors (id) ON DELETE CASCADE,
+    startedAt TEXT NOT NULL,
+    stoppedAt TEXT,
+    durationSec INTEGER CHECK (durationSec >= 0),
+    CHECK ((stoppedAt IS NULL) = (durationSec IS NULL))
+  ) STRICT;
+  CREATE INDEX soakSessionsByTime ON soakSessions (humidorId, startedAt);
+  CREATE UNIQUE INDEX openSoakByHumidor ON soakSessions (humidorId) WHERE stoppedAt IS NULL;
+
+  CREATE TABLE reminderTasks (
+    id TEXT PRIMARY KEY,
+    humidorId TEXT NOT NULL REFERENCES humidors (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL
+      CHECK (kind IN ('reading', 'humidifier', 'cleaning', 'hygrometerCheck', 'custom')),
+    title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 40),
+    intervalDays INTEGER NOT NULL CHECK (intervalDays BETWEEN 1 AND 365),
+    timeOfDay TEXT NOT NULL,
+    enabled INTEGER NOT NULL CHECK (enabled IN (0, 1)),
+    lastDoneAt TEXT,
+    nextDueDate TEXT NOT NULL,
+    notificationId TEXT,
+    createdAt TEXT NOT NULL
+  ) STRICT;
+  CREATE UNIQUE INDEX builtInTaskByKind ON reminderTasks (humidorId, kind) WHERE kind != 'custom';
+
+  CREATE TABLE taskCompletions (
+    id TEXT PRIMARY KEY,
+    humidorId TEXT NOT NULL REFERENCES humidors (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL CHECK (kind IN ('humidifier', 'cleaning', 'hygrometerCheck', 'custom')),
+    title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 40),
+    completedAt TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX taskCompletionsByTime ON taskCompletions (humidorId, completedAt);
+  `,
+];

@@ -1,0 +1,46 @@
+import pLimit from "p-limit";
+
+import { prepareConnection, runInTransaction, type SqlConnection } from "./connection";
+import type { Repository } from "./repository";
+import { createReader, createTransaction } from "./statements";
+
+/**
+ * Uses one connection and one queue. In expo-sqlite a second connection has foreign keys off, and
+ * overlapping transactions on one connection roll each other back.
+ */
+export function createSqliteRepository(openConnection: () => Promise<SqlConnection>): Repository {
+  const runExclusively = pLimit(1);
+  let preparedConnection: SqlConnection | null = null;
+
+  async function openPreparedConnection(): Promise<SqlConnection> {
+    const connection = await openConnection();
+    try {
+      await prepareConnection(connection);
+      return connection;
+    } catch (error) {
+      await connection.closeAsync();
+      throw error;
+    }
+  }
+
+  function enqueueOperation<Result>(operation: (connection: SqlConnection) => Promise<Result>) {
+    return runExclusively(async () => {
+      preparedConnection ??= await openPreparedConnection();
+      return operation(preparedConnection);
+    });
+  }
+
+  return {
+    runQuery: (query) => enqueueOperation((connection) => query(createReader(connection))),
+
+    runTransaction: (operation) =>
+      enqueueOperation((connection) =>
+        runInTransaction(connection, () => operation(createTransaction(connection))),
+      ),
+
+    purgeDeletedContent: () =>
+      enqueueOperation((connection) =>
+        connection.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)"),
+      ),
+  };
+}
