@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { unparse } from "papaparse";
 
 import { roundToDecimals } from "./numbers";
-import type { Reading, TemperatureUnit } from "./records";
+import type { Humidor, Reading, TemperatureUnit } from "./records";
 import { convertFromCelsius } from "./temperature";
 
 /** Without it, Excel decodes the file in a legacy code page. */
@@ -32,7 +32,7 @@ function formatTemperatureCell(tempC: number | null, options: CsvOptions): strin
 }
 
 export function serializeReadingsCsv(
-  histories: { humidorName: string; readings: Reading[] }[],
+  histories: { humidor: Humidor; readings: Reading[] }[],
   options: CsvOptions,
 ): string {
   const fields = [
@@ -43,8 +43,8 @@ export function serializeReadingsCsv(
     "Corrected (%)",
     `Temperature (°${options.unit})`,
   ];
-  const data = histories.flatMap(({ humidorName, readings }) => {
-    const nameCell = formatTextCell(humidorName);
+  const data = histories.flatMap(({ humidor, readings }) => {
+    const nameCell = formatTextCell(humidor.name);
     return readings.map((reading) => [
       nameCell,
       format(Date.parse(reading.takenAt), "yyyy-MM-dd HH:mm:ss"),

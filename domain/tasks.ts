@@ -47,12 +47,15 @@ export function createBuiltInTasks(humidor: Humidor, createId: () => string): Re
   );
 }
 
-export function findBuiltInTask(
+/** Every humidor has each built-in task exactly once. */
+export function getBuiltInTask(
   tasks: ReminderTask[],
   humidorId: string,
   kind: BuiltInTaskKind,
-): ReminderTask | undefined {
-  return tasks.find((task) => task.humidorId === humidorId && task.kind === kind);
+): ReminderTask {
+  const builtInTask = tasks.find((task) => task.humidorId === humidorId && task.kind === kind);
+  if (!builtInTask) throw new Error(`Task not found: humidorId=${humidorId}, kind=${kind}`);
+  return builtInTask;
 }
 
 interface StaggerOptions {

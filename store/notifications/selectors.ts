@@ -1,0 +1,10 @@
+import type { RootState } from "../createStore";
+
+/** Android reports "denied" even before the first prompt, so a refusal needs `notificationsAsked`. */
+export function selectIsPermissionRefused(state: RootState): boolean {
+  return state.settings.notificationsAsked && state.notifications.isPermissionGranted === false;
+}
+
+export function selectSyncFailureCount(state: RootState): number {
+  return state.notifications.failureCount;
+}

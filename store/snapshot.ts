@@ -1,0 +1,77 @@
+import type {
+  Humidor,
+  HumidorOverview,
+  Reading,
+  ReminderTask,
+  Seasoning,
+  Settings,
+  TableName,
+  TableRecords,
+} from "@/domain/records";
+import { isSeasoningInProgress } from "@/domain/seasoningTransitions";
+import { getSlowDeclineWindowStart } from "@/domain/trends";
+import type { Reader } from "@/services/database/repository";
+import type { LocalePreferences } from "@/services/types";
+
+/** The length of the longest possible falling trend: 100 down to 0. */
+export const RECENT_READING_COUNT = 101;
+/** Loaded when a seasoning step or the slow-decline window may hold more readings than that. */
+const EXTENDED_READING_COUNT = 500;
+
+/** The part of the database that the store mirrors. */
+export interface Snapshot {
+  settings: Settings;
+  overviews: HumidorOverview[];
+  tasks: ReminderTask[];
+}
+
+export async function getRecord<Table extends TableName>(
+  reader: Reader,
+  table: Table,
+  key: string,
+): Promise<TableRecords[Table]> {
+  const record = await reader.findRecord(table, key);
+  if (!record) throw new Error(`Record not found: table=${table}, key=${key}`);
+  return record;
+}
+
+async function loadRecentReadings(reader: Reader, seasoning: Seasoning): Promise<Reading[]> {
+  const { humidorId } = seasoning;
+  const readings = await reader.listHistory("readings", { humidorId, limit: RECENT_READING_COUNT });
+  const oldest = readings[0];
+  const latest = readings.at(-1);
+  if (!oldest || !latest || readings.length < RECENT_READING_COUNT) return readings;
+
+  return isSeasoningInProgress(seasoning) || oldest.takenAt >= getSlowDeclineWindowStart(latest)
+    ? reader.listHistory("readings", { humidorId, limit: EXTENDED_READING_COUNT })
+    : readings;
+}
+
+export async function loadOverview(reader: Reader, humidor: Humidor): Promise<HumidorOverview> {
+  const seasoning = await getRecord(reader, "seasonings", humidor.id);
+  return {
+    humidor,
+    seasoning,
+    openSoak: await reader.findOpenSoak(humidor.id),
+    recentReadings: await loadRecentReadings(reader, seasoning),
+  };
+}
+
+export async function loadSettings(reader: Reader, locale: LocalePreferences): Promise<Settings> {
+  const settings = await reader.findSettings();
+  return (
+    settings ?? { tempUnit: locale.temperatureUnit, notificationsAsked: false, themeMode: "system" }
+  );
+}
+
+export async function loadSnapshot(reader: Reader, locale: LocalePreferences): Promise<Snapshot> {
+  const overviews: HumidorOverview[] = [];
+  for (const humidor of await reader.listRecords("humidors")) {
+    overviews.push(await loadOverview(reader, humidor));
+  }
+  return {
+    settings: await loadSettings(reader, locale),
+    overviews,
+    tasks: await reader.listRecords("reminderTasks"),
+  };
+}
