@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { parse } from "date-fns/parse";
-import type { CSSProperties } from "react";
+import { useState, type CSSProperties } from "react";
 import { View } from "react-native";
 
 import type { DateTimeInputProps } from "@/services/types";
@@ -23,9 +23,12 @@ export function PreviewDateTimeInput({
   children,
 }: DateTimeInputProps) {
   const { type, pattern } = INPUT_FORMATS[mode];
+  // The input is empty while a segment is partly typed. Restoring `value` would discard the digit.
+  const [isIncomplete, setIsIncomplete] = useState(false);
 
   function handleChange(text: string) {
     const date = parse(text, pattern, value);
+    setIsIncomplete(text === "");
     if (isValid(date)) onChange(date);
   }
 
@@ -35,8 +38,9 @@ export function PreviewDateTimeInput({
       <input
         type={type}
         aria-label={label}
-        value={format(value, pattern)}
+        value={isIncomplete ? "" : format(value, pattern)}
         onChange={(event) => handleChange(event.currentTarget.value)}
+        onBlur={() => setIsIncomplete(false)}
         onClick={(event) => event.currentTarget.showPicker()}
         style={inputStyle}
       />
