@@ -8,11 +8,10 @@ import { convertFromCelsius } from "./temperature";
 /** Without it, Excel decodes the file in a legacy code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-/** Text that a spreadsheet would read as a formula, a number, a date or a boolean. */
+/** Text that a spreadsheet may read as a formula or a number, a date, or a boolean. */
 const NON_TEXT_PATTERNS = [
-  /^\s*[=+\-@]/,
-  /^[\s($€£.,]*\d[\d\s.,:/%)$€£e+-]*([ap]m)?$/i,
-  /^[\d\s.,/-]*(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)[\d\s.,/-]*$/i,
+  /^[\s\d=+\-@#'($€£.,]/,
+  /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W*\d/i,
   /^(true|false)$/i,
 ];
 
@@ -21,8 +20,10 @@ export interface CsvOptions {
   decimalSeparator: "." | ",";
 }
 
+/** Writes ambiguous `text` as a string literal, `="007"`. A leading apostrophe would stay visible. */
 function formatTextCell(text: string): string {
-  return NON_TEXT_PATTERNS.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+  const isAmbiguous = NON_TEXT_PATTERNS.some((pattern) => pattern.test(text));
+  return isAmbiguous ? `="${text.replaceAll('"', '""')}"` : text;
 }
 
 function formatTemperatureCell(tempC: number | null, options: CsvOptions): string {
