@@ -42,7 +42,8 @@ const RECORD_RULES: { [Table in TableName]?: RecordRule<Table> } = {
   seasonings: {
     isValid: ({ state, currentStep, earlierStepStarts, completedSteps }) =>
       earlierStepStarts.length === currentStep - 1 &&
-      completedSteps.length <= (state === "done" ? currentStep : currentStep - 1),
+      new Set(completedSteps).size === completedSteps.length &&
+      completedSteps.every((step) => (state === "done" ? step <= currentStep : step < currentStep)),
     problem: "has earlier steps that do not match its current step",
   },
   soakSessions: {

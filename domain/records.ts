@@ -39,8 +39,14 @@ function createTextSchema(maxLength: number) {
 const id = z.string().regex(/^[\w-]{1,64}$/);
 /** Years 1900 to 2999, so that date arithmetic keeps four digits. */
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
+const TIMESTAMP_LENGTH = "2000-01-01T00:00:00.000Z".length;
 /** The format of `Date.toISOString()`, in which string order equals chronological order. */
-export const timestampSchema = z.string().datetime({ precision: 3 }).regex(SUPPORTED_YEAR_PATTERN);
+export const timestampSchema = z
+  .string()
+  .datetime({ precision: 3 })
+  // `datetime()` alone accepts a repeated seconds group, which `Date` cannot parse.
+  .length(TIMESTAMP_LENGTH)
+  .regex(SUPPORTED_YEAR_PATTERN);
 const humidity = createIntegerSchema(HUMIDITY_LIMITS);
 const offset = createIntegerSchema(OFFSET_LIMITS);
 const name = createTextSchema(MAX_NAME_LENGTH);
