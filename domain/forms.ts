@@ -90,12 +90,14 @@ export const humidorFormSchema = z
     targetMax: createIntegerField(TARGET_LIMITS),
     hygrometerType: humidorSchema.shape.hygrometerType,
     cardColor: humidorSchema.shape.cardColor,
-    note: createTextField(MAX_NOTE_LENGTH).transform((note) => note || null),
+    note: createTextField(MAX_NOTE_LENGTH),
   })
   .refine(({ targetMin, targetMax }) => targetMin < targetMax, {
     path: ["targetMax"],
     message: "The maximum must be higher than the minimum.",
-  });
+  })
+  // As part of an invalid `note` field, this transform would abort the range check above.
+  .transform((input) => ({ ...input, note: input.note || null }));
 
 export const calibrationFormSchema = z
   .object({ referenceRh: humidityField, displayedRh: humidityField })
