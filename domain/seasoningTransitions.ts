@@ -52,7 +52,7 @@ function undoStep(seasoning: Seasoning): Seasoning {
   if (!step) return seasoning;
   return {
     ...seasoning,
-    state: "active",
+    state: state === "done" ? "active" : state,
     currentStep: step,
     stepStartedAt: earlierStepStarts[step - 1] ?? seasoning.stepStartedAt,
     completedSteps: completedSteps.filter((completedStep) => completedStep < step),
