@@ -1,5 +1,3 @@
-import { addDays } from "date-fns/addDays";
-
 import { addLocalDays, countDaysBetween, type LocalDate, toLocalDate } from "./dates";
 import { BUILT_IN_TASK_KINDS, type Humidor, type ReminderTask, TASK_KINDS } from "./records";
 
@@ -23,7 +21,7 @@ export function getCycleStart(task: TaskCycle): string {
 
 /** Returns the due date before staggering. */
 export function getBaseDate(task: TaskCycle): LocalDate {
-  return toLocalDate(addDays(Date.parse(getCycleStart(task)), task.intervalDays));
+  return addLocalDays(toLocalDate(new Date(getCycleStart(task))), task.intervalDays);
 }
 
 export function createTask(
@@ -67,7 +65,7 @@ interface StaggerOptions {
 }
 
 /**
- * Returns `tasks` (oldest first) with a unique `nextDueDate` for each enabled task.
+ * Returns `tasks`, in the same order, with a unique `nextDueDate` for each enabled task.
  *
  * A task whose base date has arrived keeps its stored date; otherwise a daily task would postpone
  * every other task indefinitely. The rest take the first free date from their base date on, in
@@ -82,7 +80,8 @@ export function staggerDueDates(
     .sort(
       (first, second) =>
         TASK_KINDS.indexOf(first.kind) - TASK_KINDS.indexOf(second.kind) ||
-        humidorIds.indexOf(first.humidorId) - humidorIds.indexOf(second.humidorId),
+        humidorIds.indexOf(first.humidorId) - humidorIds.indexOf(second.humidorId) ||
+        Date.parse(first.createdAt) - Date.parse(second.createdAt),
     )
     .map((task) => ({ id: task.id, storedDate: task.nextDueDate, baseDate: getBaseDate(task) }));
 
