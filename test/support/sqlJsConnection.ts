@@ -8,7 +8,7 @@ export const STATEMENT_FAILURE_MESSAGE = "Simulated statement failure";
 export interface SqlJsDatabase {
   /** Closes any earlier connection first, as the end of its process would. */
   openConnection(): Promise<SqlConnection>;
-  /** Closes the connection and returns the file's content. */
+  /** Closes the connection and returns a copy of every page of the file, free pages included. */
   exportFile(): Uint8Array;
   /** Runs `sql` on the open connection, without recording or failing it. */
   executeSql(sql: string, parameters?: SqlValue[]): Record<string, SqlValue>[];
@@ -21,6 +21,16 @@ export interface SqlJsDatabase {
   failStatement(statementNumber: number): void;
 }
 
+/** sql.js does not expose `sqlite3_get_autocommit`, but BEGIN fails inside a transaction. */
+function isInTransaction(handle): boolean {
+  try {
+    handle.exec("BEGIN; ROLLBACK");
+    return false;
+  } catch {
+    return true;
+  }
+}
+
 export async function createSqlJsDatabase(initialBytes?: Uint8Array): Promise<SqlJsDatabase> {
   const { Database } = await initSqlJs();
   let fileBytes = new Uint8Array(initialBytes ?? []);
@@ -29,6 +39,7 @@ export async function createSqlJsDatabase(initialBytes?: Uint8Array): Promise<Sq
 
   function exportFile(): Uint8Array {
     if (openHandle) {
+      if (isInTransaction(openHandle)) openHandle.exec("ROLLBACK");
       fileBytes = openHandle.export();
       openHandle.close();
       openHandle = null;
@@ -52,9 +63,10 @@ export async function createSqlJsDatabase(initialBytes?: Uint8Array): Promise<Sq
   async function openConnection(): Promise<SqlConnection> {
     const handle = new Database(exportFile());
     openHandle = handle;
+    let isClosed = false;
 
     async function beginStatement(sql: string, parameters: SqlValue[] = []) {
-      if (handle !== openHandle) throw new Error(`Connection is closed: sql=${sql}`);
+      if (isClosed || handle !== openHandle) throw new Error(`Connection is closed: sql=${sql}`);
       database.statements.push({ sql, parameters });
       statementsUntilFailure -= 1;
       if (statementsUntilFailure === 0) throw new Error(`${STATEMENT_FAILURE_MESSAGE}: sql=${sql}`);
@@ -76,18 +88,10 @@ export async function createSqlJsDatabase(initialBytes?: Uint8Array): Promise<Sq
         handle.exec(sql);
       },
 
-      // sql.js does not expose `sqlite3_get_autocommit`, but BEGIN fails inside a transaction.
-      async isInTransactionAsync() {
-        try {
-          handle.exec("BEGIN; ROLLBACK");
-          return false;
-        } catch {
-          return true;
-        }
-      },
+      isInTransactionAsync: async () => isInTransaction(handle),
 
       async closeAsync() {
-        if (handle === openHandle) exportFile();
+        isClosed = true;
       },
     };
   }

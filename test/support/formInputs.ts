@@ -1,0 +1,22 @@
+import type { HumidorInput, ReadingInput, TaskInput } from "@/domain/forms";
+
+import { buildHumidor, HUMIDOR_ID } from "./builders";
+
+export function buildHumidorInput(overrides: Partial<HumidorInput> = {}): HumidorInput {
+  const { name, targetMin, targetMax, hygrometerType, cardColor, note } = buildHumidor(overrides);
+  return { name, targetMin, targetMax, hygrometerType, cardColor, note };
+}
+
+export function buildReadingInput(overrides: Partial<ReadingInput> = {}): ReadingInput {
+  return { rawRh: 68, tempC: null, takenAt: null, ...overrides };
+}
+
+export function buildTaskInput(overrides: Partial<TaskInput> = {}): TaskInput {
+  return {
+    humidorId: HUMIDOR_ID,
+    title: "Air the box",
+    intervalDays: 30,
+    timeOfDay: "09:00",
+    ...overrides,
+  };
+}
