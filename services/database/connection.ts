@@ -13,8 +13,8 @@ export interface SqlConnection {
 }
 
 /**
- * Unlike `withTransactionAsync`, this returns the result and keeps the original error when SQLite
- * has already rolled back, as it does on a full disk.
+ * Unlike `withTransactionAsync`, this returns the result and keeps the original error when ROLLBACK
+ * fails, as it does after SQLite has rolled back by itself on a full disk.
  */
 export async function runInTransaction<Result>(
   connection: SqlConnection,
@@ -26,7 +26,7 @@ export async function runInTransaction<Result>(
     await connection.execAsync("COMMIT");
     return result;
   } catch (error) {
-    if (await connection.isInTransactionAsync()) await connection.execAsync("ROLLBACK");
+    await connection.execAsync("ROLLBACK").catch(() => undefined);
     throw error;
   }
 }

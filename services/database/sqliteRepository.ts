@@ -26,7 +26,17 @@ export function createSqliteRepository(openConnection: () => Promise<SqlConnecti
   function enqueueOperation<Result>(operation: (connection: SqlConnection) => Promise<Result>) {
     return runExclusively(async () => {
       preparedConnection ??= await openPreparedConnection();
-      return operation(preparedConnection);
+      const connection = preparedConnection;
+      try {
+        return await operation(connection);
+      } catch (error) {
+        // A failed ROLLBACK leaves the transaction open. Closing the connection discards it.
+        if (await connection.isInTransactionAsync()) {
+          preparedConnection = null;
+          await connection.closeAsync();
+        }
+        throw error;
+      }
     });
   }
 
