@@ -1,9 +1,13 @@
+import { shallowEqual } from "react-redux";
+
 import type { NotificationPlan } from "@/domain/notificationPlan";
 import { getFingerprint, type PlannedNotification } from "@/domain/notifications";
-import type { Clock, NotificationService } from "@/services/types";
+import type { Clock, Services } from "@/services/types";
 
 /** A nearer trigger may be in the past on arrival: Android drops it and iOS rejects it. */
 const MIN_LEAD_TIME_MS = 2000;
+
+type PlanServices = Pick<Services, "notifications" | "clock">;
 
 export interface PlanResult {
   /** The identifier of each pending request, by the id of its planned notification. */
@@ -11,9 +15,13 @@ export interface PlanResult {
   errors: unknown[];
 }
 
+function hasLeadTime({ fireAt }: PlannedNotification, clock: Clock): boolean {
+  return Date.parse(fireAt) - clock.getNow().getTime() >= MIN_LEAD_TIME_MS;
+}
+
 /** Makes the pending requests equal `plan`. A failed request does not stop the others. */
 export async function applyPlan(
-  { notifications, clock }: { notifications: NotificationService; clock: Clock },
+  { notifications, clock }: PlanServices,
   plan: NotificationPlan,
   rescheduleAll: boolean,
 ): Promise<PlanResult> {
@@ -27,9 +35,8 @@ export async function applyPlan(
     else await notifications.cancelNotification(id).catch(recordError);
   }
 
-  function shouldSchedule({ id, fireAt }: PlannedNotification): boolean {
-    const leadTimeMs = Date.parse(fireAt) - clock.getNow().getTime();
-    return leadTimeMs >= MIN_LEAD_TIME_MS && (rescheduleAll || !keptIds.has(id));
+  function shouldSchedule(notification: PlannedNotification): boolean {
+    return hasLeadTime(notification, clock) && (rescheduleAll || !keptIds.has(notification.id));
   }
 
   for (const notification of plan.upcoming) {
@@ -45,4 +52,19 @@ export async function applyPlan(
     }
   }
   return result;
+}
+
+/**
+ * Keeps in the tray only the notifications of `plan` that have fired or are about to. The clock is
+ * read for each delivered notification, because one may have fired since `plan` was derived.
+ */
+export function dismissObsoleteNotifications(
+  { notifications, clock }: PlanServices,
+  plan: NotificationPlan,
+): Promise<void> {
+  return notifications.dismissDelivered((deliveredTarget) =>
+    [...plan.elapsed, ...plan.upcoming]
+      .filter(({ target }) => shallowEqual(target, deliveredTarget))
+      .every((notification) => hasLeadTime(notification, clock)),
+  );
 }

@@ -1,5 +1,3 @@
-import { shallowEqual } from "react-redux";
-
 import {
   getTaskNotificationId,
   type NotificationPlan,
@@ -9,8 +7,9 @@ import type { ReminderTask } from "@/domain/records";
 
 import type { AppThunk } from "../createStore";
 import { updateSettings } from "../settings/thunks";
+import { selectStartupStatus } from "../startup/slice";
 import { tasksWritten } from "../tasks/slice";
-import { applyPlan } from "./applyPlan";
+import { applyPlan, dismissObsoleteNotifications } from "./applyPlan";
 import { permissionChecked, syncFailed } from "./slice";
 
 const EMPTY_PLAN: NotificationPlan = { upcoming: [], elapsed: [] };
@@ -37,6 +36,9 @@ function saveNotificationIds(requestIds: Map<string, string>): AppThunk {
 
 function runSync(rescheduleAll: boolean): AppThunk {
   return async (dispatch, getState, { notifications, clock }) => {
+    // Until the records are loaded, the plan is empty and would cancel every pending request.
+    if (selectStartupStatus(getState()) !== "ready") return;
+
     const { granted } = await notifications.getPermission();
     dispatch(permissionChecked(granted));
 
@@ -44,11 +46,7 @@ function runSync(rescheduleAll: boolean): AppThunk {
     const plan = granted ? planNotifications(humidors, tasks, clock.getNow()) : EMPTY_PLAN;
     const { requestIds, errors } = await applyPlan({ notifications, clock }, plan, rescheduleAll);
     await dispatch(saveNotificationIds(requestIds));
-
-    const targets = [...plan.upcoming, ...plan.elapsed].map(({ target }) => target);
-    await notifications.dismissDelivered(
-      (delivered) => !targets.some((target) => shallowEqual(target, delivered)),
-    );
+    await dismissObsoleteNotifications({ notifications, clock }, plan);
     if (errors.length > 0) throw errors[0];
   };
 }

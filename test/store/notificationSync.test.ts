@@ -1,0 +1,184 @@
+import { updateHumidor } from "@/store/humidors/thunks";
+import { selectSyncFailureCount } from "@/store/notifications/selectors";
+import { syncNotifications } from "@/store/notifications/thunks";
+import { startSoak } from "@/store/soak/thunks";
+import { completeTask, updateTask } from "@/store/tasks/thunks";
+import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
+import { buildHumidorInput } from "@/test/support/formInputs";
+import { startStore } from "@/test/support/startStore";
+
+const task = buildTask({ intervalDays: 7, timeOfDay: "18:00", enabled: false });
+const FIRE_TIME = new Date(2027, 2, 17, 18);
+let app;
+
+const enableTask = () => app.dispatch(updateTask(task, { enabled: true }));
+const setLeadTime = (leadTimeMs) => app.clock.setNow(new Date(FIRE_TIME.getTime() - leadTimeMs));
+const listScheduled = (type) =>
+  app.notifications.getScheduled().filter(({ target }) => target.type === type);
+
+beforeEach(async () => {
+  app = await startStore({ humidors: [buildHumidor()], reminderTasks: [task] });
+});
+
+describe("an enabled task", () => {
+  beforeEach(enableTask);
+
+  it("has one notification at its due time, whose id it stores", () => {
+    expect(listScheduled("task")).toMatchObject([
+      { id: app.getTask("reading").notificationId, fireAt: FIRE_TIME.toISOString() },
+    ]);
+  });
+
+  it("is followed by three overdue summaries", () => {
+    expect(listScheduled("overdueSummary")).toHaveLength(3);
+  });
+
+  it("moves its notification when it is done", async () => {
+    app.clock.advanceTime({ days: 2 });
+
+    await app.dispatch(completeTask(task));
+
+    expect(listScheduled("task")).toMatchObject([
+      { fireAt: new Date(2027, 2, 19, 18).toISOString() },
+    ]);
+  });
+
+  it("moves its notification to a new time of day", async () => {
+    await app.dispatch(updateTask(task, { timeOfDay: "08:00" }));
+
+    expect(listScheduled("task")).toMatchObject([
+      { fireAt: new Date(2027, 2, 17, 8).toISOString() },
+    ]);
+  });
+
+  it("has the new name of its humidor in the notification", async () => {
+    await app.dispatch(updateHumidor(HUMIDOR_ID, buildHumidorInput({ name: "Cabinet" })));
+
+    expect(listScheduled("task")).toMatchObject([{ body: expect.stringContaining("Cabinet") }]);
+  });
+
+  it("loses its notifications when it is disabled", async () => {
+    await app.dispatch(updateTask(task, { enabled: false }));
+
+    expect(app.notifications.getScheduled()).toEqual([]);
+    expect(app.getTask("reading").notificationId).toBeNull();
+  });
+
+  it.each([
+    ["a plain sync", 0, () => app.dispatch(syncNotifications())],
+    ["rescheduleAll", 4, () => app.dispatch(syncNotifications({ rescheduleAll: true }))],
+    ["a launch", 4, () => app.restartApp()],
+  ])("at %s has %i of its 4 requests scheduled again", async (_name, expectedCount, runSync) => {
+    const schedule = jest.spyOn(app.notifications, "scheduleNotification");
+
+    await runSync();
+
+    expect(schedule).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it("keeps a notification that is about to fire", async () => {
+    setLeadTime(500);
+
+    await app.dispatch(syncNotifications({ rescheduleAll: true }));
+
+    expect(listScheduled("task")).toMatchObject([{ id: app.getTask("reading").notificationId }]);
+  });
+
+  it("keeps a notification that Android delivers late", async () => {
+    const pending = await app.notifications.listPending();
+    jest.spyOn(app.notifications, "listPending").mockResolvedValue(pending);
+    const cancel = jest.spyOn(app.notifications, "cancelNotification");
+    setLeadTime(-60_000);
+
+    await app.dispatch(syncNotifications({ rescheduleAll: true }));
+
+    expect(cancel).not.toHaveBeenCalled();
+  });
+});
+
+it.each([
+  [2000, 1],
+  [1999, 0],
+  [-1, 0],
+])("with a lead time of %i ms schedules %i task notifications", async (leadTimeMs, expected) => {
+  setLeadTime(leadTimeMs);
+
+  await enableTask();
+
+  expect(listScheduled("task")).toHaveLength(expected);
+  expect(selectSyncFailureCount(app.getState())).toBe(0);
+});
+
+describe("70 enabled tasks on consecutive days", () => {
+  const reminderTasks = Array.from({ length: 70 }, (_, index) =>
+    buildTask({ kind: "custom", intervalDays: index + 1 }),
+  );
+  const taskIds = reminderTasks.map(({ id }) => id);
+  const listScheduledTaskIds = () => listScheduled("task").map(({ target }) => target.taskId);
+
+  beforeEach(async () => {
+    app = await startStore({ humidors: [buildHumidor()], reminderTasks });
+  });
+
+  it("store a notificationId for the soonest 64", () => {
+    const notifiedTasks = app.getState().tasks.filter(({ notificationId }) => notificationId);
+
+    expect(notifiedTasks.map(({ id }) => id)).toEqual(taskIds.slice(0, 64));
+  });
+
+  it("lose their latest two notifications to a soak timer", async () => {
+    await app.dispatch(startSoak(HUMIDOR_ID));
+
+    expect(listScheduled("soak")).toHaveLength(2);
+    expect(listScheduledTaskIds()).toEqual(taskIds.slice(0, 62));
+  });
+
+  it("get the remaining notifications as earlier ones fire", async () => {
+    app.clock.advanceTime({ days: 3 });
+
+    await app.dispatch(syncNotifications());
+
+    expect(listScheduledTaskIds()).toEqual(taskIds.slice(2, 66));
+  });
+});
+
+describe("failures", () => {
+  it.each([
+    "getPermission",
+    "listPending",
+    "cancelNotification",
+    "scheduleNotification",
+    "dismissDelivered",
+  ])("of %s count as one failed sync and keep the write", async (method) => {
+    await enableTask();
+    jest.spyOn(app.notifications, method).mockRejectedValue(new Error("Native call failed"));
+
+    await captureWarnings(() => app.dispatch(updateTask(task, { timeOfDay: "08:00" })));
+
+    expect(selectSyncFailureCount(app.getState())).toBe(1);
+    expect(app.getTask("reading")).toMatchObject({ enabled: true, timeOfDay: "08:00" });
+  });
+
+  describe("of the task's request alone", () => {
+    beforeEach(() => {
+      const error = new Error("Native call failed");
+      jest.spyOn(app.notifications, "scheduleNotification").mockRejectedValueOnce(error);
+      return captureWarnings(enableTask);
+    });
+
+    it("leave notificationId null", () => {
+      expect(app.getTask("reading").notificationId).toBeNull();
+    });
+
+    it("do not stop the other requests", () => {
+      expect(listScheduled("overdueSummary")).toHaveLength(3);
+    });
+
+    it("are retried by the next sync", async () => {
+      await app.dispatch(syncNotifications());
+
+      expect(listScheduled("task")).toHaveLength(1);
+    });
+  });
+});

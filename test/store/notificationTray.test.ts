@@ -1,0 +1,58 @@
+import { syncNotifications } from "@/store/notifications/thunks";
+import { startSoak, stopSoak } from "@/store/soak/thunks";
+import { completeTask, updateTask } from "@/store/tasks/thunks";
+import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
+import { startStore } from "@/test/support/startStore";
+
+const task = buildTask({ intervalDays: 7 });
+let app;
+
+const listDeliveredTypes = () => app.notifications.getDelivered().map(({ target }) => target.type);
+
+beforeEach(async () => {
+  app = await startStore({ humidors: [buildHumidor()], reminderTasks: [task] });
+});
+
+it("keeps the reminder of a task that is still due", async () => {
+  app.clock.advanceTime({ days: 8 });
+
+  await app.dispatch(syncNotifications());
+
+  expect(listDeliveredTypes()).toEqual(["task"]);
+});
+
+it.each([
+  ["done", completeTask(task)],
+  ["disabled", updateTask(task, { enabled: false })],
+  ["postponed", updateTask(task, { intervalDays: 30 })],
+])("dismisses the reminder and the summary of a task that is %s", async (_name, thunk) => {
+  app.clock.advanceTime({ days: 11 });
+  expect(listDeliveredTypes()).toEqual(["task", "overdueSummary"]);
+
+  await app.dispatch(thunk);
+
+  expect(listDeliveredTypes()).toEqual([]);
+});
+
+it("dismisses the alert of a soak that is stopped", async () => {
+  await app.dispatch(startSoak(HUMIDOR_ID));
+  app.clock.advanceTime({ minutes: 11 });
+  expect(listDeliveredTypes()).toEqual(["soak"]);
+
+  await app.dispatch(stopSoak(HUMIDOR_ID));
+
+  expect(listDeliveredTypes()).toEqual([]);
+});
+
+it("keeps an alert that fires during a sync", async () => {
+  await app.dispatch(startSoak(HUMIDOR_ID));
+  const { listPending } = app.notifications;
+  jest.spyOn(app.notifications, "listPending").mockImplementationOnce(() => {
+    app.clock.advanceTime({ minutes: 10 });
+    return listPending();
+  });
+
+  await app.dispatch(syncNotifications());
+
+  expect(listDeliveredTypes()).toEqual(["soak"]);
+});
