@@ -80,9 +80,10 @@ export function restoreData(data: AppData, onProgress?: ProgressListener): AppTh
     });
     dispatch(snapshotLoaded(snapshot));
 
-    // On a new phone, restored reminders are the first to need the permission.
+    // A new phone has not prompted yet. There, a restored `notificationsAsked` would mean a refusal.
     const { upcoming } = planNotifications(snapshot.overviews, snapshot.tasks, clock.getNow());
-    void dispatch(upcoming.length > 0 ? requestNotificationPermission() : syncNotifications());
+    const needsPermission = upcoming.length > 0 || snapshot.settings.notificationsAsked;
+    void dispatch(needsPermission ? requestNotificationPermission() : syncNotifications());
   };
 }
 
