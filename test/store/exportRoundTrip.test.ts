@@ -1,0 +1,24 @@
+import * as fc from "fast-check";
+
+import { deleteAllData, exportAllData, pickExportFile, restoreData } from "@/store/data/thunks";
+import { startStore } from "@/test/support/startStore";
+
+import { appDataArbitrary } from "./appDataArbitrary";
+
+it("has equal data after export, delete all and restore", async () => {
+  const property = fc.asyncProperty(appDataArbitrary, async (data) => {
+    const app = await startStore();
+    // A first restore staggers the generated due dates, as every write does.
+    await app.dispatch(restoreData(data));
+    const stateBefore = await app.captureState();
+
+    await app.dispatch(exportAllData());
+    await app.dispatch(deleteAllData());
+    app.files.setPickedFile(app.files.sharedFiles[0].content);
+    await app.dispatch(restoreData(await app.dispatch(pickExportFile())));
+
+    expect(await app.captureState()).toEqual(stateBefore);
+  });
+
+  await fc.assert(property, { seed: 1, numRuns: 50 });
+});

@@ -1,0 +1,171 @@
+import { saveCalibration } from "@/store/calibration/thunks";
+import { addReading } from "@/store/readings/thunks";
+import { startSoak, stopSoak } from "@/store/soak/thunks";
+import { completeTask, deleteTask, undoCompletion, updateTask } from "@/store/tasks/thunks";
+import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
+import { buildReadingInput } from "@/test/support/formInputs";
+import { startStore } from "@/test/support/startStore";
+
+// Today is 10 March. The reading was due on 3 March and the refill is due today.
+const createdAt = getTimestamp({ days: -14 });
+const readingTask = buildTask({ kind: "reading", intervalDays: 7, createdAt });
+const refillTask = buildTask({ kind: "humidifier", intervalDays: 14, createdAt });
+const customTask = buildTask({ kind: "custom", intervalDays: 60, createdAt });
+let app;
+
+const loadCompletions = async () => (await app.loadData()).taskCompletions;
+
+beforeEach(async () => {
+  app = await startStore({
+    humidors: [buildHumidor({ createdAt })],
+    reminderTasks: [readingTask, refillTask, customTask],
+  });
+});
+
+describe("completeTask", () => {
+  it("counts the next interval from now", async () => {
+    await app.dispatch(completeTask(readingTask));
+
+    expect(app.getTask("reading")).toMatchObject({
+      lastDoneAt: getTimestamp(),
+      nextDueDate: "2027-03-17",
+    });
+  });
+
+  it("adds a care history entry", async () => {
+    await app.dispatch(completeTask(customTask));
+
+    expect(await loadCompletions()).toMatchObject([
+      {
+        humidorId: HUMIDOR_ID,
+        kind: "custom",
+        title: customTask.title,
+        completedAt: getTimestamp(),
+      },
+    ]);
+  });
+
+  it("adds no care history entry for a reading task", async () => {
+    await app.dispatch(completeTask(readingTask));
+
+    expect(await loadCompletions()).toEqual([]);
+  });
+
+  it("ignores a repeated response to the same notification", async () => {
+    const [{ target }] = app.notifications.getScheduled();
+    await app.dispatch(completeTask(refillTask, target.cycleStartedAt));
+    app.clock.advanceTime({ days: 1 });
+
+    const undo = await app.dispatch(completeTask(app.getTask("humidifier"), target.cycleStartedAt));
+
+    expect(undo).toBeNull();
+    expect(await loadCompletions()).toHaveLength(1);
+  });
+});
+
+describe("doing the work", () => {
+  function addReadingAt(takenAt) {
+    return app.dispatch(addReading(HUMIDOR_ID, buildReadingInput({ takenAt: new Date(takenAt) })));
+  }
+
+  async function runSoak(seconds) {
+    await app.dispatch(startSoak(HUMIDOR_ID));
+    app.clock.advanceTime({ seconds });
+    await app.dispatch(stopSoak(HUMIDOR_ID));
+  }
+
+  it("completes the reading task as of the reading's takenAt", async () => {
+    await addReadingAt(getTimestamp({ days: -2 }));
+
+    expect(app.getTask("reading")).toMatchObject({
+      lastDoneAt: getTimestamp({ days: -2 }),
+      nextDueDate: "2027-03-15",
+    });
+  });
+
+  it("completes nothing with a reading from before the task's creation", async () => {
+    await addReadingAt(getTimestamp({ days: -15 }));
+
+    expect(app.getTask("reading").lastDoneAt).toBeNull();
+  });
+
+  it("keeps lastDoneAt after a reading from before it", async () => {
+    await addReadingAt(getTimestamp());
+
+    await addReadingAt(getTimestamp({ days: -2 }));
+
+    expect(app.getTask("reading").lastDoneAt).toBe(getTimestamp());
+  });
+
+  it("completes the humidifier task with a soak of 600 seconds", async () => {
+    await runSoak(600);
+
+    expect(app.getTask("humidifier").lastDoneAt).toBe(getTimestamp({ seconds: 600 }));
+    expect(await loadCompletions()).toMatchObject([{ kind: "humidifier" }]);
+  });
+
+  it("completes nothing with a soak of 599 seconds", async () => {
+    await runSoak(599);
+
+    expect(app.getTask("humidifier").lastDoneAt).toBeNull();
+  });
+
+  it("completes the hygrometer check with a calibration, even while it is disabled", async () => {
+    await app.dispatch(saveCalibration(HUMIDOR_ID, { referenceRh: 75, displayedRh: 72 }));
+
+    expect(app.getTask("hygrometerCheck").lastDoneAt).toBe(getTimestamp());
+    expect(await loadCompletions()).toMatchObject([{ kind: "hygrometerCheck" }]);
+  });
+});
+
+describe("undoCompletion", () => {
+  it.each([readingTask, refillTask, customTask])(
+    "restores the data of a $kind task",
+    async (task) => {
+      const dataBefore = await app.loadData();
+      const undo = await app.dispatch(completeTask(task));
+
+      await app.dispatch(undoCompletion(undo));
+
+      expect(await app.loadData()).toEqual(dataBefore);
+    },
+  );
+
+  it("restores the pending notifications", async () => {
+    const scheduledBefore = app.notifications.getScheduled();
+    const undo = await app.dispatch(completeTask(refillTask));
+
+    await app.dispatch(undoCompletion(undo));
+
+    expect(app.notifications.getScheduled()).toEqual(scheduledBefore);
+  });
+
+  it("keeps a later completion of the same task", async () => {
+    const undo = await app.dispatch(completeTask(refillTask));
+    app.clock.advanceTime({ minutes: 1 });
+    await app.dispatch(completeTask(app.getTask("humidifier")));
+
+    await app.dispatch(undoCompletion(undo));
+
+    expect(app.getTask("humidifier").lastDoneAt).toBe(getTimestamp({ minutes: 1 }));
+  });
+
+  it("applies an interval that was changed since the completion", async () => {
+    const undo = await app.dispatch(completeTask(refillTask));
+    await app.dispatch(updateTask(refillTask, { intervalDays: 12 }));
+
+    await app.dispatch(undoCompletion(undo));
+
+    expect(app.getTask("humidifier").nextDueDate).toBe("2027-03-08");
+  });
+
+  it("does not recreate a task that was deleted since the completion", async () => {
+    const undo = await app.dispatch(completeTask(customTask));
+    await app.dispatch(deleteTask(customTask));
+
+    await app.dispatch(undoCompletion(undo));
+
+    expect(app.getState().tasks.map(({ id }) => id)).not.toContain(customTask.id);
+  });
+});
