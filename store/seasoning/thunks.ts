@@ -1,12 +1,20 @@
 import { applySeasoningEvent, type SeasoningEvent } from "@/domain/seasoningTransitions";
 
 import type { AppThunk } from "../createStore";
+import { selectOverview } from "../humidors/selectors";
 import { getRecord } from "../snapshot";
 import { writeHumidor } from "../writeHumidor";
 
+/** Ignores `event` when a write queued before it changes the step or state, as in a double tap. */
 export function updateSeasoning(humidorId: string, event: SeasoningEvent): AppThunk {
-  return writeHumidor(humidorId, async ({ transaction, now }) => {
-    const seasoning = await getRecord(transaction, "seasonings", humidorId);
-    await transaction.saveRecords("seasonings", [applySeasoningEvent(seasoning, event, now)]);
-  });
+  return (dispatch, getState) => {
+    const expected = selectOverview(getState(), humidorId)?.seasoning;
+    return dispatch(
+      writeHumidor(humidorId, async ({ transaction, now }) => {
+        const stored = await getRecord(transaction, "seasonings", humidorId);
+        if (stored.state !== expected?.state || stored.currentStep !== expected.currentStep) return;
+        await transaction.saveRecords("seasonings", [applySeasoningEvent(stored, event, now)]);
+      }),
+    );
+  };
 }
