@@ -1,0 +1,154 @@
+import { subHours } from "date-fns/subHours";
+import * as fc from "fast-check";
+
+import * as calibration from "@/store/calibration/thunks";
+import { deleteAllData, exportAllData, pickExportFile, restoreData } from "@/store/data/thunks";
+import { deleteHistoryRecord, loadHistory } from "@/store/history/thunks";
+import { addHumidor, deleteHumidor, dismissSetup, updateHumidor } from "@/store/humidors/thunks";
+import { syncNotifications } from "@/store/notifications/thunks";
+import { addReading, updateReading } from "@/store/readings/thunks";
+import { updateSeasoning } from "@/store/seasoning/thunks";
+import { updateSettings } from "@/store/settings/thunks";
+import { startSoak, stopSoak } from "@/store/soak/thunks";
+import * as tasks from "@/store/tasks/thunks";
+import { buildHumidorInput, buildTaskInput } from "@/test/support/formInputs";
+import type { TestStore } from "@/test/support/startStore";
+
+const MAX_HUMIDOR_COUNT = 4;
+const SEASONING_EVENTS = ["start", "pause", "resume", "completeStep", "skipStep", "undoStep"];
+
+/** The expected content of the database, by humidor id. It is computed without the app's code. */
+type Model = Record<string, { offset: number; readings: Record<string, ModelReading> }>;
+type ModelReading = { rawRh: number; offsetApplied: number };
+
+export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
+  const { dispatch, clock, files, notifications } = app;
+  let model: Model = {};
+  let exportedModel: Model = {};
+  let pendingUndo = null;
+
+  const pickInteger = (min, max) => generate(fc.integer, { min, max });
+  const pickItem = (items) => items[pickInteger(0, Math.max(0, items.length - 1))];
+  const pickInterval = () => pickItem([1, 2, 3, 7, 14, 365]);
+  const pickTask = () => pickItem(app.getState().tasks);
+  const pickRecord = async (table, humidorId) =>
+    pickItem(await dispatch(loadHistory(table, { humidorId })));
+  const enterForeground = () => dispatch(syncNotifications({ rescheduleAll: true }));
+
+  function moveClock(duration) {
+    clock.advanceTime(duration);
+    return enterForeground();
+  }
+
+  const appActions = {
+    restartApp: app.restartApp,
+    advanceMinutes: () => moveClock({ minutes: pickInteger(1, 20) }),
+    advanceHours: () => moveClock({ hours: pickInteger(1, 30) }),
+    advanceDays: () => moveClock({ days: pickInteger(1, 20) }),
+    setClockBack: () => moveClock({ hours: -pickInteger(1, 72) }),
+    updateSettings: () => dispatch(updateSettings({ tempUnit: pickItem(["C", "F"]) })),
+    undoCompletion: () => pendingUndo && dispatch(tasks.undoCompletion(pendingUndo)),
+    changePermission() {
+      notifications.setPermission({ granted: pickInteger(0, 3) > 0, canAskAgain: true });
+      notifications.setPromptResult(pickInteger(0, 3) > 0);
+      return enterForeground();
+    },
+    async addHumidor() {
+      if (Object.keys(model).length === MAX_HUMIDOR_COUNT) return;
+      model[await dispatch(addHumidor(buildHumidorInput()))] = { offset: 0, readings: {} };
+    },
+    async exportAllData() {
+      await dispatch(exportAllData());
+      files.setPickedFile(files.sharedFiles.at(-1).content);
+      exportedModel = structuredClone(model);
+    },
+  };
+
+  const humidorActions = {
+    renameHumidor: (id) =>
+      dispatch(updateHumidor(id, buildHumidorInput({ name: `Box ${pickInteger(1, 9)}` }))),
+    dismissSetup: (id) => dispatch(dismissSetup(id)),
+    updateSeasoning: (id) => dispatch(updateSeasoning(id, pickItem(SEASONING_EVENTS))),
+    startSoak: (id) => dispatch(startSoak(id)),
+    stopSoak: (id) => dispatch(stopSoak(id)),
+    startSaltTest: (id) => dispatch(calibration.startSaltTest(id)),
+    cancelSaltTest: (id) => dispatch(calibration.cancelSaltTest(id)),
+    enableAllTasks: (id) => dispatch(tasks.enableAllTasks(id)),
+    addTask: (humidorId) =>
+      dispatch(tasks.addTask(buildTaskInput({ humidorId, intervalDays: pickInterval() }))),
+    switchTask: () => dispatch(tasks.updateTask(pickTask(), { enabled: pickItem([true, false]) })),
+    changeInterval: () => dispatch(tasks.updateTask(pickTask(), { intervalDays: pickInterval() })),
+    changeTimeOfDay: () =>
+      dispatch(tasks.updateTask(pickTask(), { timeOfDay: pickItem(["00:00", "02:30", "23:59"]) })),
+    async completeTask() {
+      pendingUndo = await dispatch(tasks.completeTask(pickTask()));
+    },
+    async deleteTask() {
+      const task = pickTask();
+      if (task.kind === "custom") await dispatch(tasks.deleteTask(task));
+    },
+    saveCalibration(id) {
+      model[id].offset = pickInteger(-10, 10);
+      const input = { referenceRh: 75, displayedRh: 75 - model[id].offset };
+      return dispatch(calibration.saveCalibration(id, input));
+    },
+    resetCalibration(id) {
+      model[id].offset = 0;
+      return dispatch(calibration.resetCalibration(id));
+    },
+    async addReading(id, takenAt = null) {
+      const input = { rawRh: pickInteger(0, 100), tempC: pickItem([null, 0, 20.5]), takenAt };
+      const { reading } = await dispatch(addReading(id, input));
+      model[id].readings[reading.id] = { rawRh: input.rawRh, offsetApplied: model[id].offset };
+    },
+    addBackDatedReading: (id) =>
+      humidorActions.addReading(id, subHours(clock.getNow(), pickInteger(1, 500))),
+    async updateReading(id) {
+      const reading = await pickRecord("readings", id);
+      if (!reading) return;
+      const rawRh = pickInteger(0, 100);
+      await dispatch(updateReading(reading, { rawRh }));
+      model[id].readings[reading.id].rawRh = rawRh;
+    },
+    async deleteHistoryRecord(id) {
+      const table = pickItem(["readings", "calibrations", "soakSessions", "taskCompletions"]);
+      const record = await pickRecord(table, id);
+      if (!record) return;
+      await dispatch(deleteHistoryRecord(table, record));
+      delete model[id].readings[record.id];
+    },
+  };
+
+  const destructiveActions = {
+    deleteHumidor(id) {
+      delete model[id];
+      return dispatch(deleteHumidor(id));
+    },
+    deleteAllData() {
+      model = {};
+      return dispatch(deleteAllData());
+    },
+    async restoreData() {
+      const file = await dispatch(pickExportFile());
+      if (!file) return;
+      await dispatch(restoreData(file));
+      model = structuredClone(exportedModel);
+    },
+  };
+
+  function listAvailableActions() {
+    if (Object.keys(model).length === 0) return appActions;
+    // Destructive actions are rare, so that records accumulate between them.
+    return pickInteger(1, 50) === 25 ? destructiveActions : { ...appActions, ...humidorActions };
+  }
+
+  return {
+    getModel: () => model,
+    /** Calls `logAction` with the action's name before running it. */
+    async runRandomAction(logAction: (name: string) => void) {
+      const [name, runAction] = pickItem(Object.entries(listAvailableActions()));
+      logAction(name);
+      await runAction(pickItem(Object.keys(model)));
+    },
+  };
+}
