@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { useServices } from "@/context/ServicesContext";
+import type { NotificationResponse } from "@/services/types";
+import { selectOverview } from "@/store/humidors/selectors";
+import { selectTask } from "@/store/tasks/selectors";
+import { getTaskWorkRoute, goHome } from "@/utils/navigation";
+import { reportFailure } from "@/utils/toast";
+
+import { useCompleteTask } from "./useCompleteTask";
+import { useAppStore } from "./useStore";
+
+/** Acts on taps on notifications. A response for a deleted record is ignored. */
+export function useNotificationResponses(): void {
+  const { notifications } = useServices();
+  const store = useAppStore();
+  const { completeWithUndo } = useCompleteTask();
+
+  const handleResponse = useEffectEvent(({ action, target }: NotificationResponse) => {
+    if (target.type === "overdueSummary") {
+      goHome();
+    } else if (target.type === "task") {
+      const task = selectTask(store.getState(), target.taskId);
+      if (!task) return;
+      if (action === "done") completeWithUndo(task, target.cycleStartedAt).catch(reportFailure);
+      else router.navigate(getTaskWorkRoute(task));
+    } else {
+      const { type, humidorId } = target;
+      if (!selectOverview(store.getState(), humidorId)) return;
+      router.navigate(
+        type === "soak" ? `/soak?humidorId=${humidorId}` : `/humidors/${humidorId}/calibration`,
+      );
+    }
+  });
+
+  useEffect(
+    () => notifications.subscribeToResponses((response) => handleResponse(response)),
+    [notifications],
+  );
+}

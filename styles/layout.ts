@@ -1,0 +1,18 @@
+import { StyleSheet } from "react-native";
+
+import { spacing } from "./metrics";
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  /** Items at both ends, on two lines when large text leaves no room for one. */
+  spreadRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+});
