@@ -1,0 +1,32 @@
+import type { Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { useColors } from "@/hooks/useColors";
+import { getMaxFontScale, type TextVariant, textVariants } from "@/styles/typography";
+
+export interface BareInputProps extends TextInputProps {
+  variant?: TextVariant;
+  ref?: Ref<TextInput>;
+}
+
+/** A themed text input without a frame. */
+export function BareInput({ variant = "body", style, ...props }: BareInputProps) {
+  const colors = useColors();
+  // iOS misaligns the text of an input that has a `lineHeight`.
+  const { fontFamily, fontSize, lineHeight: minHeight } = textVariants[variant];
+  return (
+    <TextInput
+      returnKeyType={props.multiline ? "default" : "done"}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[styles.input, { fontFamily, fontSize, minHeight, color: colors.text }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame around the input shows its focus.
+  input: { padding: 0, minWidth: 0, outlineStyle: "solid", outlineWidth: 0 },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/styles/metrics";
+import type { Tone } from "@/styles/palettes";
+
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import type { IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
+
+export interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  body: string;
+  action?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, body, action }: EmptyStateProps) {
+  return (
+    <Card contentStyle={styles.content}>
+      <IconCircle name={icon} tone={tone} size={56} />
+      <AppText variant="title" role="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText variant="small" color="textMuted" isCentered>
+        {body}
+      </AppText>
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: "center", gap: spacing.sm, padding: spacing.xl },
+});

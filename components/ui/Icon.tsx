@@ -1,0 +1,17 @@
+import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
+
+import { useColors } from "@/hooks/useColors";
+import type { ColorName } from "@/styles/palettes";
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the text or control that holds an icon carries its meaning. */
+export function Icon({ name, size = 20, color = "text" }: IconProps) {
+  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+}

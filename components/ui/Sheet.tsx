@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { Tone } from "@/styles/palettes";
+
+import { AppText } from "./AppText";
+import type { IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
+import { Overlay } from "./Overlay";
+
+interface SheetProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ icon, tone, title, onDismiss, children }: SheetProps) {
+  useAnnouncement(title);
+  return (
+    <Overlay edge="bottom" label={title} onDismiss={onDismiss}>
+      <IconCircle name={icon} tone={tone} />
+      <AppText variant="headline" role="heading">
+        {title}
+      </AppText>
+      {children}
+    </Overlay>
+  );
+}
