@@ -1,0 +1,50 @@
+import { scaleLinear } from "d3-scale";
+import { Path } from "react-native-svg";
+
+import { useFormatters } from "@/context/FormattersContext";
+import { formatNumber } from "@/domain/numbers";
+import { convertFromCelsius } from "@/domain/temperature";
+import { useColors } from "@/hooks/useColors";
+
+import { AXIS_TICK_COUNT, buildLinePath, type ChartPoint, type PlotArea } from "./chartScales";
+import { SvgLabel } from "./SvgLabel";
+
+const MARGIN_DEGREES = 2;
+
+/** The temperatures of `points` as a dashed line, with an axis on the right. */
+export function TemperatureLine({ points, area }: { points: ChartPoint[]; area: PlotArea }) {
+  const colors = useColors();
+  const { temperatureUnit } = useFormatters();
+  const samples = points.flatMap(({ x, reading: { tempC } }) =>
+    tempC === null ? [] : [{ x, value: convertFromCelsius(tempC, temperatureUnit) }],
+  );
+  const values = samples.map((sample) => sample.value);
+  const scaleY = scaleLinear(
+    [Math.min(...values) - MARGIN_DEGREES, Math.max(...values) + MARGIN_DEGREES],
+    [area.bottom, area.top],
+  ).nice(AXIS_TICK_COUNT);
+
+  return (
+    <>
+      <Path
+        testID="temperature-line"
+        d={buildLinePath(samples.map(({ x, value }) => ({ x, y: scaleY(value) })))}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
+      {scaleY.ticks(AXIS_TICK_COUNT).map((tick) => (
+        <SvgLabel
+          key={tick}
+          x={area.right + 8}
+          y={scaleY(tick)}
+          textAnchor="start"
+          fill={colors.accent}
+        >
+          {`${formatNumber(tick)}°`}
+        </SvgLabel>
+      ))}
+    </>
+  );
+}
