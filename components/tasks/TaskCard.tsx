@@ -1,0 +1,88 @@
+import { parseISO } from "date-fns/parseISO";
+import { router } from "expo-router";
+import { memo, useState } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { ListRow } from "@/components/ui/ListRow";
+import { StripedCard } from "@/components/ui/StripedCard";
+import { Toggle } from "@/components/ui/Toggle";
+import { useFormatters } from "@/context/FormattersContext";
+import type { LocalDate } from "@/domain/dates";
+import type { ReminderTask } from "@/domain/records";
+import { getBaseDate, getShiftDays } from "@/domain/tasks";
+import { useAction } from "@/hooks/useAction";
+import { useCompleteTask } from "@/hooks/useCompleteTask";
+import { useAppDispatch } from "@/hooks/useStore";
+import { updateTask } from "@/store/tasks/thunks";
+import { formatCount, formatInterval, joinDetails } from "@/utils/format";
+import { type Formatters, parseTimeOfDay } from "@/utils/formatters";
+
+import { DeleteTaskSheet } from "./DeleteTaskSheet";
+import { DoneButton } from "./DoneButton";
+import { TASK_ICONS } from "./taskIcons";
+
+function describeShift(task: ReminderTask, { formatDay }: Formatters): string | null {
+  const shiftDays = getShiftDays(task);
+  if (!task.enabled || shiftDays <= 0) return null;
+  const baseDay = formatDay(parseISO(getBaseDate(task)));
+  return `moved ${formatCount(shiftDays, "day")} later, as ${baseDay} already had a task`;
+}
+
+export const TaskCard = memo(function TaskCard({
+  task,
+  today,
+}: {
+  task: ReminderTask;
+  today: LocalDate;
+}) {
+  const dispatch = useAppDispatch();
+  const formatters = useFormatters();
+  const { runAction, isPending } = useAction();
+  const completion = useCompleteTask();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const isOverdue = task.enabled && task.nextDueDate < today;
+  const tone = isOverdue ? "danger" : "primary";
+  const time = formatters.formatTime(parseTimeOfDay(task.timeOfDay));
+  const schedule = `Every ${formatInterval(task.intervalDays)} at ${time}`;
+  const dueText = task.enabled ? formatters.formatDueDate(task.nextDueDate, today) : "Off";
+  const shift = describeShift(task, formatters);
+  const editTask = () => router.navigate(`/tasks/${task.id}`);
+  const toggleTask = () => dispatch(updateTask(task, { enabled: !task.enabled }));
+
+  return (
+    <StripedCard
+      stripeColor={task.enabled ? tone : "outline"}
+      onEdit={editTask}
+      onDelete={task.kind === "custom" ? () => setIsConfirming(true) : undefined}
+    >
+      <ListRow
+        icon={TASK_ICONS[task.kind]}
+        tone={tone}
+        title={task.title}
+        subtitle={schedule}
+        label={joinDetails(task.title, schedule, dueText, shift)}
+        onPress={editTask}
+        accessory={
+          <>
+            <Toggle
+              label={task.title}
+              isOn={task.enabled}
+              disabled={isPending}
+              onPress={() => runAction(toggleTask)}
+            />
+            {task.enabled && <DoneButton task={task} completion={completion} variant="text" />}
+          </>
+        }
+      >
+        <AppText variant="caption" color="textMuted">
+          <AppText variant="captionStrong" color={isOverdue ? "danger" : "textMuted"}>
+            {dueText}
+          </AppText>
+          {shift && ` · ${shift}`}
+        </AppText>
+      </ListRow>
+      {isConfirming && <DeleteTaskSheet task={task} onClose={() => setIsConfirming(false)} />}
+    </StripedCard>
+  );
+});
