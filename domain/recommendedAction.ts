@@ -57,7 +57,7 @@ function getFallingSituation(overview: HumidorOverview): FallingAction["situatio
     : "dryHumidifier";
 }
 
-function getTrendWarning(overview: HumidorOverview): ReadingHints["warning"] {
+export function getTrendWarning(overview: HumidorOverview): ReadingHints["warning"] {
   if (detectStall(overview)) return { type: "stalled" };
   const trend = detectFallingTrend(overview.recentReadings);
   if (!trend) return null;

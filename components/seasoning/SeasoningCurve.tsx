@@ -1,0 +1,55 @@
+import { type ReactNode, useCallback } from "react";
+import { View } from "react-native";
+
+import { HumidityChart } from "@/components/charts/HumidityChart";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { QueryStatus } from "@/components/ui/QueryStatus";
+import { type Status, StatusBadge } from "@/components/ui/StatusBadge";
+import type { Reading, Seasoning, TargetRange } from "@/domain/records";
+import { type QueryResult, useQuery } from "@/hooks/useQuery";
+import { loadSeasoningReadings } from "@/store/history/thunks";
+import { layout } from "@/styles/layout";
+
+export function useSeasoningReadings({ humidorId, startedAt }: Seasoning): QueryResult<Reading[]> {
+  return useQuery(
+    useCallback(() => loadSeasoningReadings(humidorId, startedAt), [humidorId, startedAt]),
+  );
+}
+
+interface SeasoningCurveProps {
+  query: QueryResult<Reading[]>;
+  range: TargetRange;
+  status?: Status;
+  emptyMessage: string;
+  children?: ReactNode;
+}
+
+export function SeasoningCurve({
+  query,
+  range,
+  status,
+  emptyMessage,
+  children,
+}: SeasoningCurveProps) {
+  return (
+    <Card>
+      <View style={layout.spreadRow}>
+        <AppText variant="bodyStrong" role="heading">
+          Seasoning curve
+        </AppText>
+        {status && <StatusBadge {...status} />}
+      </View>
+      <QueryStatus query={query} subject="the curve" />
+      {query.data && (
+        <HumidityChart
+          readings={query.data}
+          range={range}
+          height={132}
+          emptyMessage={emptyMessage}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from "react";
+
+import { ActionBar } from "@/components/ui/ActionBar";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import type { HumidorOverview } from "@/domain/records";
+import { isSeasoningInProgress, type SeasoningEvent } from "@/domain/seasoningTransitions";
+import { useAction } from "@/hooks/useAction";
+import { useAppDispatch } from "@/hooks/useStore";
+import { updateSeasoning } from "@/store/seasoning/thunks";
+
+import { SeasoningIntro } from "./SeasoningIntro";
+import { SeasoningSteps } from "./SeasoningSteps";
+import { SeasoningSummary } from "./SeasoningSummary";
+
+export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
+  const { humidor, seasoning } = overview;
+  const { state, currentStep } = seasoning;
+  const dispatch = useAppDispatch();
+  const { runAction, confirmSuccess, isPending } = useAction();
+  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+
+  function sendEvent(event: SeasoningEvent) {
+    return runAction(async () => {
+      await dispatch(updateSeasoning(humidor.id, event));
+      confirmSuccess();
+    });
+  }
+
+  function getEventProps(event: SeasoningEvent) {
+    return { disabled: isPending, onPress: () => sendEvent(event) };
+  }
+
+  const footers = {
+    notStarted: <Button label="Start seasoning" {...getEventProps("start")} />,
+    active: (
+      <ActionBar
+        secondary={
+          <Button label="Pause" icon="pause" variant="surface" {...getEventProps("pause")} />
+        }
+      >
+        <Button
+          label={currentStep === 5 ? "Finish" : "Next step"}
+          {...getEventProps("completeStep")}
+        />
+      </ActionBar>
+    ),
+    paused: <Button label="Resume" icon="play" {...getEventProps("resume")} />,
+    done: (
+      <Button
+        label="Season again"
+        icon="refresh"
+        variant="surface"
+        disabled={isPending}
+        onPress={() => setIsConfirmingRestart(true)}
+      />
+    ),
+  };
+  const undoButton = currentStep > 1 && (
+    <IconButton
+      icon="arrow-undo-outline"
+      size={24}
+      label="Previous step"
+      {...getEventProps("undoStep")}
+    />
+  );
+
+  return (
+    // The key scrolls each new step to its top.
+    <Screen
+      key={`${currentStep}-${isSeasoningInProgress(seasoning)}`}
+      header={<BackHeader title="Seasoning" subtitle={humidor.name} action={undoButton} />}
+      footer={footers[state]}
+    >
+      {state === "notStarted" && <SeasoningIntro />}
+      {isSeasoningInProgress(seasoning) && (
+        <SeasoningSteps overview={overview} isPending={isPending} onEvent={sendEvent} />
+      )}
+      {state === "done" && <SeasoningSummary overview={overview} />}
+      {isConfirmingRestart && (
+        <ConfirmSheet
+          icon="refresh"
+          title="Start over at step 1?"
+          body="A new curve replaces this summary. All your readings stay in the history."
+          confirmLabel="Start seasoning"
+          onConfirm={() => dispatch(updateSeasoning(humidor.id, "start"))}
+          onClose={() => setIsConfirmingRestart(false)}
+        />
+      )}
+    </Screen>
+  );
+}

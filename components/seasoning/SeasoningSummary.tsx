@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { SeasoningDrawing } from "@/components/drawings/SeasoningDrawing";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Figure, FigureRow } from "@/components/ui/Figure";
+import { Inset } from "@/components/ui/Inset";
+import { useFormatters } from "@/context/FormattersContext";
+import type { HumidorOverview } from "@/domain/records";
+import { getElapsedSeconds } from "@/domain/soak";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectScheduledTasks } from "@/store/tasks/selectors";
+import { splitElapsedTime } from "@/utils/format";
+
+import { SeasoningCurve, useSeasoningReadings } from "./SeasoningCurve";
+
+export function SeasoningSummary({
+  overview: { humidor, seasoning },
+}: {
+  overview: HumidorOverview;
+}) {
+  const { formatDate } = useFormatters();
+  const now = useCurrentTime();
+  const query = useSeasoningReadings(seasoning);
+  const hasReminders = useAppSelector(selectScheduledTasks).some(
+    (task) => task.humidorId === humidor.id,
+  );
+  const finishedAt = new Date(seasoning.finishedAt ?? seasoning.stepStartedAt);
+  const first = query.data?.[0];
+  const last = query.data?.at(-1);
+
+  return (
+    <>
+      <Card>
+        <View style={styles.drawing}>
+          <SeasoningDrawing step={5} size={112} />
+        </View>
+        <AppText variant="headline" role="heading" isCentered>
+          Your humidor is seasoned
+        </AppText>
+        <AppText variant="small" color="textMuted" isCentered>
+          Finished on {formatDate(finishedAt, now)}. From here on, a regular reading and a refill
+          keep it in range.
+        </AppText>
+        <Inset>
+          <FigureRow>
+            <Figure
+              {...splitElapsedTime(getElapsedSeconds(seasoning.startedAt, finishedAt))}
+              caption="in all"
+            />
+            {first && <Figure value={first.correctedRh} unit="%" caption="at the start" />}
+            {last && <Figure value={last.correctedRh} unit="%" caption="at the end" />}
+          </FigureRow>
+        </Inset>
+        {!hasReminders && (
+          <Button
+            label="Turn on reminders"
+            icon="alarm"
+            shape="pill"
+            onPress={() => router.navigate(`/humidors/${humidor.id}/reminders`)}
+          />
+        )}
+      </Card>
+      <SeasoningCurve
+        query={query}
+        range={humidor}
+        emptyMessage="No readings were taken while seasoning"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { alignSelf: "center" },
+});

@@ -1,0 +1,81 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SeasoningDrawing } from "@/components/drawings/SeasoningDrawing";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Figure, FigureRow } from "@/components/ui/Figure";
+import { Illustration, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
+import { Inset } from "@/components/ui/Inset";
+import type { HumidorOverview, SeasoningStep } from "@/domain/records";
+import { getStepReadings } from "@/domain/seasoningProgress";
+import { getNextStep } from "@/domain/seasoningTransitions";
+import { getElapsedSeconds } from "@/domain/soak";
+import { layout } from "@/styles/layout";
+import { splitElapsedTime } from "@/utils/format";
+
+import { getStepState } from "./Stepper";
+import { SEASONING_STEP_TEXTS } from "./stepTexts";
+
+interface StepCardProps {
+  overview: HumidorOverview;
+  step: SeasoningStep;
+  now: Date;
+  children?: ReactNode;
+}
+
+/** The step's latest reading, or the time spent on it while it has none. */
+function ProgressFigure({ overview, now }: { overview: HumidorOverview; now: Date }) {
+  const latest = getStepReadings(overview).at(-1);
+  if (latest) return <Figure value={latest.correctedRh} unit="%" caption="latest" />;
+  const elapsedSeconds = getElapsedSeconds(overview.seasoning.stepStartedAt, now);
+  return <Figure {...splitElapsedTime(elapsedSeconds)} caption="so far" />;
+}
+
+export function StepCard({ overview, step, now, children }: StepCardProps) {
+  const { humidor, seasoning } = overview;
+  const { title, instruction, getTarget, duration } = SEASONING_STEP_TEXTS[step];
+  const state = getStepState(seasoning, step);
+  const dayNumber = Math.max(0, differenceInCalendarDays(now, seasoning.stepStartedAt)) + 1;
+  const nextStep = getNextStep(step);
+
+  return (
+    <Card>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <AppText variant="caption" color="textMuted" style={styles.eyebrow}>
+            Step {step} of 5 · {state === "current" ? `Day ${dayNumber}` : state}
+          </AppText>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+        </View>
+        <Illustration>
+          <SeasoningDrawing step={step} size={ILLUSTRATION_SIZE} />
+        </Illustration>
+      </View>
+      <AppText variant="small" color="textMuted">
+        {instruction}
+      </AppText>
+      <Inset>
+        <FigureRow>
+          <Figure {...getTarget(humidor)} caption="target" />
+          <Figure {...duration} caption="expected" />
+          {state === "current" && <ProgressFigure overview={overview} now={now} />}
+        </FigureRow>
+      </Inset>
+      <AppText variant="caption" color="textMuted">
+        Next:{" "}
+        <AppText variant="captionStrong" color="textMuted">
+          {nextStep ? SEASONING_STEP_TEXTS[nextStep].shortTitle.toLowerCase() : "everyday care"}
+        </AppText>
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  eyebrow: { textTransform: "uppercase" },
+});

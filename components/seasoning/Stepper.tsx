@@ -1,0 +1,91 @@
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Seasoning, SeasoningStep } from "@/domain/records";
+import { SEASONING_STEPS } from "@/domain/seasoningTransitions";
+import { useColors } from "@/hooks/useColors";
+import { radius } from "@/styles/metrics";
+
+const STEP_APPEARANCES = {
+  completed: { fill: "success", icon: "checkmark" },
+  skipped: { fill: "textMuted", icon: "remove" },
+  current: { fill: "primary", icon: null },
+  upcoming: { fill: "surface", icon: null },
+} as const;
+
+export function getStepState(
+  seasoning: Seasoning,
+  step: SeasoningStep,
+): keyof typeof STEP_APPEARANCES {
+  if (seasoning.completedSteps.includes(step)) return "completed";
+  if (step < seasoning.currentStep) return "skipped";
+  return step === seasoning.currentStep ? "current" : "upcoming";
+}
+
+interface StepperProps {
+  seasoning: Seasoning;
+  selectedStep: SeasoningStep;
+  onSelect: (step: SeasoningStep) => void;
+}
+
+export function Stepper({ seasoning, selectedStep, onSelect }: StepperProps) {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      {SEASONING_STEPS.map((step) => {
+        const state = getStepState(seasoning, step);
+        const { fill, icon } = STEP_APPEARANCES[state];
+        const isSelected = step === selectedStep;
+        return (
+          <Fragment key={step}>
+            {step > 1 && <View style={[styles.connector, { backgroundColor: colors.surface }]} />}
+            <Touchable
+              label={`Step ${step}, ${state}`}
+              accessibilityState={{ selected: isSelected }}
+              onPress={() => onSelect(step)}
+              style={[
+                styles.target,
+                { borderColor: isSelected ? colors.primary : colors.background },
+              ]}
+            >
+              <View style={[styles.circle, { backgroundColor: colors[fill] }]}>
+                {icon ? (
+                  <Icon name={icon} color="onFilled" />
+                ) : (
+                  <AppText
+                    variant="bodyStrong"
+                    color={state === "current" ? "onFilled" : "textMuted"}
+                    maxFontSizeMultiplier={1.5}
+                  >
+                    {step}
+                  </AppText>
+                )}
+              </View>
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  connector: { flex: 1, height: 3, marginHorizontal: 2, borderRadius: 2 },
+  target: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderRadius: radius.pill,
+  },
+  circle: {
+    width: 38,
+    height: 38,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 19,
+  },
+});

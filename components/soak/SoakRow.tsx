@@ -1,0 +1,35 @@
+import { HistoryRow } from "@/components/care/HistoryRow";
+import { Figure } from "@/components/ui/Figure";
+import type { Status } from "@/components/ui/StatusBadge";
+import { useFormatters } from "@/context/FormattersContext";
+import type { SoakSession } from "@/domain/records";
+import { hasCautionMark, isFullSoak } from "@/domain/soak";
+import { useAppDispatch } from "@/hooks/useStore";
+import { deleteHistoryRecord } from "@/store/history/thunks";
+import { TONES } from "@/styles/palettes";
+import { formatDuration } from "@/utils/format";
+
+function getBadge(soak: SoakSession): Status | undefined {
+  if (hasCautionMark(soak)) return { tone: "danger", icon: "warning", label: "Over 15 min" };
+  return isFullSoak(soak) ? undefined : { tone: "neutral", icon: "timer", label: "Short" };
+}
+
+export function SoakRow({ soak, now }: { soak: SoakSession; now: Date }) {
+  const dispatch = useAppDispatch();
+  const { formatAge, formatDay } = useFormatters();
+  const badge = getBadge(soak);
+  return (
+    <HistoryRow
+      stripeColor={badge ? TONES[badge.tone].color : "success"}
+      leading={<Figure value={formatDuration(soak.durationSec ?? 0)} />}
+      title={formatDay(soak.startedAt)}
+      subtitle={formatAge(soak.startedAt, now)}
+      badge={badge}
+      deletion={{
+        subject: "soak",
+        consequence: "It leaves this list. The care history and your reminders stay as they are.",
+        onConfirm: () => dispatch(deleteHistoryRecord("soakSessions", soak)),
+      }}
+    />
+  );
+}

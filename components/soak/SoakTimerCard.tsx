@@ -1,0 +1,63 @@
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import type { SoakSession } from "@/domain/records";
+import { useElapsedSeconds } from "@/hooks/useCurrentTime";
+import { TONES } from "@/styles/palettes";
+import { formatDuration } from "@/utils/format";
+
+import { BURST_WARNING, describeSoak, type SoakDescription } from "./describeSoak";
+import { SoakRing } from "./SoakRing";
+
+const IDLE_DESCRIPTION: SoakDescription = {
+  tone: "neutral",
+  label: "10 to 15 minutes",
+  advice: `Put the humidifier in distilled water and start the timer. ${BURST_WARNING}`,
+};
+
+function TimerCard({
+  elapsedSeconds,
+  tone,
+  label,
+  advice,
+}: SoakDescription & { elapsedSeconds: number }) {
+  const { color } = TONES[tone];
+  const duration = formatDuration(elapsedSeconds);
+  const showsHours = duration.length > "mm:ss".length;
+  return (
+    <Card>
+      <SoakRing elapsedSeconds={elapsedSeconds}>
+        <AppText
+          role="timer"
+          variant={showsHours ? "numberLarge" : "numberDisplay"}
+          color={color}
+          style={styles.digits}
+        >
+          {duration}
+        </AppText>
+        <AppText variant="bodyStrong" color={color} isCentered maxFontSizeMultiplier={1.2}>
+          {label}
+        </AppText>
+      </SoakRing>
+      <AppText variant="small" color="textMuted" isCentered>
+        {advice}
+      </AppText>
+    </Card>
+  );
+}
+
+/** Holds the tick, so that nothing outside the card renders each second. */
+function RunningTimerCard({ startedAt }: { startedAt: string }) {
+  const elapsedSeconds = useElapsedSeconds(startedAt);
+  return <TimerCard elapsedSeconds={elapsedSeconds} {...describeSoak(elapsedSeconds)} />;
+}
+
+export function SoakTimerCard({ openSoak }: { openSoak: SoakSession | null }) {
+  if (!openSoak) return <TimerCard elapsedSeconds={0} {...IDLE_DESCRIPTION} />;
+  return <RunningTimerCard key={openSoak.id} startedAt={openSoak.startedAt} />;
+}
+
+const styles = StyleSheet.create({
+  digits: { fontVariant: ["tabular-nums"] },
+});
