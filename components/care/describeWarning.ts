@@ -1,0 +1,70 @@
+import type { NoticeContent } from "@/components/ui/Notice";
+import type { FallingAction, ReadingHints } from "@/domain/recommendedAction";
+import type { TemperatureHint } from "@/domain/trends";
+import { formatCount } from "@/utils/format";
+import type { Formatters } from "@/utils/formatters";
+
+export interface ActionDescription extends NoticeContent {
+  /** The short form on a Home card: `headline` in colour, then `summary`. */
+  headline: string;
+  summary: string;
+}
+
+export const DISH_AND_LID_ADVICE = "Check the water dish and the lid.";
+
+const STALL_NOTICE: NoticeContent = {
+  tone: "warning",
+  icon: "alert-circle",
+  title: "Flat for three days",
+  body:
+    "Check whether the water dish is empty and whether the lid seals. Try the paper strip test: " +
+    "close the lid on a strip on each side; where it slides out freely, the lid leaks. " +
+    "Do not simply wait longer.",
+};
+
+const FALLING_ADVICE: Record<FallingAction["situation"], { summary: string; body: string }> = {
+  dryHumidifier: {
+    summary: "The humidifier may be dry.",
+    body: "The humidifier may be running dry.",
+  },
+  stillHumid: {
+    summary: "Do not add water yet.",
+    body: "The box is still humid enough, so do not add water yet.",
+  },
+  noHumidifier: {
+    summary: DISH_AND_LID_ADVICE,
+    body: "Check whether the water dish is empty and whether the lid seals.",
+  },
+};
+
+export const TEMPERATURE_HINT_ADVICE =
+  "Measure again once the temperature has settled, before you re-soak the humidifier.";
+
+export function describeTemperatureHint(hint: TemperatureHint, formatters: Formatters): string {
+  const rise = formatters.formatTemperatureRise(hint.riseC);
+  return `${formatCount(hint.dropPoints, "point")} lower — but also ${rise} warmer.`;
+}
+
+export function describeWarning(
+  warning: NonNullable<ReadingHints["warning"]>,
+  formatters: Formatters,
+): ActionDescription {
+  if (warning.type === "stalled") {
+    return { ...STALL_NOTICE, headline: "Stalled", summary: DISH_AND_LID_ADVICE };
+  }
+  const { dropPoints, readingCount, situation, temperatureHint } = warning;
+  const advice =
+    temperatureHint && situation === "dryHumidifier"
+      ? {
+          summary: "But it is also warmer: measure again first.",
+          body: `The last one is ${describeTemperatureHint(temperatureHint, formatters)} ${TEMPERATURE_HINT_ADVICE}`,
+        }
+      : FALLING_ADVICE[situation];
+  return {
+    ...advice,
+    tone: "warning",
+    icon: "trending-down",
+    headline: "Falling",
+    title: `Down ${formatCount(dropPoints, "point")} over ${formatCount(readingCount, "reading")}`,
+  };
+}
