@@ -1,0 +1,123 @@
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { ActionBar } from "@/components/ui/ActionBar";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { FieldRow } from "@/components/ui/FieldRow";
+import { Screen } from "@/components/ui/Screen";
+import { NumberField } from "@/components/ui/TextField";
+import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import { classifyOffset, getSaltTestEnd, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
+import { calibrationFormSchema, type CalibrationInput } from "@/domain/forms";
+import type { HumidorOverview } from "@/domain/records";
+import { useAction } from "@/hooks/useAction";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppDispatch } from "@/hooks/useStore";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { resetCalibration, saveCalibration } from "@/store/calibration/thunks";
+import { formatOffset } from "@/utils/format";
+import { showToast } from "@/utils/toast";
+
+import { EarlierCalibrations } from "./EarlierCalibrations";
+import { LARGE_OFFSET_WARNING, OffsetResult } from "./OffsetResult";
+import { SaltTestCard } from "./SaltTestCard";
+import { SaltTestGuide } from "./SaltTestGuide";
+
+export function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
+  const dispatch = useAppDispatch();
+  const now = useCurrentTime();
+  const { runAction, confirmSuccess, isPending } = useAction();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const { control, handleSubmit, isSaved, markSaved } = useValidatedForm(calibrationFormSchema, {
+    referenceRh: String(SALT_TEST_REFERENCE_RH),
+    displayedRh: "",
+  });
+  // Before there is a result to enter, a keyboard would only cover the instructions.
+  const hasResult = !!humidor.saltTestStartedAt && getSaltTestEnd(humidor.saltTestStartedAt) <= now;
+
+  function returnToDetail() {
+    markSaved();
+    router.dismissTo(`/humidors/${humidor.id}`);
+  }
+
+  async function saveResult(input: CalibrationInput) {
+    const offset = await dispatch(saveCalibration(humidor.id, input));
+    const message = `Offset ${formatOffset(offset)} saved.`;
+    if (classifyOffset(offset) === "large") {
+      confirmSuccess();
+      showToast("warning", `${message} ${LARGE_OFFSET_WARNING}`);
+    } else {
+      confirmSuccess(`${message} It applies to every new reading.`);
+    }
+    returnToDetail();
+  }
+  const submitForm = handleSubmit((input) => runAction(() => saveResult(input)));
+
+  async function resetOffset() {
+    await dispatch(resetCalibration(humidor.id));
+    showToast("success", "New readings are saved as they are displayed.");
+    returnToDetail();
+  }
+
+  const resetButton = (
+    <Button
+      label="No test / reset"
+      variant="text"
+      disabled={isPending}
+      onPress={() => (humidor.offset === 0 ? runAction(resetOffset) : setIsConfirmingReset(true))}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title="Calibration"
+          subtitle={`${humidor.name} · ${humidor.hygrometerType} hygrometer`}
+        />
+      }
+      footer={
+        <ActionBar secondary={resetButton}>
+          <Button label="Save" disabled={isPending} onPress={submitForm} />
+        </ActionBar>
+      }
+    >
+      <SaltTestCard humidor={humidor} />
+      <Card>
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="referenceRh"
+            dependentField="displayedRh"
+            label="Reference"
+            unit="%"
+          />
+          <NumberField
+            control={control}
+            name="displayedRh"
+            label="Hygrometer shows"
+            unit="%"
+            autoFocus={hasResult}
+          />
+        </FieldRow>
+        <OffsetResult control={control} humidor={humidor} />
+      </Card>
+      <SaltTestGuide />
+      <EarlierCalibrations humidorId={humidor.id} />
+      <UnsavedChangesGuard control={control} isSaved={isSaved} />
+      {isConfirmingReset && (
+        <ConfirmSheet
+          icon="refresh"
+          title="Reset the offset to 0?"
+          body={`New readings will no longer be corrected by ${formatOffset(humidor.offset)}. Saved readings stay as they are.`}
+          confirmLabel="Reset"
+          onConfirm={resetOffset}
+          onClose={() => setIsConfirmingReset(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { HistoryRow } from "@/components/care/HistoryRow";
+import { Figure } from "@/components/ui/Figure";
+import { QueryStatus } from "@/components/ui/QueryStatus";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useFormatters } from "@/context/FormattersContext";
+import { classifyOffset } from "@/domain/calibration";
+import type { Calibration } from "@/domain/records";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useHistory } from "@/hooks/useQuery";
+import { formatCount, formatOffset, joinDetails } from "@/utils/format";
+
+function describeDrift(calibration: Calibration, previous: Calibration | undefined): string {
+  if (!previous) return "first test";
+  const driftPoints = Math.abs(calibration.offset - previous.offset);
+  return driftPoints === 0 ? "no drift" : `drifted ${formatCount(driftPoints, "point")}`;
+}
+
+export function EarlierCalibrations({ humidorId }: { humidorId: string }) {
+  const { formatDate } = useFormatters();
+  const now = useCurrentTime();
+  const query = useHistory("calibrations", { humidorId });
+  if (!query.data?.length) return <QueryStatus query={query} subject="earlier tests" />;
+
+  const calibrations = [...query.data].reverse();
+  return (
+    <>
+      <SectionHeading title="Earlier tests" />
+      {calibrations.map((calibration, index) => {
+        const { id, offset, displayedRh, referenceRh, testedAt } = calibration;
+        const isLarge = classifyOffset(offset) === "large";
+        return (
+          <HistoryRow
+            key={id}
+            stripeColor={isLarge ? "warning" : "success"}
+            leading={<Figure value={formatOffset(offset)} />}
+            title={formatDate(testedAt, now)}
+            subtitle={joinDetails(
+              `Showed ${displayedRh} at ${referenceRh}%`,
+              describeDrift(calibration, calibrations[index + 1]),
+            )}
+            badge={isLarge ? { tone: "warning", icon: "alert-circle", label: "Large" } : undefined}
+          />
+        );
+      })}
+    </>
+  );
+}

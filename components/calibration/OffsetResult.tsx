@@ -1,0 +1,109 @@
+import { type Control, useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Notice, type NoticeContent } from "@/components/ui/Notice";
+import { useFormatters } from "@/context/FormattersContext";
+import {
+  calculateOffset,
+  classifyOffset,
+  correctHumidity,
+  type OffsetClass,
+} from "@/domain/calibration";
+import { type CalibrationInput, parseHumidity } from "@/domain/forms";
+import { OFFSET_LIMITS } from "@/domain/limits";
+import type { Humidor } from "@/domain/records";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { layout } from "@/styles/layout";
+import { formatOffset } from "@/utils/format";
+
+import { OffsetDial } from "./OffsetDial";
+
+const SAMPLE_RAW_RH = 62;
+
+export const LARGE_OFFSET_WARNING =
+  "This offset is larger than typical; repeat the test or replace the hygrometer.";
+
+const OFFSET_NOTICES: Record<OffsetClass, NoticeContent | null> = {
+  typical: null,
+  large: {
+    tone: "warning",
+    icon: "alert-circle",
+    title: "Check this result",
+    body: LARGE_OFFSET_WARNING,
+  },
+  rejected: {
+    tone: "danger",
+    icon: "close-circle",
+    title: "Too far off to correct",
+    body: `An offset beyond ±${OFFSET_LIMITS.max} cannot be saved. Repeat the test or replace the hygrometer.`,
+  },
+};
+
+function OffsetHeadline({ title, caption }: { title: string; caption: string | null }) {
+  return (
+    <View>
+      <AppText variant="numberLarge" isCentered>
+        {title}
+      </AppText>
+      {caption && (
+        <AppText variant="small" color="textMuted" isCentered>
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function CurrentOffset({ humidor: { offset, offsetCalibratedAt } }: { humidor: Humidor }) {
+  const { formatDate } = useFormatters();
+  const now = useCurrentTime();
+  return offsetCalibratedAt ? (
+    <OffsetHeadline
+      title={`Currently ${formatOffset(offset)}`}
+      caption={`Tested on ${formatDate(offsetCalibratedAt, now)}. A new result replaces it.`}
+    />
+  ) : (
+    <OffsetHeadline title="Not tested" caption="Readings are saved as they are displayed." />
+  );
+}
+
+function NewOffset({ offset }: { offset: number }) {
+  const offsetClass = classifyOffset(offset);
+  const notice = OFFSET_NOTICES[offsetClass];
+  const sample = `A displayed ${SAMPLE_RAW_RH} will be saved as ${correctHumidity(SAMPLE_RAW_RH, offset)}.`;
+  return (
+    <>
+      <OffsetHeadline
+        title={`Offset ${formatOffset(offset)}`}
+        caption={offsetClass === "rejected" ? null : sample}
+      />
+      {notice && <Notice {...notice} />}
+    </>
+  );
+}
+
+interface OffsetResultProps {
+  control: Control<Record<keyof CalibrationInput, string>, unknown, CalibrationInput>;
+  humidor: Humidor;
+}
+
+/** Ignores a single digit, which is a number still being typed. */
+function parseCompleteHumidity(text: string): number | null {
+  return text.trim().length < 2 ? null : parseHumidity(text);
+}
+
+export function OffsetResult({ control, humidor }: OffsetResultProps) {
+  const referenceRh = parseCompleteHumidity(useWatch({ control, name: "referenceRh" }));
+  const displayedRh = parseCompleteHumidity(useWatch({ control, name: "displayedRh" }));
+  return (
+    <View aria-live="polite" style={layout.stack}>
+      <OffsetDial referenceRh={referenceRh} displayedRh={displayedRh} range={humidor} />
+      {referenceRh === null || displayedRh === null ? (
+        <CurrentOffset humidor={humidor} />
+      ) : (
+        <NewOffset offset={calculateOffset(referenceRh, displayedRh)} />
+      )}
+    </View>
+  );
+}

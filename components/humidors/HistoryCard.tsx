@@ -1,0 +1,104 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { HumidityChart } from "@/components/charts/HumidityChart";
+import { TASK_ICONS } from "@/components/tasks/taskIcons";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Figure, FigureRow } from "@/components/ui/Figure";
+import { Icon } from "@/components/ui/Icon";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Toggle } from "@/components/ui/Toggle";
+import { useFormatters } from "@/context/FormattersContext";
+import {
+  calculateStatistics,
+  getWindowStart,
+  LONGEST_WINDOW_DAYS,
+  type ReadingStatistics,
+} from "@/domain/history";
+import type { Humidor } from "@/domain/records";
+import type { YearHistory } from "@/store/history/yearHistory";
+import { layout } from "@/styles/layout";
+import { spacing } from "@/styles/metrics";
+
+const DEFAULT_WINDOW_DAYS = 30;
+const WINDOW_OPTIONS = [
+  { value: 7, label: "7 d" },
+  { value: DEFAULT_WINDOW_DAYS, label: "30 d" },
+  { value: 90, label: "90 d" },
+  { value: LONGEST_WINDOW_DAYS, label: "1 y" },
+];
+
+function StatisticsRow({ statistics }: { statistics: ReadingStatistics | null }) {
+  const readingCount = statistics?.readingCount ?? 0;
+  const unit = statistics ? "%" : undefined;
+  return (
+    <FigureRow>
+      <Figure value={statistics?.inRangePercent ?? "—"} unit={unit} caption="in range" />
+      <Figure value={readingCount} caption={readingCount === 1 ? "reading" : "readings"} />
+      <Figure value={statistics?.averageRh ?? "—"} unit={unit} caption="average" />
+      <Figure
+        value={statistics ? `${statistics.lowestRh}–${statistics.highestRh}` : "—"}
+        caption="low–high"
+      />
+    </FigureRow>
+  );
+}
+
+interface HistoryCardProps {
+  humidor: Humidor;
+  history: YearHistory;
+  now: Date;
+}
+
+export function HistoryCard({ humidor, history, now }: HistoryCardProps) {
+  const { temperatureUnit } = useFormatters();
+  const [windowDays, setWindowDays] = useState(DEFAULT_WINDOW_DAYS);
+  const [isTemperatureOn, setIsTemperatureOn] = useState(false);
+
+  const start = getWindowStart(now, windowDays);
+  const readings = history.readings.filter((reading) => reading.takenAt >= start);
+  const hasTemperatureLine = readings.filter((reading) => reading.tempC !== null).length >= 2;
+  const markers = history.completions
+    .filter((completion) => completion.completedAt >= start)
+    .map(({ id, kind, completedAt }) => ({ id, timestamp: completedAt, icon: TASK_ICONS[kind] }));
+
+  return (
+    <Card>
+      <SegmentedControl
+        label="Period"
+        options={WINDOW_OPTIONS}
+        value={windowDays}
+        onChange={setWindowDays}
+      />
+      <HumidityChart
+        readings={readings}
+        range={humidor}
+        height={176}
+        start={start}
+        end={now.toISOString()}
+        markers={markers}
+        showsTemperature={hasTemperatureLine && isTemperatureOn}
+        emptyMessage="No readings in this period"
+      />
+      <StatisticsRow statistics={calculateStatistics(readings, humidor)} />
+      {hasTemperatureLine && (
+        <View style={[layout.row, styles.temperatureRow]}>
+          <Icon name="thermometer-outline" color="accent" />
+          <AppText aria-hidden variant="small" color="textMuted" style={layout.fill}>
+            Show temperature (°{temperatureUnit})
+          </AppText>
+          <Toggle
+            label="Show temperature"
+            isOn={isTemperatureOn}
+            onPress={() => setIsTemperatureOn(!isTemperatureOn)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  temperatureRow: { gap: spacing.sm, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { StatusBadge } from "@/components/ui/StatusBadge";
+import { WoodPanel } from "@/components/ui/WoodPanel";
+import { getDisplayedRange } from "@/domain/calibration";
+import type { Humidor, HumidorOverview } from "@/domain/records";
+import { layout } from "@/styles/layout";
+import { radius, spacing } from "@/styles/metrics";
+import { formatRange, joinDetails } from "@/utils/format";
+
+import { LatestReading, useLatestSummary } from "./LatestReading";
+
+function describeHygrometer(humidor: Humidor): string {
+  const instrument = humidor.hygrometerType === "analog" ? "dial" : "display";
+  if (humidor.offset !== 0) {
+    return `your ${instrument} should show ${formatRange(getDisplayedRange(humidor))}`;
+  }
+  return humidor.offsetCalibratedAt ? `your ${instrument} reads true` : "hygrometer not tested";
+}
+
+export function HumidorHero({ overview }: { overview: HumidorOverview }) {
+  const { humidor } = overview;
+  const latest = useLatestSummary(overview);
+  return (
+    <WoodPanel color={humidor.cardColor} style={styles.panel}>
+      <View style={layout.spreadRow}>
+        <LatestReading summary={latest} />
+        {latest && (
+          <View style={styles.status}>
+            <StatusBadge {...latest.status} />
+            <AppText variant="caption" color="onDark">
+              {latest.age}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText variant="caption" color="onDark">
+        {joinDetails(`Target ${formatRange(humidor)}%`, describeHygrometer(humidor))}
+      </AppText>
+    </WoodPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.lg, paddingTop: spacing.sm, borderRadius: radius.card },
+  status: { alignItems: "center", gap: spacing.xs },
+});

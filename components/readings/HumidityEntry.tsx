@@ -1,0 +1,112 @@
+import { type Control, useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { RANGE_STATUSES } from "@/components/humidors/rangeStatus";
+import { AppText } from "@/components/ui/AppText";
+import { BareInput } from "@/components/ui/BareInput";
+import { Card } from "@/components/ui/Card";
+import { FieldError } from "@/components/ui/FieldError";
+import { Inset } from "@/components/ui/Inset";
+import { StatusBadge } from "@/components/ui/StatusBadge";
+import { correctHumidity } from "@/domain/calibration";
+import { parseHumidity, type ReadingFields, type ReadingInput } from "@/domain/forms";
+import { getRangeDistance, getRangeStatus } from "@/domain/history";
+import type { TargetRange } from "@/domain/records";
+import { useColors } from "@/hooks/useColors";
+import { spacing } from "@/styles/metrics";
+import { fontFamilies } from "@/styles/typography";
+import { formatOffset, formatRange } from "@/utils/format";
+
+export type ReadingControl = Control<ReadingFields, unknown, ReadingInput>;
+
+interface HumidityEntryProps {
+  control: ReadingControl;
+  offset: number;
+  range: TargetRange;
+}
+
+function CorrectionPreview({
+  rawRh,
+  offset,
+  range,
+}: {
+  rawRh: number;
+  offset: number;
+  range: TargetRange;
+}) {
+  const correctedRh = correctHumidity(rawRh, offset);
+  const rangeStatus = getRangeStatus(correctedRh, range);
+  const status = RANGE_STATUSES[rangeStatus];
+  const distanceLabel = `${getRangeDistance(correctedRh, range)} ${rangeStatus} your range`;
+  return (
+    <>
+      <AppText isCentered>
+        Displayed {rawRh} → <AppText variant="bodyStrong">saved {correctedRh}</AppText> (offset{" "}
+        {formatOffset(offset)})
+      </AppText>
+      <StatusBadge {...status} label={rangeStatus === "inRange" ? status.label : distanceLabel} />
+    </>
+  );
+}
+
+/** The humidity field with its live preview. Typing renders only this card. */
+export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
+  const colors = useColors();
+  const {
+    field: { value, onChange, onBlur, ref: registerInput },
+    fieldState: { error },
+  } = useController({ control, name: "rawRh" });
+  const rawRh = parseHumidity(value);
+
+  return (
+    <Card contentStyle={styles.card}>
+      <AppText variant="small" color="textMuted" isCentered>
+        What does the hygrometer show?
+      </AppText>
+      <View style={[styles.inputRow, { borderColor: error ? colors.danger : colors.primary }]}>
+        <BareInput
+          ref={registerInput}
+          aria-label="Humidity"
+          variant="numberDisplay"
+          keyboardType="decimal-pad"
+          autoFocus
+          selectTextOnFocus
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          style={[styles.input, value.length > 2 && styles.wideInput]}
+        />
+        <AppText aria-hidden variant="number" style={styles.unit}>
+          %
+        </AppText>
+      </View>
+      <FieldError message={error?.message} isCentered />
+      <Inset aria-live="polite" style={styles.preview}>
+        {rawRh === null ? (
+          <AppText variant="small" color="textMuted" isCentered>
+            {offset === 0
+              ? `Your target is ${formatRange(range)}%.`
+              : `Enter the number as it is shown.\nYour offset of ${formatOffset(offset)} is applied for you.`}
+          </AppText>
+        ) : (
+          <CorrectionPreview rawRh={rawRh} offset={offset} range={range} />
+        )}
+      </Inset>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  inputRow: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    alignSelf: "center",
+    paddingRight: spacing.lg,
+    borderBottomWidth: 3,
+  },
+  input: { width: 104, textAlign: "right" },
+  wideInput: { width: 156 },
+  unit: { fontFamily: fontFamilies.regular, paddingLeft: spacing.xs, paddingBottom: spacing.sm },
+  preview: { minHeight: 80, marginTop: spacing.xs, alignItems: "center", justifyContent: "center" },
+});

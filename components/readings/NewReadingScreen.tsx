@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { HumidorChips } from "@/components/humidors/HumidorChips";
+import { ActionBar } from "@/components/ui/ActionBar";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import type { ReadingInput } from "@/domain/forms";
+import { findNextUnread } from "@/domain/humidorOrder";
+import type { ReadingHints } from "@/domain/recommendedAction";
+import type { HumidorOverview } from "@/domain/records";
+import { useAction } from "@/hooks/useAction";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectOverviews } from "@/store/humidors/selectors";
+import { addReading } from "@/store/readings/thunks";
+import { goHome } from "@/utils/navigation";
+
+import { HintSheet } from "./HintSheet";
+import { HumidityEntry } from "./HumidityEntry";
+import { ReadingConditions } from "./ReadingConditions";
+import { useReadingForm } from "./useReadingForm";
+
+export function NewReadingScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
+  const dispatch = useAppDispatch();
+  const { runAction, confirmSuccess, isPending } = useAction();
+  const { control, handleSubmit, reset, setFocus, isSaved, markSaved } = useReadingForm();
+  const [sheet, setSheet] = useState<{ hints: ReadingHints; nextHumidorId?: string } | null>(null);
+  const nextUnread = findNextUnread(useAppSelector(selectOverviews), humidor.id, useCurrentTime());
+
+  function continueAfterSave(nextHumidorId?: string) {
+    setSheet(null);
+    if (nextHumidorId) {
+      router.setParams({ humidorId: nextHumidorId });
+      setFocus("rawRh");
+      reset();
+    } else {
+      markSaved();
+      goHome();
+    }
+  }
+
+  async function saveReading(input: ReadingInput, nextHumidorId?: string) {
+    const { reading, hints } = await dispatch(addReading(humidor.id, input));
+    if (hints) {
+      confirmSuccess();
+      setSheet({ hints, nextHumidorId });
+    } else {
+      confirmSuccess(`Saved ${reading.correctedRh}% for ${humidor.name}`);
+      continueAfterSave(nextHumidorId);
+    }
+  }
+
+  function submitForm(nextHumidorId?: string) {
+    return handleSubmit((input) => runAction(() => saveReading(input, nextHumidorId)))();
+  }
+
+  const saveAndNextButton = nextUnread && (
+    <Button
+      label="Save and next"
+      variant="surface"
+      disabled={isPending}
+      onPress={() => submitForm(nextUnread.humidor.id)}
+    />
+  );
+
+  return (
+    <Screen
+      header={<BackHeader title="New reading" subtitle={humidor.name} />}
+      footer={
+        <ActionBar secondary={saveAndNextButton}>
+          <Button label="Save" disabled={isPending} onPress={() => submitForm()} />
+        </ActionBar>
+      }
+    >
+      <HumidorChips
+        humidorId={humidor.id}
+        onChange={(humidorId) => router.setParams({ humidorId })}
+      />
+      <HumidityEntry control={control} offset={humidor.offset} range={humidor} />
+      <ReadingConditions control={control} />
+      <UnsavedChangesGuard control={control} isSaved={() => sheet !== null || isSaved()} />
+      {sheet && (
+        <HintSheet
+          hints={sheet.hints}
+          onDismiss={() => continueAfterSave(sheet.nextHumidorId)}
+          onSoak={() => router.replace(`/soak?humidorId=${humidor.id}`)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { FieldRow } from "@/components/ui/FieldRow";
+import { PickerField } from "@/components/ui/PickerField";
+import { TextField } from "@/components/ui/TextField";
+import { Touchable } from "@/components/ui/Touchable";
+import { useFormatters } from "@/context/FormattersContext";
+import { toggleSign } from "@/domain/numbers";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { radius } from "@/styles/metrics";
+
+import type { ReadingControl } from "./HumidityEntry";
+
+function TemperatureField({ control }: { control: ReadingControl }) {
+  const { temperatureUnit } = useFormatters();
+  const { value, onChange } = useController({ control, name: "tempC" }).field;
+  // The decimal keypad has no minus key.
+  const signButton = (
+    <Touchable
+      label="Change sign"
+      onPress={() => onChange(toggleSign(value))}
+      style={styles.signButton}
+    >
+      <AppText variant="title" color="primary">
+        ±
+      </AppText>
+    </Touchable>
+  );
+  return (
+    <TextField
+      control={control}
+      name="tempC"
+      label="Temperature"
+      keyboardType="decimal-pad"
+      placeholder={`°${temperatureUnit}, optional`}
+      unit={`°${temperatureUnit}`}
+      accessory={signButton}
+    />
+  );
+}
+
+function TimeField({ control }: { control: ReadingControl }) {
+  const { formatDateTime } = useFormatters();
+  const now = useCurrentTime();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: "takenAt" });
+  return (
+    <PickerField
+      mode="datetime"
+      label="When"
+      value={value ?? now}
+      valueText={value ? formatDateTime(value, now) : "Now"}
+      maximumDate={now}
+      onChange={onChange}
+      error={error?.message}
+    />
+  );
+}
+
+export function ReadingConditions({ control }: { control: ReadingControl }) {
+  return (
+    <Card>
+      <FieldRow>
+        <TemperatureField control={control} />
+        <TimeField control={control} />
+      </FieldRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  signButton: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+});

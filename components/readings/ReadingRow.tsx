@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RANGE_STATUSES } from "@/components/humidors/rangeStatus";
+import { AppText } from "@/components/ui/AppText";
+import { Figure } from "@/components/ui/Figure";
+import { Icon } from "@/components/ui/Icon";
+import { StatusBadge } from "@/components/ui/StatusBadge";
+import { StripedCard } from "@/components/ui/StripedCard";
+import { Touchable } from "@/components/ui/Touchable";
+import { useFormatters } from "@/context/FormattersContext";
+import { getRangeStatus } from "@/domain/history";
+import type { Reading, TargetRange } from "@/domain/records";
+import { layout } from "@/styles/layout";
+import { spacing } from "@/styles/metrics";
+import { TONES } from "@/styles/palettes";
+import { joinDetails } from "@/utils/format";
+
+import { DeleteReadingSheet } from "./DeleteReadingSheet";
+
+interface ReadingRowProps {
+  reading: Reading;
+  range: TargetRange;
+  now: Date;
+}
+
+export const ReadingRow = memo(function ReadingRow({ reading, range, now }: ReadingRowProps) {
+  const { formatDateTime, formatTemperature } = useFormatters();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const rangeStatus = getRangeStatus(reading.correctedRh, range);
+  const status = RANGE_STATUSES[rangeStatus];
+  const time = formatDateTime(reading.takenAt, now);
+  const details = joinDetails(
+    formatTemperature(reading.tempC),
+    `displayed ${reading.rawRh}`,
+    reading.duringSeasoning && "seasoning",
+  );
+  const editReading = () => router.navigate(`/readings/${reading.id}`);
+
+  return (
+    <StripedCard
+      stripeColor={TONES[status.tone].color}
+      onEdit={editReading}
+      onDelete={() => setIsConfirming(true)}
+    >
+      <Touchable
+        label={joinDetails("Edit reading", `${reading.correctedRh}%`, status.label, time)}
+        accessibilityHint={details}
+        onPress={editReading}
+        style={[layout.row, styles.row]}
+      >
+        <Figure value={reading.correctedRh} unit="%" />
+        <View style={[layout.spreadRow, layout.fill]}>
+          <View style={layout.shrink}>
+            <AppText variant="bodyStrong">{time}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {details}
+            </AppText>
+          </View>
+          {rangeStatus !== "inRange" && (
+            <StatusBadge {...status} label={rangeStatus === "below" ? "Low" : "High"} />
+          )}
+        </View>
+        <Icon name="pencil" size={18} color="primary" />
+      </Touchable>
+      {isConfirming && (
+        <DeleteReadingSheet reading={reading} onClose={() => setIsConfirming(false)} />
+      )}
+    </StripedCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.md },
+});
