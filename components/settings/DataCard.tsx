@@ -1,0 +1,85 @@
+import { useState } from "react";
+
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { useAction } from "@/hooks/useAction";
+import { useAppDispatch } from "@/hooks/useStore";
+import { deleteAllData, exportAllData, exportReadingsCsv } from "@/store/data/thunks";
+import { goHome } from "@/utils/navigation";
+import { showToast } from "@/utils/toast";
+
+import { useStoredContents } from "./dataSummary";
+import { ProgressSheet, useProgress } from "./ProgressSheet";
+import { RestoreFlow } from "./RestoreFlow";
+
+export function DataCard() {
+  const dispatch = useAppDispatch();
+  const storedContents = useStoredContents();
+  const { runAction, isPending } = useAction();
+  const { progress, trackProgress } = useProgress();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function runExport(createExport: typeof exportAllData) {
+    return runAction(
+      () =>
+        trackProgress("Preparing your export…", (onProgress) => dispatch(createExport(onProgress))),
+      "Could not export your data. Please try again.",
+    );
+  }
+
+  async function deleteData() {
+    const { isPurged } = await dispatch(deleteAllData());
+    if (isPurged) {
+      showToast("success", "All data deleted");
+      goHome();
+    } else {
+      showToast(
+        "error",
+        "Your data is deleted, but traces of it could not be cleared. Delete all data again.",
+      );
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="share-outline"
+          title="Export all data"
+          subtitle={storedContents ?? "No humidors yet"}
+          disabled={isPending}
+          onPress={() => runExport(exportAllData)}
+        />
+        <RestoreFlow
+          renderTrigger={(triggerProps) => (
+            <ListRow icon="download-outline" title="Restore from an export" {...triggerProps} />
+          )}
+        />
+        <ListRow
+          icon="grid-outline"
+          title="Export readings as CSV"
+          disabled={isPending}
+          onPress={() => runExport(exportReadingsCsv)}
+        />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="Delete all data"
+          titleColor="danger"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </RowGroup>
+      {progress && <ProgressSheet {...progress} />}
+      {isConfirmingDelete && (
+        <ConfirmSheet
+          title="Delete all data?"
+          body="Every humidor, reading, reminder and setting is removed from this phone. This cannot be undone, so export first if you may want them back."
+          confirmLabel="Delete everything"
+          onConfirm={deleteData}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import { type ExportFile, InvalidExportError } from "@/domain/exportFile";
+import { useAction } from "@/hooks/useAction";
+import { useAppDispatch } from "@/hooks/useStore";
+import { pickExportFile, restoreData } from "@/store/data/thunks";
+
+import { describeContents } from "./dataSummary";
+import { ProgressSheet, useProgress } from "./ProgressSheet";
+import { RestoreSheet } from "./RestoreSheet";
+
+interface RestoreFlowProps {
+  renderTrigger: (props: { disabled: boolean; onPress: () => void }) => ReactNode;
+}
+
+/** Picks and validates an export, asks, then replaces all data with it. */
+export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
+  const dispatch = useAppDispatch();
+  const picking = useAction();
+  const restoring = useAction();
+  const { progress, trackProgress } = useProgress();
+  const [file, setFile] = useState<ExportFile | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+
+  async function pickFile() {
+    try {
+      setFile(await trackProgress("Checking the file…", () => dispatch(pickExportFile())));
+    } catch (error) {
+      if (!(error instanceof InvalidExportError)) throw error;
+      setRefusal(error.userMessage);
+    }
+  }
+
+  async function restoreFile(data: ExportFile) {
+    setFile(null);
+    await trackProgress("Restoring your data…", (onProgress) =>
+      dispatch(restoreData(data, onProgress)),
+    );
+    restoring.confirmSuccess(
+      `Restored ${describeContents(data.humidors.length, data.readings.length)}`,
+    );
+  }
+
+  return (
+    <>
+      {renderTrigger({
+        disabled: picking.isPending,
+        onPress: () =>
+          picking.runAction(pickFile, "Could not read that file. Nothing was changed."),
+      })}
+      {progress && <ProgressSheet {...progress} />}
+      {file && (
+        <RestoreSheet
+          file={file}
+          onConfirm={() =>
+            restoring.runAction(() => restoreFile(file), "Could not restore. Nothing was changed.")
+          }
+          onClose={() => setFile(null)}
+        />
+      )}
+      {refusal && (
+        <Sheet
+          icon="document"
+          tone="danger"
+          title="This file cannot be restored"
+          onDismiss={() => setRefusal(null)}
+        >
+          <AppText color="textMuted">{refusal} Nothing was changed.</AppText>
+          <Button label="OK" onPress={() => setRefusal(null)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Sheet } from "@/components/ui/Sheet";
+import { useFormatters } from "@/context/FormattersContext";
+import type { ExportFile } from "@/domain/exportFile";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+
+import { describeContents, useStoredContents } from "./dataSummary";
+
+interface RestoreSheetProps {
+  file: ExportFile;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function RestoreSheet({ file, onConfirm, onClose }: RestoreSheetProps) {
+  const { formatDate } = useFormatters();
+  const exportDate = formatDate(file.exportedAt, useCurrentTime());
+  const storedContents = useStoredContents();
+  const names = file.humidors.map((humidor) => humidor.name).join(", ");
+  return (
+    <Sheet icon="download-outline" tone="primary" title="Restore this export?" onDismiss={onClose}>
+      <Notice
+        tone="primary"
+        icon="document"
+        title={describeContents(file.humidors.length, file.readings.length)}
+        body={names ? `Exported on ${exportDate}: ${names}.` : `Exported on ${exportDate}.`}
+      />
+      {storedContents && (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          title={`Replaces ${storedContents}`}
+          body="Everything now on this phone is replaced, reminders and settings too. This cannot be undone."
+        />
+      )}
+      <Button label="Restore" tone={storedContents ? "danger" : "primary"} onPress={onConfirm} />
+      <Button label="Cancel" variant="text" onPress={onClose} />
+    </Sheet>
+  );
+}
