@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+
+import { MainHeader } from "@/components/shell/MainHeader";
+import { HumidorTasks } from "@/components/tasks/HumidorTasks";
+import { ReminderNotices } from "@/components/tasks/ReminderNotices";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListScreen } from "@/components/ui/Screen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectHumidors } from "@/store/humidors/selectors";
+
+export default function RemindersRoute() {
+  const humidors = useAppSelector(selectHumidors);
+  const addTaskButton = humidors.length > 0 && (
+    <Button
+      label="Add task"
+      icon="add"
+      shape="pill"
+      onPress={() => router.navigate("/tasks/new")}
+    />
+  );
+  return (
+    <ListScreen
+      header={<MainHeader />}
+      data={humidors}
+      renderItem={({ item }) => <HumidorTasks humidor={item} />}
+      initialNumToRender={2}
+    >
+      <SectionHeading title="Reminders" action={addTaskButton} />
+      <ReminderNotices />
+      {humidors.length === 0 && (
+        <EmptyState
+          icon="alarm"
+          title="No reminders yet"
+          body="Each humidor comes with four: a reading, a refill, a cleaning and a hygrometer check."
+          action={
+            <Button
+              label="Add humidor"
+              icon="add"
+              shape="pill"
+              onPress={() => router.navigate("/humidors/new")}
+            />
+          }
+        />
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+
+import { DataCard } from "@/components/settings/DataCard";
+import { PreferencesCard } from "@/components/settings/PreferencesCard";
+import { MainHeader } from "@/components/shell/MainHeader";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+
+export default function SettingsRoute() {
+  return (
+    <Screen header={<MainHeader />}>
+      <SectionHeading title="Settings" />
+      <PreferencesCard />
+      <SectionHeading title="Your data" />
+      <DataCard />
+      <Card isFlush>
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="About and privacy"
+          onPress={() => router.navigate("/about")}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
+
+export default function NotFoundRoute() {
+  return <NotFoundScreen subject="Page" />;
+}

@@ -1,0 +1,43 @@
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { SoakAlerts } from "@/components/soak/SoakAlerts";
+import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
+import { useNotificationResponses } from "@/hooks/useNotificationResponses";
+import { useNotificationSync } from "@/hooks/useNotificationSync";
+import type { AppTheme } from "@/styles/theme";
+
+/** Puts Home below a screen that a link opens, so that "Back" has somewhere to go. */
+export const unstable_settings = { anchor: "(drawer)" };
+
+export default function RootLayout() {
+  const { dark, palette } = useTheme<AppTheme>();
+  const isMotionReduced = useReducedMotion();
+  useNotificationSync();
+  useNotificationResponses();
+
+  const colors = {
+    primary: palette.primary,
+    background: palette.background,
+    card: palette.surface,
+    text: palette.text,
+    border: palette.divider,
+    notification: palette.danger,
+  };
+
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, dark, colors }}>
+      <Stack
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "fade" : "default",
+          // A back swipe from anywhere, the default since iOS 26, would take the chart's drag.
+          fullScreenGestureEnabled: false,
+        }}
+      />
+      <SoakAlerts />
+    </ThemeProvider>
+  );
+}

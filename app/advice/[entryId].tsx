@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { AdviceMarkdown } from "@/components/advice/AdviceMarkdown";
+import { Disclaimer } from "@/components/advice/Disclaimer";
+import { EntryCover } from "@/components/advice/EntryCover";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Card } from "@/components/ui/Card";
+import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
+import { Screen } from "@/components/ui/Screen";
+import { ADVICE_ENTRIES } from "@/content/adviceEntries";
+
+export default function AdviceEntryRoute() {
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const entry = ADVICE_ENTRIES.find(({ id }) => id === entryId);
+  if (!entry) return <NotFoundScreen subject="Article" />;
+  return (
+    <Screen header={<BackHeader title="Advice" />}>
+      <EntryCover entry={entry} isHeading />
+      <Card>
+        <AdviceMarkdown body={entry.body} />
+      </Card>
+      <Disclaimer />
+    </Screen>
+  );
+}

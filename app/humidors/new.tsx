@@ -1,0 +1,5 @@
+import { HumidorFormScreen } from "@/components/humidors/HumidorFormScreen";
+
+export default function AddHumidorRoute() {
+  return <HumidorFormScreen />;
+}

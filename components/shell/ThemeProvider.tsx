@@ -1,0 +1,33 @@
+import { Ionicons } from "@react-native-vector-icons/ionicons";
+import { StatusBar } from "expo-status-bar";
+import { type ComponentProps, type ReactNode, useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+
+import type { IconName } from "@/components/ui/Icon";
+import { useServices } from "@/context/ServicesContext";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectThemeMode } from "@/store/settings/slice";
+import { darkTheme, lightTheme } from "@/styles/theme";
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
+  icon: ({ name, size, color }) => <Ionicons name={name as IconName} size={size} color={color} />,
+};
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { display } = useServices();
+  const mode = useAppSelector(selectThemeMode);
+  const systemScheme = useColorScheme();
+  const theme = (mode === "system" ? systemScheme : mode) === "dark" ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    display.applyTheme(mode, theme.palette.background);
+  }, [display, mode, theme]);
+
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <StatusBar style={theme.dark ? "light" : "dark"} />
+      {children}
+    </PaperProvider>
+  );
+}
