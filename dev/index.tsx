@@ -1,0 +1,47 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
+
+import { App } from "@/App";
+import { systemClock } from "@/services/clock";
+import { getLocalePreferences } from "@/services/device/locale";
+import type { Services } from "@/services/types";
+
+import "./phoneFrame.css";
+import { getPreviewOption } from "./previewOptions";
+import { createPreviewRepository } from "./previewRepository";
+import { PreviewDateTimeInput } from "./standIns/DateTimeInput";
+import { previewFileService } from "./standIns/files";
+import { createPreviewNotifications } from "./standIns/notifications";
+
+const scenario = getPreviewOption("scenario");
+const notifications = createPreviewNotifications({
+  isPermissionDenied: getPreviewOption("permission") === "denied",
+});
+// A scenario's reminders are already on, so its owner has answered the prompt.
+if (scenario) void notifications.requestPermission();
+
+const services: Services = {
+  repository: createPreviewRepository(scenario),
+  notifications,
+  haptics: { playFeedback: (feedback) => console.info(`Haptic feedback: ${feedback}`) },
+  files: previewFileService,
+  systemSettings: {
+    openAppSettings: async () => window.alert("On a phone, this opens the app’s system settings."),
+    openExactAlarmSettings: null,
+  },
+  display: {
+    hideSplashScreen: () => {},
+    applyTheme: (mode) => {
+      document.documentElement.style.colorScheme = mode === "system" ? "light dark" : mode;
+    },
+    keepAwake: () => () => {},
+  },
+  clock: systemClock,
+  getLocalePreferences,
+  createId: randomUUID,
+  DateTimeInput: PreviewDateTimeInput,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,23 @@
+/* A phone overlays its scroll indicators. */
+* {
+  scrollbar-width: none;
+}
+
+/* On a wide window, the app keeps the size of a phone. */
+@media (min-width: 520px) {
+  body {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    background: #6b7886;
+  }
+
+  body #root {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100% - 32px);
+    overflow: clip;
+    border-radius: 28px;
+    box-shadow: 0 12px 48px rgb(0 0 0 / 35%);
+  }
+}

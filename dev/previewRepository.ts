@@ -1,0 +1,31 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+import type { AppData } from "@/domain/records";
+import { createSqliteRepository } from "@/services/database/sqliteRepository";
+import type { Repository } from "@/services/database/repository";
+import { replaceAppData } from "@/store/data/operations";
+
+import { createBulkData } from "./scenarios/bulk";
+import { createSampleData } from "./scenarios/sample";
+
+const SCENARIOS: Record<string, (now: Date) => AppData> = {
+  sample: createSampleData,
+  large: (now) => createBulkData({ humidorCount: 10, readingsPerHumidor: 5000, now }),
+};
+
+/** Opens the scenario's own database, and fills it when it is new. */
+async function openScenarioDatabase(scenario: string) {
+  const connection = await openDatabaseAsync(`humidor-care-${scenario}.db`);
+  const tables = await connection.getAllAsync("SELECT name FROM sqlite_schema");
+  const createData = SCENARIOS[scenario];
+  if (createData && tables.length === 0) {
+    await createSqliteRepository(async () => connection).runTransaction((transaction) =>
+      replaceAppData(transaction, createData(new Date())),
+    );
+  }
+  return connection;
+}
+
+export function createPreviewRepository(scenario: string | null): Repository {
+  return createSqliteRepository(() => openScenarioDatabase(scenario ?? "empty"));
+}
