@@ -8,10 +8,11 @@ import { convertFromCelsius } from "./temperature";
 /** Without it, Excel decodes the file in a legacy code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-/** Text that a spreadsheet may read as a formula or a number, a date, or a boolean. */
+/** Text that a spreadsheet may read as, in turn: a formula, a number, a date, a boolean. */
 const NON_TEXT_PATTERNS = [
-  /^[\s\d=+\-@#'($€£.,]/,
-  /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W*\d/i,
+  /^[\s=+\-@#']/,
+  /^[\W\d]*\d[\W\de]*([ap]m)?$/i,
+  /^(?=.*\d)[\W\d]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\W\d]*$/i,
   /^(true|false)$/i,
 ];
 
@@ -20,10 +21,10 @@ export interface CsvOptions {
   decimalSeparator: "." | ",";
 }
 
-/** Writes ambiguous `text` as a string literal, `="007"`. A leading apostrophe would stay visible. */
+/** Prefixes ambiguous `text` with an apostrophe, the spreadsheet marker for a text cell. */
 function formatTextCell(text: string): string {
   const isAmbiguous = NON_TEXT_PATTERNS.some((pattern) => pattern.test(text));
-  return isAmbiguous ? `="${text.replaceAll('"', '""')}"` : text;
+  return isAmbiguous ? `'${text}` : text;
 }
 
 function formatTemperatureCell(tempC: number | null, options: CsvOptions): string {
