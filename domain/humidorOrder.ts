@@ -2,20 +2,13 @@ import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
 
 import type { HumidorOverview, ReminderTask } from "./records";
-import { getBuiltInTask } from "./tasks";
-
-/** Returns the first of `overviews` with the lowest key. */
-function findLowest(
-  overviews: HumidorOverview[],
-  getKey: (overview: HumidorOverview) => string,
-): HumidorOverview | undefined {
-  const [lowestKey] = overviews.map(getKey).sort();
-  return overviews.find((overview) => getKey(overview) === lowestKey);
-}
+import { listScheduledTasks } from "./tasks";
 
 /** A humidor without readings comes first. */
 export function findLeastRecentlyRead(overviews: HumidorOverview[]): HumidorOverview | undefined {
-  return findLowest(overviews, ({ recentReadings }) => recentReadings.at(-1)?.takenAt ?? "");
+  const readingTimes = overviews.map(({ recentReadings }) => recentReadings.at(-1)?.takenAt ?? "");
+  const [earliestTime] = [...readingTimes].sort();
+  return overviews.find((_, index) => readingTimes[index] === earliestTime);
 }
 
 /** Returns the first humidor after `humidorId`, wrapping around, that has no reading today. */
@@ -31,16 +24,15 @@ export function findNextUnread(
   });
 }
 
-/** Returns the humidor with a running soak, or else the one whose refill is due first. */
+/** Returns the humidor with a running soak, or else the one whose refill reminder is due first. */
 export function findNextToSoak(
   overviews: HumidorOverview[],
   tasks: ReminderTask[],
 ): HumidorOverview | undefined {
+  const nextRefill = listScheduledTasks(tasks).find((task) => task.kind === "humidifier");
   return (
     overviews.find(({ openSoak }) => openSoak) ??
-    findLowest(
-      overviews,
-      ({ humidor }) => getBuiltInTask(tasks, humidor.id, "humidifier").nextDueDate,
-    )
+    overviews.find(({ humidor }) => humidor.id === nextRefill?.humidorId) ??
+    overviews[0]
   );
 }

@@ -57,6 +57,12 @@ describe("findNextToSoak", () => {
     expect(findNextToSoak([study, cabinet], tasks)).toBe(cabinet);
   });
 
+  it("ignores the date of a disabled refill reminder", () => {
+    const disabledTask = { ...tasks[1], enabled: false };
+
+    expect(findNextToSoak([cabinet, study], [tasks[0], disabledTask])).toBe(study);
+  });
+
   it("prefers a humidor with a running soak", () => {
     const soakingStudy = { ...study, openSoak: buildSoakSession({ stoppedAt: null }) };
 
