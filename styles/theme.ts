@@ -1,9 +1,10 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type MD3Theme } from "react-native-paper";
 
 import { darkPalette, lightPalette, type Palette } from "./palettes";
 import { fontFamilies } from "./typography";
 
-export interface AppTheme extends MD3Theme {
+/** `PaperProvider` adds the remaining defaults. Importing `MD3LightTheme` would bundle all of Paper. */
+export interface AppTheme extends Pick<MD3Theme, "dark" | "colors" | "fonts"> {
   palette: Palette;
 }
 
@@ -11,10 +12,10 @@ const fonts = configureFonts({
   config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 },
 });
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
   const { primary, primaryContainer, onFilled, surface, surfaceMuted, text, textMuted } = palette;
   return {
-    ...baseTheme,
+    dark,
     palette,
     fonts,
     colors: {
@@ -47,8 +48,8 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
       inversePrimary: primaryContainer,
       outline: palette.outline,
       outlineVariant: palette.divider,
-      shadow: baseTheme.colors.shadow,
-      scrim: baseTheme.colors.scrim,
+      shadow: palette.backdrop,
+      scrim: palette.backdrop,
       backdrop: palette.backdrop,
       elevation: {
         level0: "transparent",
@@ -62,5 +63,5 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = createTheme(lightPalette, { dark: false });
+export const darkTheme = createTheme(darkPalette, { dark: true });
