@@ -54,7 +54,7 @@ export function CardColorPicker({ value, onChange }: CardColorPickerProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.xs },
-  option: { flexGrow: 1, minWidth: "24%", borderRadius: spacing.sm },
+  option: { flexGrow: 1, minWidth: "25%", borderRadius: spacing.sm },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.card },
   swatch: {
     height: TOUCH_TARGET,

@@ -74,6 +74,8 @@ export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
           value={value}
           onChangeText={onChange}
           onBlur={onBlur}
+          placeholder="––"
+          placeholderTextColor={colors.outline}
           style={[styles.input, value.length > 2 && styles.wideInput]}
         />
         <AppText aria-hidden variant="number" style={styles.unit}>
@@ -97,7 +99,7 @@ export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
   inputRow: {
     flexDirection: "row",
     alignItems: "flex-end",
@@ -108,5 +110,12 @@ const styles = StyleSheet.create({
   input: { width: 104, textAlign: "right" },
   wideInput: { width: 156 },
   unit: { fontFamily: fontFamilies.regular, paddingLeft: spacing.xs, paddingBottom: spacing.sm },
-  preview: { minHeight: 80, marginTop: spacing.xs, alignItems: "center", justifyContent: "center" },
+  preview: {
+    minHeight: 68,
+    marginTop: spacing.sm,
+    paddingVertical: spacing.sm,
+    gap: spacing.xs,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

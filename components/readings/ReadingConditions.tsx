@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
 import { toggleSign } from "@/domain/numbers";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
-import { radius } from "@/styles/metrics";
+import { radius, spacing } from "@/styles/metrics";
 
 import type { ReadingControl } from "./HumidityEntry";
 
@@ -64,7 +64,7 @@ function TimeField({ control }: { control: ReadingControl }) {
 
 export function ReadingConditions({ control }: { control: ReadingControl }) {
   return (
-    <Card>
+    <Card contentStyle={styles.card}>
       <FieldRow>
         <TemperatureField control={control} />
         <TimeField control={control} />
@@ -74,5 +74,6 @@ export function ReadingConditions({ control }: { control: ReadingControl }) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
   signButton: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
 });

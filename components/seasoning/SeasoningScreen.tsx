@@ -4,7 +4,6 @@ import { ActionBar } from "@/components/ui/ActionBar";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import type { HumidorOverview } from "@/domain/records";
 import { isSeasoningInProgress, type SeasoningEvent } from "@/domain/seasoningTransitions";
@@ -26,7 +25,13 @@ export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
   function sendEvent(event: SeasoningEvent) {
     return runAction(async () => {
       await dispatch(updateSeasoning(humidor.id, event));
-      confirmSuccess();
+      if (event === "completeStep") {
+        confirmSuccess(`Step ${currentStep} done`, {
+          action: { label: "Undo", onPress: () => sendEvent("undoStep") },
+        });
+      } else {
+        confirmSuccess();
+      }
     });
   }
 
@@ -59,20 +64,12 @@ export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
       />
     ),
   };
-  const undoButton = currentStep > 1 && (
-    <IconButton
-      icon="arrow-undo-outline"
-      size={24}
-      label="Previous step"
-      {...getEventProps("undoStep")}
-    />
-  );
 
   return (
     // The key scrolls each new step to its top.
     <Screen
       key={`${currentStep}-${isSeasoningInProgress(seasoning)}`}
-      header={<BackHeader title="Seasoning" subtitle={humidor.name} action={undoButton} />}
+      header={<BackHeader title="Seasoning" subtitle={humidor.name} />}
       footer={footers[state]}
     >
       {state === "notStarted" && <SeasoningIntro />}
@@ -80,6 +77,15 @@ export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
         <SeasoningSteps overview={overview} isPending={isPending} onEvent={sendEvent} />
       )}
       {state === "done" && <SeasoningSummary overview={overview} />}
+      {currentStep > 1 && (
+        <Button
+          label="Previous step"
+          icon="arrow-undo"
+          variant="text"
+          shape="pill"
+          {...getEventProps("undoStep")}
+        />
+      )}
       {isConfirmingRestart && (
         <ConfirmSheet
           icon="refresh"

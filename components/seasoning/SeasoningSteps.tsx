@@ -73,7 +73,7 @@ export function SeasoningSteps({ overview, isPending, onEvent }: SeasoningStepsP
         query={query}
         range={humidor}
         status={STATUSES[getSeasoningStatus(overview)]}
-        emptyMessage="Take a reading each day to watch the humidity rise"
+        emptyMessage="Take a reading a day to see it rise"
       >
         <Button
           label="New reading"

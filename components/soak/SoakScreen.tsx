@@ -87,7 +87,7 @@ export function SoakScreen({ overview: { humidor, openSoak } }: { overview: Humi
       <QueryStatus query={query} subject="earlier soaks" />
       {query.data && earlierSoaks.length === 0 && (
         <AppText variant="small" color="textMuted">
-          None yet. Each soak appears here once you stop the timer.
+          Each soak appears here once you stop the timer.
         </AppText>
       )}
     </ListScreen>

@@ -1,22 +1,41 @@
-import { Button } from "@/components/ui/Button";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
 import type { ReminderTask } from "@/domain/records";
+import { useColors } from "@/hooks/useColors";
 import type { useCompleteTask } from "@/hooks/useCompleteTask";
+import { radius, spacing } from "@/styles/metrics";
 
 interface DoneButtonProps {
   task: ReminderTask;
   completion: ReturnType<typeof useCompleteTask>;
-  variant: "tonal" | "text";
+  /** The size of the visible pill. The touch target is the same for both. */
+  size: "regular" | "small";
 }
 
-export function DoneButton({ task, completion, variant }: DoneButtonProps) {
+export function DoneButton({ task, completion, size }: DoneButtonProps) {
+  const colors = useColors();
   return (
-    <Button
+    <Touchable
       label="Done"
       accessibilityHint={`Marks “${task.title}” as done`}
-      variant={variant}
-      shape={variant === "tonal" ? "pill" : "compactPill"}
       disabled={completion.isPending}
       onPress={() => completion.handleDone(task)}
-    />
+      style={styles.target}
+    >
+      <View style={[styles.pill, styles[size], { backgroundColor: colors.primaryContainer }]}>
+        <AppText variant={size === "small" ? "captionStrong" : "smallStrong"} color="primary">
+          Done
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { paddingVertical: spacing.xs, borderRadius: radius.row },
+  pill: { alignItems: "center", borderRadius: radius.pill },
+  regular: { paddingVertical: 10, paddingHorizontal: spacing.lg },
+  small: { paddingVertical: 6, paddingHorizontal: spacing.md },
+});

@@ -24,7 +24,7 @@ export function DueTaskCards({ tasks, today, onNavigate }: DueTaskCardsProps) {
           task={task}
           today={today}
           onNavigate={onNavigate}
-          accessory={<DoneButton task={task} completion={completion} variant="tonal" />}
+          accessory={<DoneButton task={task} completion={completion} size="regular" />}
         />
       </StripedCard>
     </Animated.View>

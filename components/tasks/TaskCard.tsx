@@ -25,7 +25,7 @@ function describeShift(task: ReminderTask, { formatDay }: Formatters): string | 
   const shiftDays = getShiftDays(task);
   if (!task.enabled || shiftDays <= 0) return null;
   const baseDay = formatDay(parseISO(getBaseDate(task)));
-  return `moved ${formatCount(shiftDays, "day")} later, as ${baseDay} already had a task`;
+  return `moved ${formatCount(shiftDays, "day")} later, as another task had ${baseDay}`;
 }
 
 export const TaskCard = memo(function TaskCard({
@@ -71,7 +71,7 @@ export const TaskCard = memo(function TaskCard({
               disabled={isPending}
               onPress={() => runAction(toggleTask)}
             />
-            {task.enabled && <DoneButton task={task} completion={completion} variant="text" />}
+            {task.enabled && <DoneButton task={task} completion={completion} size="small" />}
           </>
         }
       >

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
@@ -10,13 +10,21 @@ export interface BareInputProps extends TextInputProps {
 }
 
 /** A themed text input without a frame. */
-export function BareInput({ variant = "body", style, ...props }: BareInputProps) {
+export function BareInput({
+  variant = "body",
+  selectTextOnFocus,
+  style,
+  ...props
+}: BareInputProps) {
   const colors = useColors();
+  // The selection is deferred, so in an empty field it could select the first typed digit.
+  const [wasPrefilled] = useState(props.value !== "");
   // iOS misaligns the text of an input that has a `lineHeight`.
   const { fontFamily, fontSize, lineHeight: minHeight } = textVariants[variant];
   return (
     <TextInput
       returnKeyType={props.multiline ? "default" : "done"}
+      selectTextOnFocus={selectTextOnFocus && wasPrefilled}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
