@@ -1,0 +1,79 @@
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import type { Duration } from "date-fns";
+import { add } from "date-fns/add";
+import { milliseconds } from "date-fns/milliseconds";
+
+import { DOUBLE_TAP_INTERVAL_MS } from "@/hooks/useAction";
+
+type Matcher = string | RegExp;
+
+const appStateListeners = new Set<(state: string) => void>();
+
+export function registerAppStateListener(_type: string, listener: (state: string) => void) {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+}
+
+/** Lets `duration` pass with the app in the foreground. */
+export function advanceTimers(duration: Duration): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds(duration)));
+}
+
+/** Lets `duration` pass with JavaScript timers stopped, then returns to the foreground. */
+export async function returnFromBackground(duration: Duration = {}): Promise<void> {
+  jest.setSystemTime(add(new Date(), duration));
+  await act(async () => appStateListeners.forEach((listener) => listener("active")));
+}
+
+/** Presses `element`, then waits until another press would no longer be a double tap. */
+export async function pressElement(element): Promise<void> {
+  await fireEventAsync.press(element);
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+}
+
+export function getButton(name: Matcher) {
+  return screen.getByRole("button", { name });
+}
+
+export function queryButton(name: Matcher) {
+  return screen.queryByRole("button", { name });
+}
+
+export function pressButton(name: Matcher): Promise<void> {
+  return pressElement(getButton(name));
+}
+
+export function pressRadio(name: Matcher): Promise<void> {
+  return pressElement(screen.getByRole("radio", { name }));
+}
+
+export function pressSwitch(name: Matcher): Promise<void> {
+  return pressElement(screen.getByRole("switch", { name }));
+}
+
+/** Presses the action behind the first row that has one named `label`. */
+export function pressSwipeAction(label: "Edit" | "Delete"): Promise<void> {
+  return pressElement(screen.getAllByText(label, { includeHiddenElements: true })[0]);
+}
+
+export function fillField(label: string, text: string): Promise<void> {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+export function pickDate(label: string, date: Date | string): Promise<void> {
+  return fireEventAsync(screen.getByLabelText(label), "change", new Date(date));
+}
+
+export async function openMenuItem(name: string): Promise<void> {
+  await pressButton("Open menu");
+  await pressButton(name);
+}
+
+/** Saves a reading from any screen that has a "New reading" button. */
+export async function saveReading(humidity: string, { temperature = "", takenAt = "" } = {}) {
+  await pressButton("New reading");
+  await fillField("Humidity", humidity);
+  if (temperature) await fillField("Temperature", temperature);
+  if (takenAt) await pickDate("When", takenAt);
+  await pressButton("Save");
+}

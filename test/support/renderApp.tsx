@@ -1,0 +1,65 @@
+import { screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { AppState } from "react-native";
+
+import { AppProviders } from "@/components/shell/AppProviders";
+import { systemClock } from "@/services/clock";
+import type { Services } from "@/services/types";
+import { loadAppData } from "@/store/data/operations";
+
+import type { PartialAppData } from "./builders";
+import { createTestServices, TEST_LOCALE } from "./createTestServices";
+import { DEFAULT_NOW } from "./fakeClock";
+import { advanceTimers, registerAppStateListener } from "./interactions";
+import { seedRepository } from "./seedRepository";
+
+interface AppOptions extends PartialAppData {
+  route?: string;
+  services?: Partial<Services>;
+  /** Configures the fakes after seeding, before the first render. */
+  beforeLaunch?: (services: ReturnType<typeof createTestServices>) => void;
+}
+
+/** Renders the real routes and store over fakes. The clock follows Jest's fake timers. */
+export async function renderApp({
+  route = "/",
+  services: overrides,
+  beforeLaunch,
+  ...data
+}: AppOptions = {}) {
+  jest.useFakeTimers({ now: DEFAULT_NOW });
+  jest.mocked(AppState.addEventListener).mockImplementation(registerAppStateListener);
+  const services = createTestServices({ clock: systemClock, ...overrides });
+  if (Object.keys(data).length > 0) await seedRepository(services.repository, data);
+  beforeLaunch?.(services);
+
+  let view: ReturnType<typeof renderRouter>;
+  async function launchApp(initialUrl: string) {
+    view = renderRouter("./app", {
+      initialUrl,
+      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    });
+    await advanceTimers({ seconds: 0 });
+  }
+  await launchApp(route);
+
+  return {
+    ...services,
+    getPathname: () => view.getPathname(),
+    getUrl: () => view.getPathnameWithParams(),
+    loadData: () => services.repository.runQuery((reader) => loadAppData(reader, TEST_LOCALE)),
+    /** Launches a new store over the same database, as after the app was killed. */
+    async restartApp(initialUrl = "/") {
+      screen.unmount();
+      await launchApp(initialUrl);
+    },
+  };
+}
+
+export function grantPermission({ notifications }: ReturnType<typeof createTestServices>) {
+  notifications.setPermission({ granted: true, canAskAgain: true });
+}
+
+export function refusePermission({ notifications }: ReturnType<typeof createTestServices>) {
+  notifications.setPromptResult(false);
+}
