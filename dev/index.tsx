@@ -9,21 +9,28 @@ import { getLocalePreferences } from "@/services/device/locale";
 import type { Services } from "@/services/types";
 
 import "./phoneFrame.css";
+import { injectFault } from "./previewFaults";
 import { getPreviewOption } from "./previewOptions";
 import { createPreviewRepository } from "./previewRepository";
 import { PreviewDateTimeInput } from "./standIns/DateTimeInput";
 import { previewFileService } from "./standIns/files";
+import { simulateFontScale } from "./standIns/fontScale";
 import { createPreviewNotifications } from "./standIns/notifications";
+
+const fontScale = Number(getPreviewOption("fontScale"));
+if (fontScale > 0) simulateFontScale(fontScale);
 
 const scenario = getPreviewOption("scenario");
 const notifications = createPreviewNotifications({
   isPermissionDenied: getPreviewOption("permission") === "denied",
 });
 // A scenario's reminders are already on, so its owner has answered the prompt.
-if (scenario) void notifications.requestPermission();
+if (scenario || window.previewSeed?.settings.notificationsAsked) {
+  void notifications.requestPermission();
+}
 
 const services: Services = {
-  repository: createPreviewRepository(scenario),
+  repository: injectFault(createPreviewRepository(scenario), getPreviewOption("fault")),
   notifications,
   haptics: { playFeedback: (feedback) => console.info(`Haptic feedback: ${feedback}`) },
   files: previewFileService,
@@ -33,7 +40,8 @@ const services: Services = {
   },
   display: {
     hideSplashScreen: () => {},
-    applyTheme: (mode) => {
+    applyTheme: (mode, backgroundColor) => {
+      document.documentElement.style.setProperty("--root-background", backgroundColor);
       document.documentElement.style.colorScheme = mode === "system" ? "light dark" : mode;
     },
     keepAwake: () => () => {},

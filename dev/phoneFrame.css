@@ -3,6 +3,10 @@
   scrollbar-width: none;
 }
 
+body {
+  background: var(--root-background);
+}
+
 /* On a wide window, the app keeps the size of a phone. */
 @media (min-width: 520px) {
   body {

@@ -8,6 +8,13 @@ import { replaceAppData } from "@/store/data/operations";
 import { createBulkData } from "./scenarios/bulk";
 import { createSampleData } from "./scenarios/sample";
 
+declare global {
+  interface Window {
+    /** The records of a new database, set by a browser test before the page loads. */
+    previewSeed?: AppData;
+  }
+}
+
 const SCENARIOS: Record<string, (now: Date) => AppData> = {
   sample: createSampleData,
   large: (now) => createBulkData({ humidorCount: 10, readingsPerHumidor: 5000, now }),
@@ -17,10 +24,12 @@ const SCENARIOS: Record<string, (now: Date) => AppData> = {
 async function openScenarioDatabase(scenario: string) {
   const connection = await openDatabaseAsync(`humidor-care-${scenario}.db`);
   const tables = await connection.getAllAsync("SELECT name FROM sqlite_schema");
-  const createData = SCENARIOS[scenario];
-  if (createData && tables.length === 0) {
+  if (tables.length > 0) return connection;
+
+  const data = window.previewSeed ?? SCENARIOS[scenario]?.(new Date());
+  if (data) {
     await createSqliteRepository(async () => connection).runTransaction((transaction) =>
-      replaceAppData(transaction, createData(new Date())),
+      replaceAppData(transaction, data),
     );
   }
   return connection;

@@ -1,0 +1,20 @@
+import { Dimensions } from "react-native";
+
+import { getMaxFontScale, textVariants, type TextVariant } from "@/styles/typography";
+
+/**
+ * Approximates the phone's text size setting, which react-native-web lacks. Call it before the
+ * first render. A `maxFontSizeMultiplier` lower than that of the text's variant has no effect.
+ */
+export function simulateFontScale(fontScale: number): void {
+  for (const variant of Object.keys(textVariants) as TextVariant[]) {
+    const multiplier = Math.min(fontScale, getMaxFontScale(variant));
+    textVariants[variant].fontSize *= multiplier;
+    textVariants[variant].lineHeight *= multiplier;
+  }
+
+  Dimensions.get("window").fontScale = fontScale;
+  Dimensions.addEventListener("change", (dimensions) => {
+    dimensions.window.fontScale = fontScale;
+  });
+}
