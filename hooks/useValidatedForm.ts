@@ -1,14 +1,38 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
-import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Resolver,
+  set,
+  useForm,
+} from "react-hook-form";
 import type { z } from "zod/v3";
+
+type FormSchema<Fields, Output> = z.ZodType<Output, z.ZodTypeDef, Fields>;
+
+/** `@hookform/resolvers` does this too, but under Metro it bundles react-hook-form a second time. */
+function createResolver<Fields extends FieldValues, Output>(
+  schema: FormSchema<Fields, Output>,
+): Resolver<Fields, unknown, Output> {
+  return (fields) => {
+    const result = schema.safeParse(fields);
+    if (result.success) return { values: result.data, errors: {} };
+
+    const errors: FieldErrors<Fields> = {};
+    for (const { path, code, message } of result.error.issues) {
+      set(errors, path.join("."), { type: code, message });
+    }
+    return { values: {}, errors };
+  };
+}
 
 /** A form that `schema` validates. After `markSaved` it can be left without a question. */
 export function useValidatedForm<Fields extends FieldValues, Output>(
-  schema: z.ZodType<Output, z.ZodTypeDef & { typeName: string }, Fields>,
+  schema: FormSchema<Fields, Output>,
   defaultValues: DefaultValues<NoInfer<Fields>>,
 ) {
-  const form = useForm<Fields, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const isSavedRef = useRef(false);
   return {
     ...form,

@@ -1,4 +1,4 @@
-import { scaleLinear } from "d3-scale";
+import { ticks } from "d3-array";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import Svg, { Circle, Line, Path } from "react-native-svg";
@@ -8,6 +8,7 @@ import type { TargetRange } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
 import { TRANSITION_MS } from "@/styles/metrics";
 import { buildArcPath, getPointOnCircle } from "@/utils/arc";
+import { createLinearScale } from "@/utils/linearScale";
 
 const WIDTH = 252;
 const HEIGHT = 136;
@@ -16,8 +17,8 @@ const NEEDLE_LENGTH = 78;
 const MIN_RH = 50;
 const MAX_RH = 90;
 
-const toDegrees = scaleLinear([MIN_RH, MAX_RH], [-80, 80]).clamp(true);
-const TICK_VALUES = toDegrees.ticks(MAX_RH - MIN_RH);
+const toDegrees = createLinearScale([MIN_RH, MAX_RH], [-80, 80]);
+const TICK_VALUES = ticks(MIN_RH, MAX_RH, MAX_RH - MIN_RH);
 
 function getDialPoint(humidity: number, radius: number) {
   return getPointOnCircle({ ...ARC, radius }, toDegrees(humidity));

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
+import type { Scale } from "@/utils/linearScale";
 
-import type { PlotArea, Scale } from "./chartScales";
+import type { PlotArea } from "./chartScales";
 
 const MARKER_SIZE = 14;
 const ROW_COUNT = 2;

@@ -16,11 +16,11 @@ import { formatCount, formatRange } from "@/utils/format";
 import { ChartCursor } from "./ChartCursor";
 import { type ChartMarker, ChartMarkers } from "./ChartMarkers";
 import {
-  AXIS_TICK_COUNT,
   buildLinePath,
   type ChartPoint,
-  createHumidityScale,
   createTimeScale,
+  createValueAxis,
+  getHumidityDomain,
   type PlotArea,
   toChartPoints,
 } from "./chartScales";
@@ -124,8 +124,8 @@ export function HumidityChart(props: HumidityChartProps) {
   const { start = first.takenAt, end = latest.takenAt } = props;
   const right = width - EDGE_INSET - (showsTemperature ? AXIS_WIDTH : 0);
   const area = { left: AXIS_WIDTH, right, top: EDGE_INSET, bottom: height - AXIS_HEIGHT };
-  const scaleX = createTimeScale(start, end, area).clamp(true);
-  const scaleY = createHumidityScale(readings, range, area, 3).nice(AXIS_TICK_COUNT - 1);
+  const scaleX = createTimeScale(start, end, area);
+  const { scaleY, tickValues } = createValueAxis(getHumidityDomain(readings, range, 3), area);
   const points = toChartPoints(readings, scaleX, scaleY);
   const summary =
     `Chart of ${formatCount(readings.length, "reading")}, ` +
@@ -149,7 +149,7 @@ export function HumidityChart(props: HumidityChartProps) {
           fill={colors.success}
           opacity={0.16}
         />
-        {scaleY.ticks(AXIS_TICK_COUNT).map((tick) => (
+        {tickValues.map((tick) => (
           <G key={tick}>
             <Line
               x1={area.left}

@@ -3,7 +3,13 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import type { Reading, TargetRange } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
 
-import { buildLinePath, createHumidityScale, createTimeScale, toChartPoints } from "./chartScales";
+import {
+  buildLinePath,
+  createTimeScale,
+  createValueScale,
+  getHumidityDomain,
+  toChartPoints,
+} from "./chartScales";
 
 const HEIGHT = 44;
 const INSET = 5;
@@ -24,7 +30,7 @@ export function Sparkline({ readings, range, width }: SparklineProps) {
 
   const area = { left: INSET, right: width - INSET, top: INSET, bottom: HEIGHT - INSET };
   const scaleX = createTimeScale(first.takenAt, latest.takenAt, area);
-  const scaleY = createHumidityScale(shownReadings, range, area, 1);
+  const scaleY = createValueScale(getHumidityDomain(shownReadings, range, 1), area);
   return (
     <Svg width={width} height={HEIGHT}>
       <Rect

@@ -1,4 +1,3 @@
-import { scaleLinear } from "d3-scale";
 import { Path } from "react-native-svg";
 
 import { useFormatters } from "@/context/FormattersContext";
@@ -6,7 +5,7 @@ import { formatNumber } from "@/domain/numbers";
 import { convertFromCelsius } from "@/domain/temperature";
 import { useColors } from "@/hooks/useColors";
 
-import { AXIS_TICK_COUNT, buildLinePath, type ChartPoint, type PlotArea } from "./chartScales";
+import { buildLinePath, type ChartPoint, createValueAxis, type PlotArea } from "./chartScales";
 import { SvgLabel } from "./SvgLabel";
 
 const MARGIN_DEGREES = 2;
@@ -19,10 +18,10 @@ export function TemperatureLine({ points, area }: { points: ChartPoint[]; area: 
     tempC === null ? [] : [{ x, value: convertFromCelsius(tempC, temperatureUnit) }],
   );
   const values = samples.map((sample) => sample.value);
-  const scaleY = scaleLinear(
+  const { scaleY, tickValues } = createValueAxis(
     [Math.min(...values) - MARGIN_DEGREES, Math.max(...values) + MARGIN_DEGREES],
-    [area.bottom, area.top],
-  ).nice(AXIS_TICK_COUNT);
+    area,
+  );
 
   return (
     <>
@@ -34,7 +33,7 @@ export function TemperatureLine({ points, area }: { points: ChartPoint[]; area: 
         strokeWidth={1.5}
         strokeDasharray="4 3"
       />
-      {scaleY.ticks(AXIS_TICK_COUNT).map((tick) => (
+      {tickValues.map((tick) => (
         <SvgLabel
           key={tick}
           x={area.right + 8}

@@ -1,12 +1,11 @@
-import { type ScaleLinear, scaleLinear } from "d3-scale";
-import { line } from "d3-shape";
+import { nice, ticks } from "d3-array";
 
 import { clampToLimits, HUMIDITY_LIMITS } from "@/domain/limits";
 import type { Reading, TargetRange } from "@/domain/records";
+import { createLinearScale, type Interval, type Scale } from "@/utils/linearScale";
 
-export const AXIS_TICK_COUNT = 4;
-
-export type Scale = ScaleLinear<number, number>;
+/** A hint: the axis takes the round step that comes nearest to this count. */
+const TICK_COUNT = 3;
 
 export interface PlotArea {
   left: number;
@@ -26,25 +25,33 @@ export interface ChartPoint extends Point {
 
 /** Maps milliseconds between two ISO timestamps to x. */
 export function createTimeScale(start: string, end: string, area: PlotArea): Scale {
-  return scaleLinear([Date.parse(start), Date.parse(end)], [area.left, area.right]);
+  return createLinearScale([Date.parse(start), Date.parse(end)], [area.left, area.right]);
 }
 
-/** Maps humidity to y. The domain holds `readings` and `range`, plus `margin` points on each side. */
-export function createHumidityScale(
+export function createValueScale(domain: Interval, area: PlotArea): Scale {
+  return createLinearScale(domain, [area.bottom, area.top]);
+}
+
+/** Widens `domain` to round values, and returns its scale and ticks. */
+export function createValueAxis(domain: Interval, area: PlotArea) {
+  const roundedDomain = nice(...domain, TICK_COUNT);
+  return {
+    scaleY: createValueScale(roundedDomain, area),
+    tickValues: ticks(...roundedDomain, TICK_COUNT),
+  };
+}
+
+/** Returns the interval that holds `readings` and `range`, plus `margin` points on each side. */
+export function getHumidityDomain(
   readings: Reading[],
   range: TargetRange,
-  area: PlotArea,
   margin: number,
-): Scale {
+): Interval {
   const values = readings.map((reading) => reading.correctedRh);
-  const domain = [
-    Math.min(range.targetMin, ...values) - margin,
-    Math.max(range.targetMax, ...values) + margin,
+  return [
+    clampToLimits(Math.min(range.targetMin, ...values) - margin, HUMIDITY_LIMITS),
+    clampToLimits(Math.max(range.targetMax, ...values) + margin, HUMIDITY_LIMITS),
   ];
-  return scaleLinear(
-    domain.map((value) => clampToLimits(value, HUMIDITY_LIMITS)),
-    [area.bottom, area.top],
-  );
 }
 
 export function toChartPoints(readings: Reading[], scaleX: Scale, scaleY: Scale): ChartPoint[] {
@@ -56,9 +63,5 @@ export function toChartPoints(readings: Reading[], scaleX: Scale, scaleY: Scale)
 }
 
 export function buildLinePath(points: Point[]): string {
-  const generatePath = line<Point>(
-    (point) => point.x,
-    (point) => point.y,
-  );
-  return generatePath(points) ?? "";
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(" L")}`;
 }
