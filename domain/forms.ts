@@ -11,6 +11,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   OFFSET_LIMITS,
+  removeUnstorableCharacters,
   TARGET_LIMITS,
 } from "./limits";
 import { formatNumber, parseDecimal, roundToDecimals } from "./numbers";
@@ -56,7 +57,7 @@ function createIntegerField(limits: Limits) {
 function createTextField(maxLength: number) {
   return z
     .string()
-    .transform((text) => text.replaceAll("\0", "").trim())
+    .transform((text) => removeUnstorableCharacters(text).trim())
     .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 

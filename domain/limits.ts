@@ -25,3 +25,11 @@ export function clampToLimits(value: number, { min, max }: Limits): number {
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Removes NUL and unpaired surrogates, which SQLite does not return as they were stored. */
+export function removeUnstorableCharacters(text: string): string {
+  const isUnstorable = (character: string) => /^[\0\uD800-\uDFFF]$/.test(character);
+  return Array.from(text)
+    .filter((character) => !isUnstorable(character))
+    .join("");
+}

@@ -9,6 +9,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   OFFSET_LIMITS,
+  removeUnstorableCharacters,
   TARGET_LIMITS,
 } from "./limits";
 
@@ -31,14 +32,18 @@ function createTextSchema(maxLength: number) {
   return z
     .string()
     .refine(
-      (text) => text.trim() !== "" && !text.includes("\0") && countCharacters(text) <= maxLength,
+      (text) =>
+        text.trim() !== "" &&
+        removeUnstorableCharacters(text) === text &&
+        countCharacters(text) <= maxLength,
     );
 }
 
 /** Ids appear in route paths, so they are restricted to URL-safe characters. */
 const id = z.string().regex(/^[\w-]{1,64}$/);
-/** Years 1900 to 2999, so that date arithmetic keeps four digits. */
-const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
+/** Timestamps end in 2899 and due dates in 2999, so a computed due date is always valid. */
+const TIMESTAMP_YEAR_PATTERN = /^(19|2[0-8])/;
+const DUE_DATE_YEAR_PATTERN = /^(19|2\d)/;
 const TIMESTAMP_LENGTH = "2000-01-01T00:00:00.000Z".length;
 /** The format of `Date.toISOString()`, in which string order equals chronological order. */
 export const timestampSchema = z
@@ -46,7 +51,7 @@ export const timestampSchema = z
   .datetime({ precision: 3 })
   // `datetime()` alone accepts a repeated seconds group, which `Date` cannot parse.
   .length(TIMESTAMP_LENGTH)
-  .regex(SUPPORTED_YEAR_PATTERN);
+  .regex(TIMESTAMP_YEAR_PATTERN);
 const humidity = createIntegerSchema(HUMIDITY_LIMITS);
 const offset = createIntegerSchema(OFFSET_LIMITS);
 const name = createTextSchema(MAX_NAME_LENGTH);
@@ -120,7 +125,7 @@ export const reminderTaskSchema = z.object({
   timeOfDay: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   enabled: z.boolean(),
   lastDoneAt: timestampSchema.nullable(),
-  nextDueDate: z.string().date().regex(SUPPORTED_YEAR_PATTERN),
+  nextDueDate: z.string().date().regex(DUE_DATE_YEAR_PATTERN),
   notificationId: createTextSchema(100).nullable(),
   createdAt: timestampSchema,
 });

@@ -214,3 +214,9 @@ describe("the task form", () => {
     expect(Object.keys(errors)).toEqual(["title", "intervalDays", "timeOfDay"]);
   });
 });
+
+it("removes unstorable characters from a title, and keeps a surrogate pair", () => {
+  const fields = { humidorId: "id", title: "A\0\ud83d🌿", intervalDays: "7", timeOfDay: "18:00" };
+
+  expect(taskFormSchema.parse(fields).title).toBe("A🌿");
+});

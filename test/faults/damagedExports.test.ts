@@ -44,6 +44,7 @@ const boundaryValue = fc.constantFrom(
   ...[undefined, null, true, [], {}, [6], -11, -1, 0, 0.5, 101, 366, 2 ** 53, 1e308],
   ...["", " ", "a\0b", "x".repeat(41), "__proto__", "24:00", "2027-02-30"],
   ...["9999-12-31", "1900-01-01T00:00:00.000Z", "2027-03-10T12:00Z"],
+  ...["2999-12-31T00:00:00.000Z", "\ud83d".repeat(40)],
 );
 const fieldWithOtherValue = field.chain((target) => {
   const values = fields.filter(({ key }) => key === target.key).map(({ value }) => value);
