@@ -11,11 +11,16 @@ import type { AppTheme } from "@/styles/theme";
 /** Puts Home below a screen that a link opens, so that "Back" has somewhere to go. */
 export const unstable_settings = { anchor: "(drawer)" };
 
+/** A component of its own, so that its updates do not render the navigator. */
+function NotificationEffects() {
+  useNotificationSync();
+  useNotificationResponses();
+  return null;
+}
+
 export default function RootLayout() {
   const { dark, palette } = useTheme<AppTheme>();
   const isMotionReduced = useReducedMotion();
-  useNotificationSync();
-  useNotificationResponses();
 
   const colors = {
     primary: palette.primary,
@@ -37,6 +42,7 @@ export default function RootLayout() {
           fullScreenGestureEnabled: false,
         }}
       />
+      <NotificationEffects />
       <SoakAlerts />
     </ThemeProvider>
   );

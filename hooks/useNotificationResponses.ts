@@ -1,7 +1,8 @@
-import { router } from "expo-router";
+import { router, useGlobalSearchParams, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import type { ReminderTask } from "@/domain/records";
 import type { NotificationResponse } from "@/services/types";
 import { selectOverview } from "@/store/humidors/selectors";
 import { selectTask } from "@/store/tasks/selectors";
@@ -16,6 +17,15 @@ export function useNotificationResponses(): void {
   const { notifications } = useServices();
   const store = useAppStore();
   const { completeWithUndo } = useCompleteTask();
+  const pathname = usePathname();
+  const shownHumidorId = useGlobalSearchParams<{ humidorId?: string }>().humidorId;
+
+  function openTaskWork(task: ReminderTask) {
+    // `navigate` would reuse another humidor's open form, and with it the digits typed there.
+    const isOtherFormOpen = pathname === "/readings/new" && shownHumidorId !== task.humidorId;
+    if (isOtherFormOpen) router.push(getTaskWorkRoute(task));
+    else router.navigate(getTaskWorkRoute(task));
+  }
 
   const handleResponse = useEffectEvent(({ action, target }: NotificationResponse) => {
     if (target.type === "overdueSummary") {
@@ -24,7 +34,7 @@ export function useNotificationResponses(): void {
       const task = selectTask(store.getState(), target.taskId);
       if (!task) return;
       if (action === "done") completeWithUndo(task, target.cycleStartedAt).catch(reportFailure);
-      else router.navigate(getTaskWorkRoute(task));
+      else openTaskWork(task);
     } else {
       const { type, humidorId } = target;
       if (!selectOverview(store.getState(), humidorId)) return;

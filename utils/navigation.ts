@@ -8,9 +8,14 @@ export function goBack(): void {
   else router.replace("/");
 }
 
-/** Closes every pushed screen and shows Home. */
+/** Closes every pushed screen and shows Home. It has no effect on a menu screen. */
+export function dismissToHome(): void {
+  router.dismissTo("/");
+}
+
+/** Shows Home, for callers that do not know whether a pushed screen is open. */
 export function goHome(): void {
-  if (router.canDismiss()) router.dismissTo("/");
+  if (router.canDismiss()) dismissToHome();
   else router.navigate("/");
 }
 

@@ -1,8 +1,9 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Markdown, { type RenderRules } from "react-native-markdown-display";
 
 import { AppText } from "@/components/ui/AppText";
 import { useColors } from "@/hooks/useColors";
+import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { fontFamilies, textVariants } from "@/styles/typography";
 
@@ -11,6 +12,15 @@ const RULES: RenderRules = {
     <AppText key={node.key} variant="title" role="heading" style={styles.heading}>
       {children}
     </AppText>
+  ),
+  // The library's own bullet is a barely visible middle dot on iOS.
+  list_item: (node, children, [list]) => (
+    <View key={node.key} style={styles.listItem}>
+      <AppText style={[markdownStyles.body, styles.marker]}>
+        {list?.type === "ordered_list" ? `${node.index + 1}.` : "•"}
+      </AppText>
+      <View style={layout.fill}>{children}</View>
+    </View>
   ),
   textgroup: (node, children) => <AppText key={node.key}>{children}</AppText>,
 };
@@ -29,6 +39,8 @@ export function AdviceMarkdown({ body }: { body: string }) {
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.lg, marginBottom: spacing.xs },
+  listItem: { flexDirection: "row", gap: spacing.xs, marginVertical: spacing.xs },
+  marker: { minWidth: spacing.lg },
 });
 
 const markdownStyles = StyleSheet.create({
@@ -36,7 +48,4 @@ const markdownStyles = StyleSheet.create({
   heading2: textVariants.title,
   paragraph: { marginTop: spacing.xs, marginBottom: spacing.sm },
   strong: { fontFamily: fontFamilies.semiBold, fontWeight: "normal" },
-  list_item: { marginVertical: spacing.xs },
-  bullet_list_icon: { marginLeft: 0, minWidth: spacing.lg, marginRight: spacing.xs },
-  ordered_list_icon: { marginLeft: 0, minWidth: spacing.lg, marginRight: spacing.xs },
 });

@@ -13,6 +13,7 @@ import {
 import { type CalibrationInput, parseHumidity } from "@/domain/forms";
 import { OFFSET_LIMITS } from "@/domain/limits";
 import type { Humidor } from "@/domain/records";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { layout } from "@/styles/layout";
 import { formatOffset } from "@/utils/format";
@@ -71,13 +72,12 @@ function CurrentOffset({ humidor: { offset, offsetCalibratedAt } }: { humidor: H
 function NewOffset({ offset }: { offset: number }) {
   const offsetClass = classifyOffset(offset);
   const notice = OFFSET_NOTICES[offsetClass];
+  const title = `Offset ${formatOffset(offset)}`;
   const sample = `A displayed ${SAMPLE_RAW_RH} will be saved as ${correctHumidity(SAMPLE_RAW_RH, offset)}.`;
+  useAnnouncement(`${title}. ${notice?.body ?? sample}`);
   return (
     <>
-      <OffsetHeadline
-        title={`Offset ${formatOffset(offset)}`}
-        caption={offsetClass === "rejected" ? null : sample}
-      />
+      <OffsetHeadline title={title} caption={offsetClass === "rejected" ? null : sample} />
       {notice && <Notice {...notice} />}
     </>
   );
@@ -97,7 +97,7 @@ export function OffsetResult({ control, humidor }: OffsetResultProps) {
   const referenceRh = parseCompleteHumidity(useWatch({ control, name: "referenceRh" }));
   const displayedRh = parseCompleteHumidity(useWatch({ control, name: "displayedRh" }));
   return (
-    <View aria-live="polite" style={layout.stack}>
+    <View style={layout.stack}>
       <OffsetDial referenceRh={referenceRh} displayedRh={displayedRh} range={humidor} />
       {referenceRh === null || displayedRh === null ? (
         <CurrentOffset humidor={humidor} />

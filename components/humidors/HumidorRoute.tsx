@@ -5,7 +5,7 @@ import { RecordGate } from "@/components/ui/RecordGate";
 import type { HumidorOverview } from "@/domain/records";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverview } from "@/store/humidors/selectors";
-import { goHome } from "@/utils/navigation";
+import { dismissToHome } from "@/utils/navigation";
 
 interface HumidorRouteProps {
   screen: ComponentType<{ overview: HumidorOverview }>;
@@ -19,7 +19,7 @@ export function HumidorRoute({ screen: HumidorScreen, defaultHumidorId }: Humido
   const { humidorId = initialDefaultId } = useLocalSearchParams<{ humidorId?: string }>();
   const overview = useAppSelector((state) => selectOverview(state, humidorId));
   return (
-    <RecordGate record={overview} subject="Humidor" onDeleted={goHome}>
+    <RecordGate record={overview} subject="Humidor" onDeleted={dismissToHome}>
       {(record) => <HumidorScreen overview={record} />}
     </RecordGate>
   );

@@ -12,6 +12,7 @@ import { correctHumidity } from "@/domain/calibration";
 import { parseHumidity, type ReadingFields, type ReadingInput } from "@/domain/forms";
 import { getRangeDistance, getRangeStatus } from "@/domain/history";
 import type { TargetRange } from "@/domain/records";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { spacing } from "@/styles/metrics";
 import { fontFamilies } from "@/styles/typography";
@@ -38,13 +39,15 @@ function CorrectionPreview({
   const rangeStatus = getRangeStatus(correctedRh, range);
   const status = RANGE_STATUSES[rangeStatus];
   const distanceLabel = `${getRangeDistance(correctedRh, range)} ${rangeStatus} your range`;
+  const statusLabel = rangeStatus === "inRange" ? status.label : distanceLabel;
+  useAnnouncement(`Will be saved as ${correctedRh}. ${statusLabel}`);
   return (
     <>
       <AppText isCentered>
         Displayed {rawRh} → <AppText variant="bodyStrong">saved {correctedRh}</AppText> (offset{" "}
         {formatOffset(offset)})
       </AppText>
-      <StatusBadge {...status} label={rangeStatus === "inRange" ? status.label : distanceLabel} />
+      <StatusBadge {...status} label={statusLabel} />
     </>
   );
 }
@@ -69,7 +72,8 @@ export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
           aria-label="Humidity"
           variant="numberDisplay"
           keyboardType="decimal-pad"
-          autoFocus
+          // On iOS, "done" adds a bar to the keypad that would cover the temperature field.
+          returnKeyType="default"
           selectTextOnFocus
           value={value}
           onChangeText={onChange}
@@ -83,7 +87,7 @@ export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
         </AppText>
       </View>
       <FieldError message={error?.message} isCentered />
-      <Inset aria-live="polite" style={styles.preview}>
+      <Inset style={styles.preview}>
         {rawRh === null ? (
           <AppText variant="small" color="textMuted" isCentered>
             {offset === 0

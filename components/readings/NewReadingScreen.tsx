@@ -16,7 +16,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
 import { addReading } from "@/store/readings/thunks";
-import { goHome } from "@/utils/navigation";
+import { dismissToHome } from "@/utils/navigation";
 
 import { HintSheet } from "./HintSheet";
 import { HumidityEntry } from "./HumidityEntry";
@@ -38,7 +38,7 @@ export function NewReadingScreen({ overview: { humidor } }: { overview: HumidorO
       reset();
     } else {
       markSaved();
-      goHome();
+      dismissToHome();
     }
   }
 

@@ -66,9 +66,8 @@ export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
   };
 
   return (
-    // The key scrolls each new step to its top.
     <Screen
-      key={`${currentStep}-${isSeasoningInProgress(seasoning)}`}
+      contentKey={`${currentStep}-${isSeasoningInProgress(seasoning)}`}
       header={<BackHeader title="Seasoning" subtitle={humidor.name} />}
       footer={footers[state]}
     >

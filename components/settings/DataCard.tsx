@@ -23,7 +23,7 @@ export function DataCard() {
   function runExport(createExport: typeof exportAllData) {
     return runAction(
       () =>
-        trackProgress("Preparing your export…", (onProgress) => dispatch(createExport(onProgress))),
+        trackProgress("Exporting your data…", (onProgress) => dispatch(createExport(onProgress))),
       "Could not export your data. Please try again.",
     );
   }

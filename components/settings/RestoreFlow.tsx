@@ -27,7 +27,7 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
 
   async function pickFile() {
     try {
-      setFile(await trackProgress("Checking the file…", () => dispatch(pickExportFile())));
+      setFile(await trackProgress("Opening your export…", () => dispatch(pickExportFile())));
     } catch (error) {
       if (!(error instanceof InvalidExportError)) throw error;
       setRefusal(error.userMessage);

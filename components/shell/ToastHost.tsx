@@ -36,6 +36,8 @@ function ToastCard({ toast: { isVisible, text1, props, hide }, icon, background 
       {action && (
         <Touchable
           label={action.label}
+          // The toast container would take over the touch after a movement of 2 points.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             hide();
@@ -64,6 +66,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      swipeable={false}
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       animationConfig={{ type: "timing", duration }}

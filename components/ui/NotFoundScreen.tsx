@@ -1,4 +1,4 @@
-import { goHome } from "@/utils/navigation";
+import { dismissToHome } from "@/utils/navigation";
 
 import { MessageScreen } from "./MessageScreen";
 
@@ -9,7 +9,7 @@ export function NotFoundScreen({ subject }: { subject: string }) {
       title={`${subject} not found`}
       body="It may have been deleted, or the link may be out of date."
       actionLabel="Back to Home"
-      onAction={goHome}
+      onAction={dismissToHome}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, ScrollView } from "react-native-gesture-handler";
@@ -15,6 +16,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { radius, spacing, TRANSITION_MS } from "@/styles/metrics";
 
@@ -107,8 +109,8 @@ function OverlayContent({ edge, label, onDismiss, children }: OverlayProps) {
   );
 }
 
-/** A modal layer, shown while mounted. It is a portal, because a native modal covers toasts. */
-export function Overlay(props: OverlayProps) {
+function OverlayPortal(props: OverlayProps) {
+  useAnnouncement(props.label);
   useOverlayRegistration();
   const handleBackPress = useEffectEvent(() => {
     props.onDismiss?.();
@@ -125,6 +127,14 @@ export function Overlay(props: OverlayProps) {
       <OverlayContent {...props} />
     </Portal>
   );
+}
+
+/**
+ * A modal layer, shown while it is mounted and its screen is in front. It is a portal, because a
+ * native modal covers toasts.
+ */
+export function Overlay(props: OverlayProps) {
+  return useIsFocused() ? <OverlayPortal {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/hooks/useColors";
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
@@ -50,11 +51,23 @@ function useScrollProps(hasFooter: boolean) {
   };
 }
 
+interface ScreenProps extends FrameProps {
+  /** A new value remounts the content, scrolled to its top. */
+  contentKey?: string;
+}
+
 /** The frame of every screen. It owns the safe areas, the keyboard and scrolling. */
-export function Screen({ header, footer, children }: FrameProps) {
+export function Screen({ header, footer, children, contentKey }: ScreenProps) {
+  const inputScrollProps = useFocusedInputScroll();
   return (
     <Frame header={header} footer={footer}>
-      <ScrollView {...useScrollProps(!!footer)}>{children}</ScrollView>
+      <ScrollView
+        key={contentKey}
+        {...useScrollProps(!!footer)}
+        {...(footer ? inputScrollProps : null)}
+      >
+        {children}
+      </ScrollView>
     </Frame>
   );
 }
@@ -78,6 +91,8 @@ export function ListScreen<Item>({
         {...useScrollProps(!!footer)}
         {...listProps}
         windowSize={3}
+        // Android's clipping does not account for rows that animate their layout.
+        removeClippedSubviews={false}
         ListHeaderComponent={<View style={layout.stack}>{children}</View>}
       />
     </Frame>

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { Tone } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
@@ -17,7 +16,6 @@ interface SheetProps {
 }
 
 export function Sheet({ icon, tone, title, onDismiss, children }: SheetProps) {
-  useAnnouncement(title);
   return (
     <Overlay edge="bottom" label={title} onDismiss={onDismiss}>
       <IconCircle name={icon} tone={tone} />

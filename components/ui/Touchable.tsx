@@ -10,6 +10,7 @@ export interface TouchableProps extends AccessibilityProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  cancelable?: boolean;
   tabIndex?: 0 | -1;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -1,4 +1,4 @@
-import { useNavigation } from "expo-router";
+import { router, useNavigation, useRoute } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
 import { type Control, type FieldValues, useFormState } from "react-hook-form";
@@ -17,12 +17,24 @@ export function UnsavedChangesGuard<Fields extends FieldValues, Output>({
   isSaved,
 }: UnsavedChangesGuardProps<Fields, Output>) {
   const navigation = useNavigation();
+  const route = useRoute();
   const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
+  /** A notification can open screens above the form, and one of those can try to close it. */
+  function closeCoveringScreens() {
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringCount = routes.length - 1 - routes.findIndex(({ key }) => key === route.key);
+    if (coveringCount > 0) router.dismiss(coveringCount);
+  }
+
   usePreventRemove(isDirty, ({ data }) => {
-    if (isSaved()) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isSaved()) {
+      navigation.dispatch(data.action);
+    } else {
+      closeCoveringScreens();
+      setBlockedAction(data.action);
+    }
   });
 
   if (!blockedAction) return null;
