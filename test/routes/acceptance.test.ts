@@ -4,13 +4,7 @@ import { ADVICE_ENTRIES } from "@/content/adviceEntries";
 import { TABLE_NAMES } from "@/domain/records";
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
 
-import {
-  buildHumidor,
-  buildReading,
-  buildSeasoning,
-  buildTask,
-  HUMIDOR_ID,
-} from "../support/builders";
+import { buildHumidor, buildReading, buildSeasoning, buildTask } from "../support/builders";
 import { getTimestamp } from "../support/fakeClock";
 import {
   advanceTimers,
@@ -22,10 +16,9 @@ import {
   returnFromBackground,
   saveReading,
 } from "../support/interactions";
-import { refusePermission, renderApp } from "../support/renderApp";
+import { DETAIL_ROUTE, refusePermission, renderApp } from "../support/renderApp";
 import { createSqlJsDatabase } from "../support/sqlJsConnection";
 
-const DETAIL_ROUTE = `/humidors/${HUMIDOR_ID}`;
 const humidors = [buildHumidor()];
 
 describe("a fresh install", () => {

@@ -68,6 +68,17 @@ export function buildReading(overrides: Partial<Reading> = {}): Reading {
   };
 }
 
+/** One reading a day with each of `correctedValues`, the last at `DEFAULT_NOW`. */
+export function buildDailyReadings(
+  correctedValues: number[],
+  overrides: Partial<Reading> = {},
+): Reading[] {
+  return correctedValues.map((correctedRh, index) => {
+    const takenAt = getTimestamp({ days: index + 1 - correctedValues.length });
+    return buildReading({ correctedRh, takenAt, ...overrides });
+  });
+}
+
 /** The steps before `currentStep` are completed, and `startedAt` follows `stepStartedAt`. */
 export function buildSeasoning(overrides: Partial<Seasoning> = {}): Seasoning {
   const isDone = overrides.state === "done";

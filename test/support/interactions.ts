@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 import type { Duration } from "date-fns";
 import { add } from "date-fns/add";
 import { milliseconds } from "date-fns/milliseconds";
@@ -7,11 +7,22 @@ import { DOUBLE_TAP_INTERVAL_MS } from "@/hooks/useAction";
 
 type Matcher = string | RegExp;
 
+const backHandlers = new Set<() => boolean>();
 const appStateListeners = new Set<(state: string) => void>();
 
 export function registerAppStateListener(_type: string, listener: (state: string) => void) {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
+}
+
+export function registerBackHandler(_type: string, handler: () => boolean) {
+  backHandlers.add(handler);
+  return { remove: () => backHandlers.delete(handler) };
+}
+
+/** Presses Android's back button. The newest handler that returns true consumes the press. */
+export function pressBackButton(): Promise<boolean> {
+  return act(async () => [...backHandlers].reverse().some((handler) => handler()));
 }
 
 /** Lets `duration` pass with the app in the foreground. */
@@ -43,6 +54,15 @@ export function pressButton(name: Matcher): Promise<void> {
   return pressElement(getButton(name));
 }
 
+/** Presses twice before anything renders in between. */
+export async function doubleTapButton(name: Matcher): Promise<void> {
+  const button = getButton(name);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function pressRadio(name: Matcher): Promise<void> {
   return pressElement(screen.getByRole("radio", { name }));
 }
@@ -66,7 +86,7 @@ export function pickDate(label: string, date: Date | string): Promise<void> {
 
 export async function openMenuItem(name: string): Promise<void> {
   await pressButton("Open menu");
-  await pressButton(name);
+  await pressElement(screen.getByLabelText(name));
 }
 
 /** Saves a reading from any screen that has a "New reading" button. */

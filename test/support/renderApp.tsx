@@ -1,17 +1,19 @@
 import { screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, BackHandler } from "react-native";
 
 import { AppProviders } from "@/components/shell/AppProviders";
 import { systemClock } from "@/services/clock";
 import type { Services } from "@/services/types";
 import { loadAppData } from "@/store/data/operations";
 
-import type { PartialAppData } from "./builders";
+import { HUMIDOR_ID, type PartialAppData } from "./builders";
 import { createTestServices, TEST_LOCALE } from "./createTestServices";
 import { DEFAULT_NOW } from "./fakeClock";
-import { advanceTimers, registerAppStateListener } from "./interactions";
+import { advanceTimers, registerAppStateListener, registerBackHandler } from "./interactions";
 import { seedRepository } from "./seedRepository";
+
+export const DETAIL_ROUTE = `/humidors/${HUMIDOR_ID}`;
 
 interface AppOptions extends PartialAppData {
   route?: string;
@@ -29,6 +31,7 @@ export async function renderApp({
 }: AppOptions = {}) {
   jest.useFakeTimers({ now: DEFAULT_NOW });
   jest.mocked(AppState.addEventListener).mockImplementation(registerAppStateListener);
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation(registerBackHandler);
   const services = createTestServices({ clock: systemClock, ...overrides });
   if (Object.keys(data).length > 0) await seedRepository(services.repository, data);
   beforeLaunch?.(services);

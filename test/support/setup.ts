@@ -8,3 +8,8 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
 }));
+
+// The router's drawer reads this deprecated export, whose getter warns once in every test file.
+Object.defineProperty(jest.requireActual("react-native"), "InteractionManager", {
+  value: undefined,
+});

@@ -1,0 +1,152 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildDailyReadings, buildHumidor, buildSeasoning } from "../support/builders";
+import { getTimestamp } from "../support/fakeClock";
+import {
+  doubleTapButton,
+  getButton,
+  pressButton,
+  returnFromBackground,
+} from "../support/interactions";
+import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+
+const humidors = [buildHumidor()];
+const SEASONING_ROUTE = `${DETAIL_ROUTE}/seasoning`;
+
+function renderStep(currentStep, correctedValues = [], route = SEASONING_ROUTE) {
+  return renderApp({
+    route,
+    humidors,
+    seasonings: [
+      buildSeasoning({ state: "active", currentStep, stepStartedAt: getTimestamp({ days: -5 }) }),
+    ],
+    readings: buildDailyReadings(correctedValues, { duringSeasoning: true }),
+  });
+}
+
+it("starts at step 1, which says that some makers forbid wiping", async () => {
+  await renderApp({ route: SEASONING_ROUTE, humidors });
+
+  await pressButton("Start seasoning");
+
+  expect(screen.getByText("Step 1 of 5 · Day 1")).toBeOnTheScreen();
+  expect(screen.getByText(/Some makers forbid wiping/)).toBeOnTheScreen();
+});
+
+it("marks step 1 as skipped", async () => {
+  await renderStep(1);
+
+  await pressButton("Skip this step");
+
+  expect(getButton("Step 1, skipped")).toBeOnTheScreen();
+});
+
+it("shows a later step without advancing to it", async () => {
+  await renderStep(2);
+
+  await pressButton("Step 4, upcoming");
+
+  expect(screen.getByText("Measure daily until stable")).toBeOnTheScreen();
+  expect(getButton("Step 2, current")).toBeOnTheScreen();
+});
+
+it("advances one step on a double tap", async () => {
+  await renderStep(2);
+
+  await doubleTapButton("Next step");
+
+  expect(getButton("Step 3, current")).toBeOnTheScreen();
+});
+
+it.each(["Undo", "Previous step"])(
+  "takes a step back through %j, with its time spent",
+  async (name) => {
+    await renderStep(2);
+    await pressButton("Next step");
+
+    await pressButton(name);
+
+    expect(screen.getByText("Step 2 of 5 · Day 6")).toBeOnTheScreen();
+  },
+);
+
+it("completes step 3 with a full soak", async () => {
+  await renderStep(3);
+
+  await pressButton("Open the soak timer");
+  await pressButton("Start");
+  await returnFromBackground({ minutes: 11 });
+  await pressButton("Stop");
+  await pressButton("Back");
+
+  expect(screen.getByText("This step is complete")).toBeOnTheScreen();
+});
+
+it.each([
+  [[62], "Measuring"],
+  [[55, 60], "Rising"],
+  [[62, 62, 62, 63], "Stalled"],
+  [[66, 70], "In range"],
+  [[66, 72], "Target reached"],
+])("shows for step 2 readings %j the status %s", async (values, expectedStatus) => {
+  await renderStep(2, values);
+
+  expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+describe("a stall", () => {
+  const values = [62, 62, 62, 63];
+
+  it("explains the paper strip test in the guide", async () => {
+    await renderStep(2, values);
+
+    expect(screen.getByText(/paper strip test: close the lid on a strip/)).toBeOnTheScreen();
+  });
+
+  it("shows on the Home card, beside the step", async () => {
+    await renderStep(2, values, "/");
+
+    expect(getButton("Stalled. Check the water dish and the lid.")).toBeOnTheScreen();
+    expect(getButton(/^Desktop.*Step 2 of 5$/)).toBeOnTheScreen();
+  });
+
+  it("is hidden while the guide is paused", async () => {
+    await renderStep(2, values);
+
+    await pressButton("Pause");
+
+    expect(screen.queryByText("Flat for three days")).toBeNull();
+  });
+});
+
+it("names the dish and the lid for a falling trend in step 2", async () => {
+  await renderStep(2, [66, 64, 62], "/");
+
+  expect(getButton("Falling. Check the water dish and the lid.")).toBeOnTheScreen();
+});
+
+it("advises removing the dish when step 4 stays above the range", async () => {
+  await renderStep(4, [74, 75]);
+
+  expect(screen.getByText(/Take the dish out early/)).toBeOnTheScreen();
+});
+
+it("shows a summary with the curve after step 5", async () => {
+  await renderStep(5, [55, 68]);
+
+  await pressButton("Finish");
+
+  expect(screen.getByText("Your humidor is seasoned")).toBeOnTheScreen();
+  expect(screen.getByRole("img", { name: /^Chart of 2 readings/ })).toBeOnTheScreen();
+});
+
+it("seasons again with an empty curve", async () => {
+  await renderStep(5, [55, 68]);
+  await pressButton("Finish");
+
+  await pressButton("Season again");
+  await pressButton("Start seasoning");
+
+  expect(getButton("Step 1, current")).toBeOnTheScreen();
+  expect(screen.queryByRole("img")).toBeNull();
+});

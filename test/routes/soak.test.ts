@@ -1,0 +1,144 @@
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { buildHumidor, buildSoakSession } from "../support/builders";
+import { captureWarnings } from "../support/captureWarnings";
+import {
+  advanceTimers,
+  getButton,
+  pressButton,
+  returnFromBackground,
+} from "../support/interactions";
+import { refusePermission, renderApp } from "../support/renderApp";
+
+const humidors = [buildHumidor()];
+
+async function startTimer(options = {}) {
+  const app = await renderApp({ humidors, ...options });
+  await pressButton("Soak timer");
+  await pressButton("Start");
+  return app;
+}
+
+it.each([
+  [599, "9:59", "Leave it in the water"],
+  [600, "10:00", "You can remove it"],
+  [900, "15:00", "Remove now"],
+])(
+  "shows after %i seconds in the background %s and %j",
+  async (seconds, expectedTime, expectedLabel) => {
+    await startTimer();
+
+    await returnFromBackground({ seconds });
+
+    expect(screen.getByRole("timer")).toHaveTextContent(expectedTime);
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+it("keeps counting on Home after a restart", async () => {
+  const app = await startTimer();
+  await returnFromBackground({ minutes: 4 });
+
+  await app.restartApp();
+
+  expect(getButton(/^Soaking for 4:00/)).toBeOnTheScreen();
+});
+
+it("plays a haptic at both thresholds while another screen is open", async () => {
+  const { haptics } = await startTimer();
+  await pressButton("Back");
+
+  await advanceTimers({ minutes: 10 });
+  await advanceTimers({ minutes: 5 });
+
+  expect(haptics.playedFeedback).toEqual(["confirmation", "warning", "alarm"]);
+});
+
+it("announces a threshold to screen readers", async () => {
+  await startTimer();
+
+  await advanceTimers({ minutes: 10 });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Desktop: You can remove it",
+  );
+});
+
+it("does not replay a haptic that was missed in the background", async () => {
+  const { haptics } = await startTimer();
+
+  await returnFromBackground({ minutes: 12 });
+
+  expect(haptics.playedFeedback).toEqual(["confirmation"]);
+});
+
+it("keeps the display awake until the timer stops", async () => {
+  const { display } = await startTimer();
+  expect(display.keepAwakeCount).toBe(1);
+
+  await pressButton("Stop");
+
+  expect(display.keepAwakeCount).toBe(0);
+});
+
+it("cancels its notifications when stopped", async () => {
+  const { notifications } = await startTimer();
+
+  await pressButton("Stop");
+
+  expect(notifications.getScheduled()).toEqual([]);
+});
+
+it("opens from its notification", async () => {
+  const app = await startTimer();
+  await pressButton("Back");
+  const [{ target }] = app.notifications.getScheduled();
+
+  await act(async () => app.notifications.emitResponse({ action: "open", target }));
+
+  expect(app.getPathname()).toBe("/soak");
+});
+
+describe("without the notification permission", () => {
+  it("runs and says to keep the app open", async () => {
+    await startTimer({ beforeLaunch: refusePermission });
+
+    expect(getButton("Stop")).toBeOnTheScreen();
+    expect(screen.getByText(/Keep the app open/)).toBeOnTheScreen();
+  });
+
+  it("raises the alarm in a toast", async () => {
+    await startTimer({ beforeLaunch: refusePermission });
+
+    await returnFromBackground({ minutes: 15 });
+
+    expect(screen.getByRole("alert", { name: "Desktop: Remove now" })).toBeOnTheScreen();
+  });
+});
+
+it("runs and shows a toast when scheduling fails", async () => {
+  await captureWarnings(() =>
+    startTimer({ beforeLaunch: ({ notifications }) => notifications.rejectScheduling(true) }),
+  );
+
+  expect(getButton("Stop")).toBeOnTheScreen();
+  expect(screen.getByRole("alert", { name: /^Could not schedule/ })).toBeOnTheScreen();
+});
+
+it("offers the system page for exact alarms", async () => {
+  const { systemSettings } = await renderApp({ route: "/soak", humidors });
+
+  await pressButton(/Alarms & reminders$/);
+
+  expect(systemSettings.openedPages).toEqual(["exactAlarms"]);
+});
+
+it("deletes an earlier soak after a confirmation", async () => {
+  const app = await renderApp({ route: "/soak", humidors, soakSessions: [buildSoakSession()] });
+
+  await pressButton("Delete soak");
+  await pressButton("Delete");
+
+  expect((await app.loadData()).soakSessions).toEqual([]);
+});
