@@ -16,6 +16,9 @@ import { PreviewDateTimeInput } from "./standIns/DateTimeInput";
 import { previewFileService } from "./standIns/files";
 import { simulateFontScale } from "./standIns/fontScale";
 import { createPreviewNotifications } from "./standIns/notifications";
+import { cancelPressesAfterDrag } from "./standIns/pressCancellation";
+
+cancelPressesAfterDrag();
 
 const fontScale = Number(getPreviewOption("fontScale"));
 if (fontScale > 0) simulateFontScale(fontScale);

@@ -3,6 +3,11 @@
   scrollbar-width: none;
 }
 
+/* A phone breaks a word that is wider than its row. */
+#root * {
+  overflow-wrap: anywhere;
+}
+
 body {
   background: var(--root-background);
 }
