@@ -55,8 +55,10 @@ function getSpellingVariant(word: string): string {
 }
 
 function countMatchedTerms(text: string, terms: string[]): number {
-  const words = tokenizeText(text).flatMap((word) => [word, getSpellingVariant(word)]);
-  return terms.filter((term) => words.some((word) => word.startsWith(term))).length;
+  const words = tokenizeText(text);
+  return terms.filter((term) =>
+    words.some((word) => word.startsWith(term) || getSpellingVariant(word).startsWith(term)),
+  ).length;
 }
 
 /** Returns the earliest sentence of `text` that matches the most `terms`. */

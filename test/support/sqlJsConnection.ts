@@ -52,8 +52,14 @@ export async function createSqlJsDatabase(initialBytes?: Uint8Array): Promise<Sq
     try {
       // expo-sqlite binds `undefined` as NULL, where sql.js throws.
       statement.bind(parameters.map((value) => value ?? null));
+      // Like expo-sqlite, and unlike `getAsObject`, this reads the column names only once.
+      const columnNames = statement.getColumnNames();
       const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
+      while (statement.step()) {
+        const row = {};
+        statement.get().forEach((value, index) => (row[columnNames[index]] = value));
+        rows.push(row);
+      }
       return rows;
     } finally {
       statement.free();
