@@ -13,6 +13,13 @@ export function useCurrentTime(intervalMs = millisecondsInMinute, originMs = 0):
   const [now, setNow] = useState(() => clock.getNow());
   useAppForeground(() => setNow(clock.getNow()));
 
+  // After a change to a shorter interval, `now` would be stale until the first tick.
+  const [previousIntervalMs, setPreviousIntervalMs] = useState(intervalMs);
+  if (intervalMs !== previousIntervalMs) {
+    setPreviousIntervalMs(intervalMs);
+    setNow(clock.getNow());
+  }
+
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout>;
     function scheduleTick() {

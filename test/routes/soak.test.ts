@@ -45,6 +45,15 @@ it("keeps counting on Home after a restart", async () => {
   expect(getButton(/^Soaking for 4:00/)).toBeOnTheScreen();
 });
 
+it("shows the current time at once on returning to Home", async () => {
+  await startTimer();
+  await advanceTimers({ seconds: 42 });
+
+  await pressButton("Back");
+
+  expect(getButton(/^Soaking for 0:42/)).toBeOnTheScreen();
+});
+
 it("plays a haptic at both thresholds while another screen is open", async () => {
   const { haptics } = await startTimer();
   await pressButton("Back");
