@@ -1,0 +1,76 @@
+import { NEW_HUMIDOR_SEED } from "../support/seeds";
+import { expect, test } from "../support/test";
+
+const TASK_TITLE = "Refill the humidifier";
+/** From noon on 10 March to 18:00 on 24 March. */
+const TIME_UNTIL_DUE = { days: 14, hours: 6 };
+
+function getTaskRow(app, dueText) {
+  return app.getButton(`${TASK_TITLE} · Desktop · ${dueText}`);
+}
+
+async function enableTask(app) {
+  await app.openMenuItem("Reminders");
+  await app.toggleSwitch(TASK_TITLE);
+  await app.openMenuItem("Home");
+  await expect(getTaskRow(app, "Wed, Mar 24")).toBeVisible();
+}
+
+test.describe("with the notification permission", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openUrl("/", NEW_HUMIDOR_SEED);
+    await enableTask(app);
+    await app.waitUntilScheduled(TASK_TITLE);
+    await app.advanceTime(TIME_UNTIL_DUE);
+  });
+
+  test("counts a task that falls due on the bell, and lists it in the panel", async ({ app }) => {
+    await app.pressButton("Close notification");
+
+    await app.pressButton("Due tasks, 1");
+
+    await expect(app.getDialog()).toContainText("Desktop · Today, 6:00 PM");
+  });
+
+  test("completes a due task from Home", async ({ app, page }) => {
+    await expect(getTaskRow(app, "Today, 6:00 PM")).toBeVisible();
+    await app.pressButton("Close notification");
+
+    await app.pressButton("Done");
+
+    await expect(getTaskRow(app, "Wed, Apr 7")).toBeVisible();
+    await expect
+      .poll(() => page.evaluate(() => window.getScheduledNotifications()[0]))
+      .toMatchObject({ title: TASK_TITLE, fireAt: "2027-04-07T18:00:00.000Z" });
+  });
+
+  test("completes a due task from its notification", async ({ app }) => {
+    await app.pressButton("Done", app.getNotificationBanner(TASK_TITLE));
+
+    await expect(getTaskRow(app, "Wed, Apr 7")).toBeVisible();
+  });
+
+  test("makes the task due again on Undo", async ({ app }) => {
+    await app.pressButton("Done", app.getNotificationBanner(TASK_TITLE));
+
+    await app.pressButton("Undo");
+
+    await expect(getTaskRow(app, "Today, 6:00 PM")).toBeVisible();
+  });
+
+  test("opens the task's screen from its notification", async ({ app }) => {
+    await app.pressButton(/Due today for Desktop/, app.getNotificationBanner(TASK_TITLE));
+
+    await expect(app.getHeading("Soak timer")).toBeVisible();
+  });
+});
+
+test("shows a due task on Home when the notification permission is denied", async ({ app }) => {
+  await app.openUrl("/?permission=denied", NEW_HUMIDOR_SEED);
+  await enableTask(app);
+
+  await app.advanceTime(TIME_UNTIL_DUE);
+
+  await expect(getTaskRow(app, "Today, 6:00 PM")).toBeVisible();
+  expect(await app.listScheduledTitles()).toEqual([]);
+});

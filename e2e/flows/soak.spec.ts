@@ -1,0 +1,42 @@
+import { NEW_HUMIDOR_SEED } from "../support/seeds";
+import { expect, test } from "../support/test";
+
+test.beforeEach(async ({ app }) => {
+  await app.openUrl("/soak", NEW_HUMIDOR_SEED);
+  await app.pressButton("Start");
+  await app.waitUntilScheduled("Remove now");
+});
+
+test("notifies at 10 and at 15 minutes", async ({ app }) => {
+  await app.advanceTime({ minutes: 10 });
+  await expect(app.getNotificationBanner("You can remove it")).toBeVisible();
+  await expect(app.getNotificationBanner("Remove now")).toBeHidden();
+
+  await app.advanceTime({ minutes: 5 });
+  await expect(app.getNotificationBanner("Remove now")).toBeVisible();
+});
+
+test("opens the timer from its notification", async ({ app, page }) => {
+  await app.pressButton("Back");
+  await app.advanceTime({ minutes: 10 });
+
+  await app.pressButton(/soaked for 10 minutes/, app.getNotificationBanner("You can remove it"));
+
+  await expect(page.getByRole("timer")).toHaveText(/^10:/);
+});
+
+test("keeps counting across a reload", async ({ app, page }) => {
+  await app.advanceTime({ minutes: 7 });
+
+  await page.reload();
+
+  await expect(page.getByRole("timer")).toHaveText(/^7:/);
+});
+
+test("gives a soak of 16 minutes the caution mark", async ({ app }) => {
+  await app.advanceTime({ minutes: 16 });
+
+  await app.pressButton("Stop");
+
+  await expect(app.getText("Over 15 min")).toBeVisible();
+});
