@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { use, useRef } from "react";
 import {
   type DefaultValues,
   type FieldErrors,
@@ -8,6 +8,8 @@ import {
   useForm,
 } from "react-hook-form";
 import type { z } from "zod/v3";
+
+import { TouchBlockContext } from "@/context/TouchBlockContext";
 
 type FormSchema<Fields, Output> = z.ZodType<Output, z.ZodTypeDef, Fields>;
 
@@ -33,12 +35,15 @@ export function useValidatedForm<Fields extends FieldValues, Output>(
   defaultValues: DefaultValues<NoInfer<Fields>>,
 ) {
   const form = useForm({ resolver: createResolver(schema), defaultValues });
+  const blockTouches = use(TouchBlockContext);
   const isSavedRef = useRef(false);
   return {
     ...form,
     isSaved: () => isSavedRef.current,
     markSaved: () => {
       isSavedRef.current = true;
+      // The second tap of a double tap on "Save" would press a control of the next screen.
+      blockTouches?.();
     },
   };
 }

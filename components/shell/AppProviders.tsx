@@ -13,6 +13,7 @@ import { FormattersProvider } from "./FormattersProvider";
 import { StartupGate } from "./StartupGate";
 import { ThemeProvider } from "./ThemeProvider";
 import { ToastHost } from "./ToastHost";
+import { TouchBlockProvider } from "./TouchBlockProvider";
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [store] = useState(() => createStore(services));
@@ -26,7 +27,9 @@ export function AppProviders({ services, children }: { services: Services; child
                 {/* Sheets render in this host, and so below the toasts. */}
                 <Portal.Host>
                   <OverlayHost>
-                    <StartupGate>{children}</StartupGate>
+                    <TouchBlockProvider>
+                      <StartupGate>{children}</StartupGate>
+                    </TouchBlockProvider>
                   </OverlayHost>
                 </Portal.Host>
                 <ToastHost />
