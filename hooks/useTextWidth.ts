@@ -12,6 +12,6 @@ export function useIsNarrow(): boolean {
 }
 
 /** True when enlarged text leaves no room for columns. */
-export function useIsSingleColumn(): boolean {
+export function useHasLargeText(): boolean {
   return useTextWidth() < 290;
 }

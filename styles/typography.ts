@@ -34,6 +34,7 @@ export const textVariants = {
   cardTitle: { fontFamily: extraBold, fontSize: 17, lineHeight: 21 },
   title: { fontFamily: extraBold, fontSize: 20, lineHeight: 25 },
   section: { fontFamily: extraBold, fontSize: 22, lineHeight: 28, textTransform: "uppercase" },
+  sheetTitle: { fontFamily: extraBold, fontSize: 23, lineHeight: 29 },
   headline: { fontFamily: extraBold, fontSize: 26, lineHeight: 32 },
   numberSmall: { fontFamily: number, fontSize: 24, lineHeight: 29 },
   number: { fontFamily: number, fontSize: 30, lineHeight: 36 },

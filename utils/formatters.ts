@@ -14,6 +14,7 @@ import { formatCount, formatDaysAgo } from "./format";
 /** A `Date` or an ISO timestamp. */
 type Instant = Date | string;
 
+const NO_BREAK_SPACE = "\u00A0";
 /** No time zone changes its offset on this date, so every time of day exists on it. */
 const TIME_OF_DAY_REFERENCE_DATE = "2024-01-15";
 
@@ -23,7 +24,7 @@ export function parseTimeOfDay(timeOfDay: string): Date {
 
 /** Returns the formatting functions that depend on the phone's locale or the temperature unit. */
 export function createFormatters(locale: LocalePreferences, unit: TemperatureUnit) {
-  const timePattern = locale.uses24HourClock ? "H:mm" : "h:mm a";
+  const timePattern = locale.uses24HourClock ? "H:mm" : `h:mm${NO_BREAK_SPACE}a`;
   const dayPattern = locale.isDayBeforeMonth ? "d MMM" : "MMM d";
   const fullDatePattern = locale.isDayBeforeMonth ? "d MMM yyyy" : "MMM d, yyyy";
 

@@ -2,9 +2,11 @@ import { Drawer } from "expo-router/drawer";
 
 import { DrawerMenu } from "@/components/shell/DrawerMenu";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 
 export default function DrawerLayout() {
   const colors = useColors();
+  const width = useHasLargeText() ? "88%" : 280;
   return (
     <Drawer
       drawerContent={(props) => <DrawerMenu {...props} />}
@@ -12,7 +14,7 @@ export default function DrawerLayout() {
         headerShown: false,
         drawerType: "front",
         drawerStyle: {
-          width: 280,
+          width,
           backgroundColor: colors.drawer,
           borderTopRightRadius: 0,
           borderBottomRightRadius: 0,

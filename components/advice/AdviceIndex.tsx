@@ -6,7 +6,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Touchable } from "@/components/ui/Touchable";
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
-import { useIsSingleColumn } from "@/hooks/useTextWidth";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { radius, spacing } from "@/styles/metrics";
 
 import { AdviceMarkdown } from "./AdviceMarkdown";
@@ -17,7 +17,7 @@ const SHORT_ANSWERS = ADVICE_ENTRIES.filter((entry) => entry.kind === "qa");
 const ARTICLES = ADVICE_ENTRIES.filter((entry) => entry.kind === "article");
 
 export function AdviceIndex() {
-  const isSingleColumn = useIsSingleColumn();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <SectionHeading title="Quick answers" />
@@ -36,7 +36,7 @@ export function AdviceIndex() {
             key={entry.id}
             label={entry.title}
             onPress={() => router.navigate(`/advice/${entry.id}`)}
-            style={[styles.tile, isSingleColumn && styles.fullWidth]}
+            style={[styles.tile, hasLargeText && styles.fullWidth]}
           >
             <EntryCover entry={entry} />
           </Touchable>

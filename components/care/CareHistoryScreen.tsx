@@ -1,4 +1,5 @@
 import { TASK_ICONS } from "@/components/tasks/taskIcons";
+import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconCircle } from "@/components/ui/IconCircle";
@@ -43,6 +44,11 @@ export function CareHistoryScreen({ overview: { humidor } }: { overview: Humidor
       onEndReached={loadMore}
     >
       <QueryStatus query={query} subject="the care history" />
+      {records.length > 0 && (
+        <AppText variant="small" color="textMuted">
+          Each entry is also marked on the chart.
+        </AppText>
+      )}
       {query.data?.length === 0 && (
         <EmptyState
           icon="time"

@@ -50,15 +50,13 @@ export function describeAction(
       };
     case "seasoning": {
       const { title, shortTitle } = SEASONING_STEP_TEXTS[action.step];
-      const headline = action.isPaused
-        ? `Seasoning paused at step ${action.step}`
-        : `Seasoning, step ${action.step} of 5`;
+      const headline = action.isPaused ? "Seasoning paused" : "Seasoning";
       return {
         tone: "primary",
         icon: action.isPaused ? "pause-circle" : "leaf",
         headline,
         summary: action.isPaused ? "Resume any time." : `${shortTitle}.`,
-        title: headline,
+        title: `${headline}, step ${action.step} of 5`,
         body: action.isPaused ? "Resume whenever you are ready." : `${title}.`,
       };
     }

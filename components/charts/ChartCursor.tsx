@@ -40,7 +40,7 @@ function Selection({ point, area }: { point: ChartPoint; area: PlotArea }) {
       <View style={styles.labelRow}>
         <View style={{ flex: x - area.left }} />
         <View style={[styles.label, { backgroundColor: colors.text }]}>
-          <AppText variant="captionStrong" color="surface">
+          <AppText variant="captionStrong" color="surface" maxFontSizeMultiplier={1.3}>
             {joinDetails(
               `${reading.correctedRh}%`,
               formatTemperature(reading.tempC),

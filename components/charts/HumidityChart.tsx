@@ -30,6 +30,7 @@ import { TemperatureLine } from "./TemperatureLine";
 const AXIS_WIDTH = 28;
 const AXIS_HEIGHT = 24;
 const EDGE_INSET = 8;
+const MARGIN_POINTS = 4;
 const MAX_DOT_COUNT = 45;
 /** Below this span the time axis shows times of day. */
 const MIN_DATE_AXIS_HOURS = 24;
@@ -62,7 +63,7 @@ function TimeAxis({ start, end, area }: { start: string; end: string; area: Plot
       <SvgLabel x={area.left} y={y} textAnchor="start">
         {startLabel}
       </SvgLabel>
-      {middleLabel !== startLabel && middleLabel !== endLabel && (
+      {!needsYear && middleLabel !== startLabel && middleLabel !== endLabel && (
         <SvgLabel x={(area.left + area.right) / 2} y={y}>
           {middleLabel}
         </SvgLabel>
@@ -125,7 +126,10 @@ export function HumidityChart(props: HumidityChartProps) {
   const right = width - EDGE_INSET - (showsTemperature ? AXIS_WIDTH : 0);
   const area = { left: AXIS_WIDTH, right, top: EDGE_INSET, bottom: height - AXIS_HEIGHT };
   const scaleX = createTimeScale(start, end, area);
-  const { scaleY, tickValues } = createValueAxis(getHumidityDomain(readings, range, 3), area);
+  const { scaleY, tickValues } = createValueAxis(
+    getHumidityDomain(readings, range, MARGIN_POINTS),
+    area,
+  );
   const points = toChartPoints(readings, scaleX, scaleY);
   const summary =
     `Chart of ${formatCount(readings.length, "reading")}, ` +

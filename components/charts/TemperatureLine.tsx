@@ -9,8 +9,12 @@ import { buildLinePath, type ChartPoint, createValueAxis, type PlotArea } from "
 import { SvgLabel } from "./SvgLabel";
 
 const MARGIN_DEGREES = 2;
+/** Dashes through more samples read as noise. */
+const MAX_DASHED_SAMPLE_COUNT = 45;
+const DASHED_STROKE = { strokeWidth: 1.5, strokeDasharray: "4 3" };
+const FAINT_STROKE = { strokeWidth: 1, strokeOpacity: 0.7 };
 
-/** The temperatures of `points` as a dashed line, with an axis on the right. */
+/** The temperatures of `points` as a second line, with an axis on the right. */
 export function TemperatureLine({ points, area }: { points: ChartPoint[]; area: PlotArea }) {
   const colors = useColors();
   const { temperatureUnit } = useFormatters();
@@ -30,8 +34,7 @@ export function TemperatureLine({ points, area }: { points: ChartPoint[]; area: 
         d={buildLinePath(samples.map(({ x, value }) => ({ x, y: scaleY(value) })))}
         fill="none"
         stroke={colors.accent}
-        strokeWidth={1.5}
-        strokeDasharray="4 3"
+        {...(samples.length > MAX_DASHED_SAMPLE_COUNT ? FAINT_STROKE : DASHED_STROKE)}
       />
       {tickValues.map((tick) => (
         <SvgLabel

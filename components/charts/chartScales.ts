@@ -5,7 +5,7 @@ import type { Reading, TargetRange } from "@/domain/records";
 import { createLinearScale, type Interval, type Scale } from "@/utils/linearScale";
 
 /** A hint: the axis takes the round step that comes nearest to this count. */
-const TICK_COUNT = 3;
+const TICK_COUNT = 4;
 
 export interface PlotArea {
   left: number;

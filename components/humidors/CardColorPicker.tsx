@@ -6,6 +6,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { WoodPanel } from "@/components/ui/WoodPanel";
 import { CARD_COLORS, type CardColor } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { radius, spacing, TOUCH_TARGET } from "@/styles/metrics";
 
 const COLOR_LABELS: Record<CardColor, string> = {
@@ -22,6 +23,7 @@ interface CardColorPickerProps {
 
 export function CardColorPicker({ value, onChange }: CardColorPickerProps) {
   const colors = useColors();
+  const width = useHasLargeText() ? "50%" : "25%";
   return (
     <View role="radiogroup" aria-label="Card colour" style={styles.row}>
       {CARD_COLORS.map((color) => {
@@ -33,7 +35,7 @@ export function CardColorPicker({ value, onChange }: CardColorPickerProps) {
             aria-checked={isSelected}
             label={COLOR_LABELS[color]}
             onPress={() => onChange(color)}
-            style={styles.option}
+            style={[styles.option, { width }]}
           >
             <View
               style={[styles.ring, { borderColor: isSelected ? colors.primary : colors.surface }]}
@@ -54,7 +56,7 @@ export function CardColorPicker({ value, onChange }: CardColorPickerProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.xs },
-  option: { flexGrow: 1, minWidth: "25%", borderRadius: spacing.sm },
+  option: { borderRadius: spacing.sm },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.card },
   swatch: {
     height: TOUCH_TARGET,

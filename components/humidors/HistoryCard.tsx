@@ -21,13 +21,24 @@ import type { YearHistory } from "@/store/history/yearHistory";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
+const SHORTEST_WINDOW_DAYS = 7;
 const DEFAULT_WINDOW_DAYS = 30;
 const WINDOW_OPTIONS = [
-  { value: 7, label: "7 d" },
+  { value: SHORTEST_WINDOW_DAYS, label: "7 d" },
   { value: DEFAULT_WINDOW_DAYS, label: "30 d" },
   { value: 90, label: "90 d" },
   { value: LONGEST_WINDOW_DAYS, label: "1 y" },
 ];
+
+/** A history of a few days would be squeezed against the right edge of a longer window. */
+function chooseInitialWindow({ readings: [oldest] }: YearHistory, now: Date): number {
+  const fitsShortest = oldest && oldest.takenAt >= getWindowStart(now, SHORTEST_WINDOW_DAYS);
+  return fitsShortest ? SHORTEST_WINDOW_DAYS : DEFAULT_WINDOW_DAYS;
+}
+
+function formatExtremes({ lowestRh, highestRh }: ReadingStatistics): string {
+  return lowestRh === highestRh ? String(lowestRh) : `${lowestRh}–${highestRh}`;
+}
 
 function StatisticsRow({ statistics }: { statistics: ReadingStatistics | null }) {
   const readingCount = statistics?.readingCount ?? 0;
@@ -37,10 +48,7 @@ function StatisticsRow({ statistics }: { statistics: ReadingStatistics | null })
       <Figure value={statistics?.inRangePercent ?? "—"} unit={unit} caption="in range" />
       <Figure value={readingCount} caption={readingCount === 1 ? "reading" : "readings"} />
       <Figure value={statistics?.averageRh ?? "—"} unit={unit} caption="average" />
-      <Figure
-        value={statistics ? `${statistics.lowestRh}–${statistics.highestRh}` : "—"}
-        caption="low–high"
-      />
+      <Figure value={statistics ? formatExtremes(statistics) : "—"} caption="low–high" />
     </FigureRow>
   );
 }
@@ -53,7 +61,7 @@ interface HistoryCardProps {
 
 export function HistoryCard({ humidor, history, now }: HistoryCardProps) {
   const { temperatureUnit } = useFormatters();
-  const [windowDays, setWindowDays] = useState(DEFAULT_WINDOW_DAYS);
+  const [windowDays, setWindowDays] = useState(() => chooseInitialWindow(history, now));
   const [isTemperatureOn, setIsTemperatureOn] = useState(false);
 
   const start = getWindowStart(now, windowDays);

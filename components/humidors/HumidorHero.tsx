@@ -5,9 +5,10 @@ import { StatusBadge } from "@/components/ui/StatusBadge";
 import { WoodPanel } from "@/components/ui/WoodPanel";
 import { getDisplayedRange } from "@/domain/calibration";
 import type { Humidor, HumidorOverview } from "@/domain/records";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
-import { formatRange, joinDetails } from "@/utils/format";
+import { formatRange } from "@/utils/format";
 
 import { LatestReading, useLatestSummary } from "./LatestReading";
 
@@ -22,12 +23,13 @@ function describeHygrometer(humidor: Humidor): string {
 export function HumidorHero({ overview }: { overview: HumidorOverview }) {
   const { humidor } = overview;
   const latest = useLatestSummary(overview);
+  const isNarrow = useIsNarrow();
   return (
     <WoodPanel color={humidor.cardColor} style={styles.panel}>
-      <View style={layout.spreadRow}>
+      <View style={!isNarrow && layout.spreadRow}>
         <LatestReading summary={latest} />
         {latest && (
-          <View style={styles.status}>
+          <View style={isNarrow ? [layout.spreadRow, styles.statusRow] : styles.statusColumn}>
             <StatusBadge {...latest.status} />
             <AppText variant="caption" color="onDark">
               {latest.age}
@@ -36,7 +38,8 @@ export function HumidorHero({ overview }: { overview: HumidorOverview }) {
         )}
       </View>
       <AppText variant="caption" color="onDark">
-        {joinDetails(`Target ${formatRange(humidor)}%`, describeHygrometer(humidor))}
+        Target {formatRange(humidor)}%{isNarrow ? ",\n" : " · "}
+        {describeHygrometer(humidor)}
       </AppText>
     </WoodPanel>
   );
@@ -44,5 +47,6 @@ export function HumidorHero({ overview }: { overview: HumidorOverview }) {
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.lg, paddingTop: spacing.sm, borderRadius: radius.card },
-  status: { alignItems: "center", gap: spacing.xs },
+  statusRow: { justifyContent: "flex-start", paddingBottom: spacing.sm },
+  statusColumn: { alignItems: "flex-end", gap: spacing.xs },
 });

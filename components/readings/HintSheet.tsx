@@ -17,7 +17,6 @@ import type { ReadingHints } from "@/domain/recommendedAction";
 import type { Reading } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { layout } from "@/styles/layout";
-import { joinDetails } from "@/utils/format";
 import type { Formatters } from "@/utils/formatters";
 
 interface HintSheetProps {
@@ -42,10 +41,8 @@ function listMessages({ temperatureHint, warning }: ReadingHints, formatters: Fo
 
 function ComparedReading({ reading }: { reading: Reading }) {
   const { formatAge, formatTemperature } = useFormatters();
-  const caption = joinDetails(
-    formatTemperature(reading.tempC),
-    formatAge(reading.takenAt, useCurrentTime()),
-  );
+  const age = formatAge(reading.takenAt, useCurrentTime());
+  const caption = `${formatTemperature(reading.tempC)}\n${age}`;
   return (
     <View style={layout.fill}>
       <Figure value={reading.correctedRh} unit="%" caption={caption} />
@@ -55,6 +52,7 @@ function ComparedReading({ reading }: { reading: Reading }) {
 
 export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
   const [message, secondMessage] = listMessages(hints, useFormatters());
+  const hasDropped = hints.temperatureHint !== null || hints.warning?.type === "falling";
   if (!message) return null;
 
   return (
@@ -69,7 +67,7 @@ export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
       <AppText color="textMuted">Your reading is saved. {message.body}</AppText>
       {secondMessage && <Notice {...secondMessage} />}
       <Button label="OK" onPress={onDismiss} />
-      <Button label="Still re-soak" variant="text" onPress={onSoak} />
+      {hasDropped && <Button label="Still re-soak" variant="text" onPress={onSoak} />}
     </Sheet>
   );
 }

@@ -14,6 +14,7 @@ import { getRangeDistance, getRangeStatus } from "@/domain/history";
 import type { TargetRange } from "@/domain/records";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
 import { fontFamilies } from "@/styles/typography";
 import { formatOffset, formatRange } from "@/utils/format";
@@ -35,6 +36,7 @@ function CorrectionPreview({
   offset: number;
   range: TargetRange;
 }) {
+  const variant = useIsNarrow() ? "caption" : "body";
   const correctedRh = correctHumidity(rawRh, offset);
   const rangeStatus = getRangeStatus(correctedRh, range);
   const status = RANGE_STATUSES[rangeStatus];
@@ -43,9 +45,9 @@ function CorrectionPreview({
   useAnnouncement(`Will be saved as ${correctedRh}. ${statusLabel}`);
   return (
     <>
-      <AppText isCentered>
-        Displayed {rawRh} → <AppText variant="bodyStrong">saved {correctedRh}</AppText> (offset{" "}
-        {formatOffset(offset)})
+      <AppText variant={variant} isCentered>
+        Displayed {rawRh} → <AppText variant={`${variant}Strong`}>saved {correctedRh}</AppText>{" "}
+        (offset {formatOffset(offset)})
       </AppText>
       <StatusBadge {...status} label={statusLabel} />
     </>
@@ -79,7 +81,7 @@ export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
           onChangeText={onChange}
           onBlur={onBlur}
           placeholder="––"
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.divider}
           style={[styles.input, value.length > 2 && styles.wideInput]}
         />
         <AppText aria-hidden variant="number" style={styles.unit}>

@@ -1,4 +1,4 @@
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -63,9 +63,11 @@ function TimeField({ control }: { control: ReadingControl }) {
 }
 
 export function ReadingConditions({ control }: { control: ReadingControl }) {
+  // A date and time need more than half the width.
+  const hasDate = useWatch({ control, name: "takenAt" }) !== null;
   return (
     <Card contentStyle={styles.card}>
-      <FieldRow>
+      <FieldRow isStacked={hasDate}>
         <TemperatureField control={control} />
         <TimeField control={control} />
       </FieldRow>

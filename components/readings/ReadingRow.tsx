@@ -6,7 +6,6 @@ import { RANGE_STATUSES } from "@/components/humidors/rangeStatus";
 import { AppText } from "@/components/ui/AppText";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
-import { StatusBadge } from "@/components/ui/StatusBadge";
 import { StripedCard } from "@/components/ui/StripedCard";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
@@ -51,18 +50,22 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
         style={[layout.row, styles.row]}
       >
         <Figure value={reading.correctedRh} unit="%" />
-        <View style={[layout.spreadRow, layout.fill]}>
-          <View style={layout.shrink}>
-            <AppText variant="bodyStrong">{time}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {details}
+        <View style={layout.fill}>
+          <AppText variant="bodyStrong">{time}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {details}
+          </AppText>
+        </View>
+        {rangeStatus === "inRange" ? (
+          <Icon name="pencil" size={18} color="primary" />
+        ) : (
+          <View style={styles.status}>
+            <Icon name={status.icon} size={18} color="warning" />
+            <AppText variant="captionStrong" color="warning">
+              {rangeStatus === "below" ? "Low" : "High"}
             </AppText>
           </View>
-          {rangeStatus !== "inRange" && (
-            <StatusBadge {...status} label={rangeStatus === "below" ? "Low" : "High"} />
-          )}
-        </View>
-        <Icon name="pencil" size={18} color="primary" />
+        )}
       </Touchable>
       {isConfirming && (
         <DeleteReadingSheet reading={reading} onClose={() => setIsConfirming(false)} />
@@ -73,4 +76,5 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md },
+  status: { alignItems: "center" },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from "react";
+import { useCallback } from "react";
 import { View } from "react-native";
 
 import { HumidityChart } from "@/components/charts/HumidityChart";
@@ -22,16 +22,9 @@ interface SeasoningCurveProps {
   range: TargetRange;
   status?: Status;
   emptyMessage: string;
-  children?: ReactNode;
 }
 
-export function SeasoningCurve({
-  query,
-  range,
-  status,
-  emptyMessage,
-  children,
-}: SeasoningCurveProps) {
+export function SeasoningCurve({ query, range, status, emptyMessage }: SeasoningCurveProps) {
   return (
     <Card>
       <View style={layout.spreadRow}>
@@ -45,11 +38,10 @@ export function SeasoningCurve({
         <HumidityChart
           readings={query.data}
           range={range}
-          height={132}
+          height={140}
           emptyMessage={emptyMessage}
         />
       )}
-      {children}
     </Card>
   );
 }

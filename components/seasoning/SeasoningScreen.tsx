@@ -1,3 +1,4 @@
+import { isSameDay } from "date-fns/isSameDay";
 import { useState } from "react";
 
 import { ActionBar } from "@/components/ui/ActionBar";
@@ -8,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import type { HumidorOverview } from "@/domain/records";
 import { isSeasoningInProgress, type SeasoningEvent } from "@/domain/seasoningTransitions";
 import { useAction } from "@/hooks/useAction";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppDispatch } from "@/hooks/useStore";
 import { updateSeasoning } from "@/store/seasoning/thunks";
 
@@ -17,10 +19,13 @@ import { SeasoningSummary } from "./SeasoningSummary";
 
 export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
   const { humidor, seasoning } = overview;
-  const { state, currentStep } = seasoning;
+  const { state, currentStep, finishedAt } = seasoning;
   const dispatch = useAppDispatch();
   const { runAction, confirmSuccess, isPending } = useAction();
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+
+  const now = useCurrentTime();
+  const canUndoStep = currentStep > 1 && (!finishedAt || isSameDay(finishedAt, now));
 
   function sendEvent(event: SeasoningEvent) {
     return runAction(async () => {
@@ -76,7 +81,7 @@ export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
         <SeasoningSteps overview={overview} isPending={isPending} onEvent={sendEvent} />
       )}
       {state === "done" && <SeasoningSummary overview={overview} />}
-      {currentStep > 1 && (
+      {canUndoStep && (
         <Button
           label="Previous step"
           icon="arrow-undo"

@@ -74,15 +74,7 @@ export function SeasoningSteps({ overview, isPending, onEvent }: SeasoningStepsP
         range={humidor}
         status={STATUSES[getSeasoningStatus(overview)]}
         emptyMessage="Take a reading a day to see it rise"
-      >
-        <Button
-          label="New reading"
-          icon="add"
-          variant="tonal"
-          shape="pill"
-          onPress={() => router.navigate(`/readings/new?humidorId=${humidor.id}`)}
-        />
-      </SeasoningCurve>
+      />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SeasoningDrawing } from "@/components/drawings/SeasoningDrawing";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Figure, FigureRow } from "@/components/ui/Figure";
 import { Illustration, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
@@ -65,17 +67,27 @@ export function StepCard({ overview, step, now, children }: StepCardProps) {
           {state === "current" && <ProgressFigure overview={overview} now={now} />}
         </FigureRow>
       </Inset>
-      <AppText variant="caption" color="textMuted">
-        Next:{" "}
-        <AppText variant="captionStrong" color="textMuted">
-          {nextStep ? SEASONING_STEP_TEXTS[nextStep].shortTitle.toLowerCase() : "everyday care"}
+      <View style={layout.spreadRow}>
+        <AppText variant="caption" color="textMuted" style={styles.nextStep}>
+          Next:{" "}
+          <AppText variant="captionStrong" color="textMuted">
+            {nextStep ? SEASONING_STEP_TEXTS[nextStep].shortTitle.toLowerCase() : "everyday care"}
+          </AppText>
         </AppText>
-      </AppText>
+        <Button
+          label="New reading"
+          icon="add"
+          variant="tonal"
+          shape="pill"
+          onPress={() => router.navigate(`/readings/new?humidorId=${humidor.id}`)}
+        />
+      </View>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  nextStep: { flexGrow: 1, flexBasis: "38%" },
   eyebrow: { textTransform: "uppercase" },
 });

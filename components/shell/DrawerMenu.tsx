@@ -84,40 +84,38 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   }
 
   return (
-    <ScrollView
-      aria-hidden={!isOpen}
-      bounces={false}
-      contentContainerStyle={[styles.menu, { paddingBottom: insets.bottom }]}
-    >
-      {isOpen && <StatusBar style="light" />}
-      <View
-        style={[
-          styles.brand,
-          { backgroundColor: colors.onDarkShade, paddingTop: insets.top + spacing.lg },
-        ]}
+    <>
+      <View style={{ height: insets.top, backgroundColor: colors.onDarkShade }} />
+      <ScrollView
+        aria-hidden={!isOpen}
+        bounces={false}
+        contentContainerStyle={[styles.menu, { paddingBottom: insets.bottom }]}
       >
-        <Logo size={56} color="onDark" />
-        <AppText variant="title" color="onDark">
-          Humidor Care
-        </AppText>
-      </View>
-      <MenuRow icon="home" label="Home" {...getRouteProps("index")} />
-      <HumidorGroup onNavigate={() => navigation.closeDrawer()} />
-      <MenuRow icon="alarm" label="Reminders" {...getRouteProps("reminders")} />
-      <MenuRow icon="book" label="Advice" {...getRouteProps("advice")} />
-      <MenuRow icon="settings" label="Settings" {...getRouteProps("settings")} />
-      <View style={[layout.row, styles.footer]}>
-        <Icon name="lock-closed" color="onDark" />
-        <AppText variant="small" color="onDark" style={layout.fill}>
-          Offline. No account.
-        </AppText>
-      </View>
-    </ScrollView>
+        {isOpen && <StatusBar style="light" />}
+        <View style={[styles.brand, { backgroundColor: colors.onDarkShade }]}>
+          <Logo size={56} color="onDark" />
+          <AppText variant="title" color="onDark">
+            Humidor Care
+          </AppText>
+        </View>
+        <MenuRow icon="home" label="Home" {...getRouteProps("index")} />
+        <HumidorGroup onNavigate={() => navigation.closeDrawer()} />
+        <MenuRow icon="alarm" label="Reminders" {...getRouteProps("reminders")} />
+        <MenuRow icon="book" label="Advice" {...getRouteProps("advice")} />
+        <MenuRow icon="settings" label="Settings" {...getRouteProps("settings")} />
+        <View style={[layout.row, styles.footer]}>
+          <Icon name="lock-closed" color="onDark" />
+          <AppText variant="small" color="onDark" style={layout.fill}>
+            Offline. No account.
+          </AppText>
+        </View>
+      </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   menu: { flexGrow: 1 },
-  brand: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  brand: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   footer: { marginTop: "auto", padding: spacing.xl },
 });

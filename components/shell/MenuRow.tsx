@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
@@ -18,6 +19,7 @@ interface MenuRowProps extends Omit<TouchableProps, "children" | "style"> {
 
 export function MenuRow({ icon, isActive, isNested, trailing, ...props }: MenuRowProps) {
   const colors = useColors();
+  const showsIcon = !useHasLargeText() || !isNested;
   const isMenuOpen = useDrawerStatus() === "open";
   return (
     <Touchable
@@ -31,7 +33,7 @@ export function MenuRow({ icon, isActive, isNested, trailing, ...props }: MenuRo
         isActive && { backgroundColor: colors.onDarkHighlight },
       ]}
     >
-      <Icon name={icon} size={isNested ? 20 : 22} color="onDark" />
+      {showsIcon && <Icon name={icon} size={isNested ? 20 : 22} color="onDark" />}
       <AppText variant={isActive ? "bodyStrong" : "body"} color="onDark" style={layout.fill}>
         {props.label}
       </AppText>

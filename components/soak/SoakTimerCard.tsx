@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import type { SoakSession } from "@/domain/records";
 import { useElapsedSeconds } from "@/hooks/useCurrentTime";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { TONES } from "@/styles/palettes";
 import { formatDuration } from "@/utils/format";
 
@@ -25,21 +26,27 @@ function TimerCard({
   const { color } = TONES[tone];
   const duration = formatDuration(elapsedSeconds);
   const showsHours = duration.length > "mm:ss".length;
+  const isNarrow = useIsNarrow();
+  const minutesVariant = isNarrow ? "numberHero" : "numberDisplay";
+  const phaseLabel = (
+    <AppText variant="bodyStrong" color={color} isCentered>
+      {label}
+    </AppText>
+  );
   return (
     <Card>
       <SoakRing elapsedSeconds={elapsedSeconds}>
         <AppText
           role="timer"
-          variant={showsHours ? "numberLarge" : "numberDisplay"}
+          variant={showsHours ? "numberLarge" : minutesVariant}
           color={color}
           style={styles.digits}
         >
           {duration}
         </AppText>
-        <AppText variant="bodyStrong" color={color} isCentered maxFontSizeMultiplier={1.2}>
-          {label}
-        </AppText>
+        {!isNarrow && phaseLabel}
       </SoakRing>
+      {isNarrow && phaseLabel}
       <AppText variant="small" color="textMuted" isCentered>
         {advice}
       </AppText>

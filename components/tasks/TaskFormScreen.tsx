@@ -29,7 +29,7 @@ import { DeleteTaskSheet } from "./DeleteTaskSheet";
 import { TASK_ICONS } from "./taskIcons";
 
 const DEFAULT_INTERVAL_DAYS = 30;
-const INTERVAL_PRESETS = [7, 14, 30, 90, 180].map((days) => ({
+const INTERVAL_PRESETS = [7, 14, 30, 90].map((days) => ({
   value: String(days),
   label: `${days} d`,
 }));

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   chip: { minWidth: TOUCH_TARGET, borderRadius: radius.pill },
   text: {
     ...textVariants.smallStrong,
+    maxWidth: 200,
     marginVertical: (TOUCH_TARGET - textVariants.smallStrong.lineHeight) / 2,
   },
 });

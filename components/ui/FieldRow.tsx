@@ -6,8 +6,8 @@ import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
 /** Fields side by side, or stacked where their labels would not fit. */
-export function FieldRow({ children }: { children: ReactNode }) {
-  const isRow = !useIsNarrow();
+export function FieldRow({ isStacked, children }: { isStacked?: boolean; children: ReactNode }) {
+  const isRow = !useIsNarrow() && !isStacked;
   return (
     <View style={isRow ? styles.row : layout.stack}>
       {Children.map(children, (field) => (

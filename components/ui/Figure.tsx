@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
 
 import { AppText } from "./AppText";
@@ -29,11 +30,17 @@ export function Figure({ value, unit, caption }: FigureProps) {
 }
 
 export function FigureRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+  const cellStyle = useHasLargeText() && styles.halfCell;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   figure: { alignItems: "center", flexShrink: 1 },
+  halfCell: { minWidth: "45%" },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

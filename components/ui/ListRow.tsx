@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsSingleColumn } from "@/hooks/useTextWidth";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import type { ColorName, Tone } from "@/styles/palettes";
@@ -28,12 +28,12 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { icon, tone, title, titleColor, subtitle, onPress, accessory, children } = props;
-  const isSingleColumn = useIsSingleColumn();
+  const isNarrow = useIsNarrow();
   const label = props.label ?? [title, subtitle].filter(Boolean).join(", ");
   const contentStyle = [layout.row, styles.content, !!accessory && styles.contentBeforeAccessory];
   const content = (
     <>
-      {!(isSingleColumn && accessory) && <IconCircle name={icon} tone={tone} />}
+      {!(isNarrow && accessory) && <IconCircle name={icon} tone={tone} />}
       <View style={layout.fill}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

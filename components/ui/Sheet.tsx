@@ -19,7 +19,7 @@ export function Sheet({ icon, tone, title, onDismiss, children }: SheetProps) {
   return (
     <Overlay edge="bottom" label={title} onDismiss={onDismiss}>
       <IconCircle name={icon} tone={tone} />
-      <AppText variant="headline" role="heading">
+      <AppText variant="sheetTitle" role="heading">
         {title}
       </AppText>
       {children}

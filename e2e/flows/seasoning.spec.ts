@@ -10,7 +10,7 @@ async function saveReadingAfterDays(app, days, humidity) {
 /** Saving a reading leads to Home, whose card leads back to the guide. */
 async function measureAndReturn(app, days, humidity) {
   await saveReadingAfterDays(app, days, humidity);
-  await app.pressButton(/^Seasoning, step/);
+  await app.pressButton(/^Seasoning\./);
   await expect(app.getHeading("Seasoning curve")).toBeVisible();
 }
 

@@ -39,7 +39,7 @@ const DATA_STATES = [
   {
     name: "seasoning",
     data: buildSeasoningSeed(2, [56, 60, 63]),
-    expectedText: "Seasoning, step 2",
+    expectedText: "Place a dish",
   },
   { name: "too-dry", data: buildHumidorSeed([60, 61, 60, 61]), expectedText: "Below range" },
   { name: "too-humid", data: buildHumidorSeed([72, 85, 100]), expectedText: "Above range" },

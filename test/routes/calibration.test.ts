@@ -112,7 +112,7 @@ describe("the 24-hour timer", () => {
   it("leaves no notification when canceled", async () => {
     const { notifications } = await startTimer();
 
-    await pressButton("Cancel the timer");
+    await pressButton("Clear the timer");
 
     expect(notifications.getScheduled()).toEqual([]);
   });
