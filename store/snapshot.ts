@@ -9,13 +9,13 @@ import type {
   TableRecords,
 } from "@/domain/records";
 import { isSeasoningInProgress } from "@/domain/seasoningTransitions";
-import { getSlowDeclineWindowStart } from "@/domain/trends";
+import { detectFallingTrend, getSlowDeclineWindowStart } from "@/domain/trends";
 import type { Reader } from "@/services/database/repository";
 import type { LocalePreferences } from "@/services/types";
 
-/** The length of the longest possible falling trend: 100 down to 0. */
-export const RECENT_READING_COUNT = 101;
-/** Loaded when a seasoning step or the slow-decline window may hold more readings than that. */
+/** Covers the rules for an owner who reads once a day or less. */
+export const RECENT_READING_COUNT = 50;
+/** Loaded when a seasoning step, the slow-decline window or a falling trend may reach further. */
 const EXTENDED_READING_COUNT = 500;
 
 /** The part of the database that the store mirrors. */
@@ -42,7 +42,11 @@ async function loadRecentReadings(reader: Reader, seasoning: Seasoning): Promise
   const latest = readings.at(-1);
   if (!oldest || !latest || readings.length < RECENT_READING_COUNT) return readings;
 
-  return isSeasoningInProgress(seasoning) || oldest.takenAt >= getSlowDeclineWindowStart(latest)
+  const needsOlderReadings =
+    isSeasoningInProgress(seasoning) ||
+    oldest.takenAt >= getSlowDeclineWindowStart(latest) ||
+    detectFallingTrend(readings)?.readingCount === readings.length;
+  return needsOlderReadings
     ? reader.listHistory("readings", { humidorId, limit: EXTENDED_READING_COUNT })
     : readings;
 }

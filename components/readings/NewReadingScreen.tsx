@@ -75,10 +75,7 @@ export function NewReadingScreen({ overview: { humidor } }: { overview: HumidorO
         </ActionBar>
       }
     >
-      <HumidorChips
-        humidorId={humidor.id}
-        onChange={(humidorId) => router.setParams({ humidorId })}
-      />
+      <HumidorChips humidorId={humidor.id} />
       <HumidityEntry control={control} offset={humidor.offset} range={humidor} />
       <ReadingConditions control={control} />
       <UnsavedChangesGuard control={control} isSaved={() => sheet !== null || isSaved()} />

@@ -1,7 +1,5 @@
-import { type Href, router } from "expo-router";
 import { type DrawerContentComponentProps, useDrawerStatus } from "expo-router/drawer";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,64 +7,11 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Logo } from "@/components/ui/Logo";
 import { useColors } from "@/hooks/useColors";
-import { useAppSelector } from "@/hooks/useStore";
-import { selectOverviews } from "@/store/humidors/selectors";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
+import { HumidorMenuGroup } from "./HumidorMenuGroup";
 import { MenuRow } from "./MenuRow";
-
-function HumidorGroup({ onNavigate }: { onNavigate: () => void }) {
-  const overviews = useAppSelector(selectOverviews);
-  const [isExpanded, setIsExpanded] = useState(true);
-
-  function openRoute(route: Href) {
-    onNavigate();
-    router.navigate(route);
-  }
-
-  return (
-    <>
-      <MenuRow
-        icon="cube"
-        label="Humidors"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        trailing={
-          <Icon name={isExpanded ? "chevron-down" : "chevron-forward"} size={18} color="onDark" />
-        }
-      />
-      {isExpanded && overviews.length === 0 && (
-        <MenuRow
-          isNested
-          icon="add"
-          label="Add humidor"
-          onPress={() => openRoute("/humidors/new")}
-        />
-      )}
-      {isExpanded &&
-        overviews.map(({ humidor, recentReadings }) => {
-          const latest = recentReadings.at(-1);
-          const humidity = latest && `${latest.correctedRh}%`;
-          return (
-            <MenuRow
-              key={humidor.id}
-              isNested
-              icon="cube-outline"
-              label={humidor.name}
-              accessibilityHint={humidity}
-              onPress={() => openRoute(`/humidors/${humidor.id}`)}
-              trailing={
-                <AppText variant="numberSmall" color="onDark">
-                  {humidity}
-                </AppText>
-              }
-            />
-          );
-        })}
-    </>
-  );
-}
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const colors = useColors();
@@ -99,7 +44,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
           </AppText>
         </View>
         <MenuRow icon="home" label="Home" {...getRouteProps("index")} />
-        <HumidorGroup onNavigate={() => navigation.closeDrawer()} />
+        <HumidorMenuGroup onNavigate={navigation.closeDrawer} />
         <MenuRow icon="alarm" label="Reminders" {...getRouteProps("reminders")} />
         <MenuRow icon="book" label="Advice" {...getRouteProps("advice")} />
         <MenuRow icon="settings" label="Settings" {...getRouteProps("settings")} />

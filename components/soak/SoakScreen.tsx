@@ -76,10 +76,7 @@ export function SoakScreen({ overview: { humidor, openSoak } }: { overview: Humi
       initialNumToRender={4}
       onEndReached={loadMore}
     >
-      <HumidorChips
-        humidorId={humidor.id}
-        onChange={(humidorId) => router.setParams({ humidorId })}
-      />
+      <HumidorChips humidorId={humidor.id} />
       <PermissionNotice body="The timer still runs. Keep the app open to be alerted." />
       <SoakTimerCard openSoak={openSoak} />
       <ExactAlarmNotice />

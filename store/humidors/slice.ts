@@ -1,4 +1,5 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, original } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 
 import type { HumidorOverview } from "@/domain/records";
 
@@ -13,11 +14,15 @@ export const humidorsSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder.addCase(snapshotLoaded, (_state, action) => action.payload.overviews);
-    builder.addCase(humidorWritten, (overviews, { payload: { humidorId, overview } }) => {
-      if (!overview) return overviews.filter(({ humidor }) => humidor.id !== humidorId);
-      const index = overviews.findIndex(({ humidor }) => humidor.id === humidorId);
-      overviews[index === -1 ? overviews.length : index] = overview;
-      return overviews;
+    builder.addCase(humidorWritten, (state, { payload: { humidorId, overview } }) => {
+      const overviews = original(state);
+      const previous = overviews.find(({ humidor }) => humidor.id === humidorId);
+      if (!overview) return overviews.filter((other) => other !== previous);
+      if (!previous) return [...overviews, overview];
+
+      // An unchanged humidor keeps its identity, so that lists of names do not render again.
+      const { humidor } = shallowEqual(previous.humidor, overview.humidor) ? previous : overview;
+      return overviews.map((other) => (other === previous ? { ...overview, humidor } : other));
     });
   },
 });

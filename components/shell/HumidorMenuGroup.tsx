@@ -1,0 +1,77 @@
+import { type Href, router } from "expo-router";
+import { memo, useState } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectOverviews } from "@/store/humidors/selectors";
+
+import { MenuRow } from "./MenuRow";
+
+interface NestedRowProps {
+  icon: IconName;
+  label: string;
+  route: Href;
+  correctedRh?: number;
+  onNavigate: () => void;
+}
+
+const NestedRow = memo(function NestedRow({
+  route,
+  correctedRh,
+  onNavigate,
+  ...rowProps
+}: NestedRowProps) {
+  const humidity = correctedRh === undefined ? undefined : `${correctedRh}%`;
+
+  function openRoute() {
+    onNavigate();
+    router.navigate(route);
+  }
+
+  return (
+    <MenuRow
+      {...rowProps}
+      isNested
+      accessibilityHint={humidity}
+      onPress={openRoute}
+      trailing={
+        <AppText variant="numberSmall" color="onDark">
+          {humidity}
+        </AppText>
+      }
+    />
+  );
+});
+
+export function HumidorMenuGroup({ onNavigate }: { onNavigate: () => void }) {
+  const overviews = useAppSelector(selectOverviews);
+  const [isExpanded, setIsExpanded] = useState(true);
+  return (
+    <>
+      <MenuRow
+        icon="cube"
+        label="Humidors"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        trailing={
+          <Icon name={isExpanded ? "chevron-down" : "chevron-forward"} size={18} color="onDark" />
+        }
+      />
+      {isExpanded && overviews.length === 0 && (
+        <NestedRow icon="add" label="Add humidor" route="/humidors/new" onNavigate={onNavigate} />
+      )}
+      {isExpanded &&
+        overviews.map(({ humidor, recentReadings }) => (
+          <NestedRow
+            key={humidor.id}
+            icon="cube-outline"
+            label={humidor.name}
+            route={`/humidors/${humidor.id}`}
+            correctedRh={recentReadings.at(-1)?.correctedRh}
+            onNavigate={onNavigate}
+          />
+        ))}
+    </>
+  );
+}
