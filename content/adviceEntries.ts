@@ -2,6 +2,7 @@ import type { AdviceEntry } from "@/domain/advice";
 
 import analogOrDigital from "./advice/analog-or-digital.md";
 import choosingAHygrometer from "./advice/choosing-a-hygrometer.md";
+import cleaning from "./advice/cleaning.md";
 import humidifierAndPack from "./advice/humidifier-and-pack.md";
 import humidifierVsPacks from "./advice/humidifier-vs-packs.md";
 import humidityTooHigh from "./advice/humidity-too-high.md";
@@ -26,6 +27,7 @@ export const ADVICE_ENTRIES: AdviceEntry[] = [
   { id: "salt-test", kind: "qa", title: "How does the salt test work?", body: saltTest },
   { id: "lid-seal", kind: "qa", title: "Does my lid seal?", body: lidSeal },
   { id: "which-water", kind: "qa", title: "Which water should I use?", body: whichWater },
+  { id: "cleaning", kind: "qa", title: "How do I clean the box?", body: cleaning },
   { id: "humidity-too-high", kind: "article", title: "Humidity too high", body: humidityTooHigh },
   { id: "humidity-too-low", kind: "article", title: "Humidity too low", body: humidityTooLow },
   {

@@ -13,7 +13,7 @@ function countWords(markdown: string): number {
 
 describe("ADVICE_ENTRIES", () => {
   it.each([
-    [7, "qa"],
+    [8, "qa"],
     [4, "article"],
   ])("has %i entries of kind %s", (expectedCount, kind) => {
     expect(ADVICE_ENTRIES.filter((entry) => entry.kind === kind)).toHaveLength(expectedCount);
