@@ -16,7 +16,8 @@ import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { formatRange, joinDetails } from "@/utils/format";
 
-import { LatestReading, useLatestSummary } from "./LatestReading";
+import { LatestReading } from "./LatestReading";
+import { useLatestSummary } from "./useLatestSummary";
 
 export const HumidorCard = memo(function HumidorCard({ overview }: { overview: HumidorOverview }) {
   const { humidor, seasoning, recentReadings } = overview;

@@ -10,7 +10,8 @@ import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
 import { formatRange } from "@/utils/format";
 
-import { LatestReading, useLatestSummary } from "./LatestReading";
+import { LatestReading } from "./LatestReading";
+import { useLatestSummary } from "./useLatestSummary";
 
 function describeHygrometer(humidor: Humidor): string {
   const instrument = humidor.hygrometerType === "analog" ? "dial" : "display";

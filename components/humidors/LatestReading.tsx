@@ -1,46 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import type { Status } from "@/components/ui/StatusBadge";
-import { useFormatters } from "@/context/FormattersContext";
-import { getRangeStatus } from "@/domain/history";
-import { isReadingStale } from "@/domain/recommendedAction";
-import type { HumidorOverview } from "@/domain/records";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
-import { useAppSelector } from "@/hooks/useStore";
-import { selectBuiltInTask } from "@/store/tasks/selectors";
 import { spacing } from "@/styles/metrics";
 import { fontFamilies } from "@/styles/typography";
 
-import { RANGE_STATUSES } from "./rangeStatus";
-
-interface LatestSummary {
-  correctedRh: number;
-  temperature: string | null;
-  age: string;
-  status: Status;
-}
-
-/** Describes a humidor's latest reading. Returns null when it has none. */
-export function useLatestSummary({
-  humidor,
-  recentReadings,
-}: HumidorOverview): LatestSummary | null {
-  const { formatAge, formatTemperature } = useFormatters();
-  const now = useCurrentTime();
-  const readingTask = useAppSelector((state) => selectBuiltInTask(state, humidor.id, "reading"));
-  const latest = recentReadings.at(-1);
-  if (!latest) return null;
-
-  const { correctedRh, tempC, takenAt } = latest;
-  const isStale = isReadingStale(latest, readingTask, now);
-  return {
-    correctedRh,
-    temperature: formatTemperature(tempC),
-    age: formatAge(takenAt, now),
-    status: RANGE_STATUSES[isStale ? "stale" : getRangeStatus(correctedRh, humidor)],
-  };
-}
+import type { LatestSummary } from "./useLatestSummary";
 
 export function LatestReading({ summary }: { summary: LatestSummary | null }) {
   if (!summary) {

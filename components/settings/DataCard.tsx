@@ -10,8 +10,9 @@ import { goHome } from "@/utils/navigation";
 import { showToast } from "@/utils/toast";
 
 import { useStoredContents } from "./dataSummary";
-import { ProgressSheet, useProgress } from "./ProgressSheet";
+import { ProgressSheet } from "./ProgressSheet";
 import { RestoreFlow } from "./RestoreFlow";
+import { useProgress } from "./useProgress";
 
 export function DataCard() {
   const dispatch = useAppDispatch();

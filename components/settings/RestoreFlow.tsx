@@ -9,8 +9,9 @@ import { useAppDispatch } from "@/hooks/useStore";
 import { pickExportFile, restoreData } from "@/store/data/thunks";
 
 import { describeContents } from "./dataSummary";
-import { ProgressSheet, useProgress } from "./ProgressSheet";
+import { ProgressSheet } from "./ProgressSheet";
 import { RestoreSheet } from "./RestoreSheet";
+import { useProgress } from "./useProgress";
 
 interface RestoreFlowProps {
   renderTrigger: (props: { disabled: boolean; onPress: () => void }) => ReactNode;
