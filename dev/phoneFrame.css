@@ -30,3 +30,8 @@ body {
     box-shadow: 0 12px 48px rgb(0 0 0 / 35%);
   }
 }
+
+/* As on a phone, a vertical drag that starts on a chart scrolls the screen. */
+[role="img"] > div {
+  touch-action: pan-y !important;
+}

@@ -35,3 +35,7 @@ export function needsCalibration(humidor: Humidor): boolean {
 export function getSaltTestEnd(saltTestStartedAt: string): Date {
   return addHours(parseISO(saltTestStartedAt), SALT_TEST_HOURS);
 }
+
+export function isSaltTestReady(saltTestStartedAt: string | null, now: Date): boolean {
+  return saltTestStartedAt !== null && getSaltTestEnd(saltTestStartedAt) <= now;
+}

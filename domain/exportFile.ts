@@ -15,7 +15,7 @@ import {
   timestampSchema,
 } from "./records";
 
-export const EXPORT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 1;
 export const MAX_EXPORT_MEGABYTES = 50;
 export const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 

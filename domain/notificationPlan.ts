@@ -9,7 +9,7 @@ import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "./soak";
 import { findFreeDate, getCycleStart, listScheduledTasks } from "./tasks";
 
 /** The number of pending requests that iOS keeps. */
-export const MAX_PENDING_NOTIFICATIONS = 64;
+const MAX_PENDING_NOTIFICATIONS = 64;
 const OVERDUE_SUMMARY_DELAY_DAYS = [3, 10, 24];
 
 const SOAK_ALERTS = [

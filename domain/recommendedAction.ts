@@ -1,8 +1,8 @@
-import { getSaltTestEnd, needsCalibration } from "./calibration";
+import { getSaltTestEnd, isSaltTestReady, needsCalibration } from "./calibration";
 import { toLocalDate } from "./dates";
-import { getRangeDistance, getRangeStatus, getWindowStart } from "./history";
+import { getRangeDistance, getRangeStatus, getWindowStart, isInRange } from "./history";
 import type { HumidorOverview, Reading, ReminderTask, SeasoningStep } from "./records";
-import { detectStall } from "./seasoningProgress";
+import { detectStall, getStepProgress, type StepProgress } from "./seasoningProgress";
 import { isSeasoningInProgress } from "./seasoningTransitions";
 import {
   type Decline,
@@ -12,10 +12,13 @@ import {
   type TemperatureHint,
 } from "./trends";
 
+/** Decides the advice for a falling trend or a slow decline. */
+export type DeclineSituation =
+  "noHumidifier" | "refilled" | "stillHumid" | "settling" | "dryHumidifier";
+
 export interface FallingAction extends Decline {
   type: "falling";
-  /** `noHumidifier`: seasoning steps 1 and 2. `stillHumid`: at or above `targetMax`. */
-  situation: "noHumidifier" | "stillHumid" | "dryHumidifier";
+  situation: DeclineSituation;
   temperatureHint: TemperatureHint | null;
 }
 
@@ -23,10 +26,10 @@ export type RecommendedAction =
   | { type: "soakRunning"; startedAt: string }
   | { type: "stalled" }
   | FallingAction
-  | { type: "slowDecline"; dropPoints: number; hasHumidifier: boolean }
+  | { type: "slowDecline"; dropPoints: number; situation: DeclineSituation }
   | { type: "saltTestRunning"; endsAt: Date }
   | { type: "saltTestReady" }
-  | { type: "seasoning"; step: SeasoningStep; isPaused: boolean }
+  | { type: "seasoning"; step: SeasoningStep; progress: StepProgress }
   | { type: "noReading" }
   | { type: "staleReading" }
   | { type: "outOfRange"; status: "below" | "above"; distance: number }
@@ -44,27 +47,31 @@ export function isReadingStale(reading: Reading, readingTask: ReminderTask, now:
   return reading.takenAt < getWindowStart(now, 2 * readingTask.intervalDays);
 }
 
-/** False in seasoning steps 1 and 2, before the humidifier is soaked. */
-function hasHumidifier({ seasoning }: HumidorOverview): boolean {
-  return !isSeasoningInProgress(seasoning) || seasoning.currentStep > 2;
+function getDeclineSituation(
+  { humidor, seasoning, recentReadings }: HumidorOverview,
+  refilledAt: string | null,
+): DeclineSituation {
+  const latest = recentReadings.at(-1);
+  const isSeasoning = isSeasoningInProgress(seasoning);
+  if (!latest) throw new Error(`A decline requires readings: humidorId=${humidor.id}`);
+  if (isSeasoning && seasoning.currentStep <= 2) return "noHumidifier";
+  if (refilledAt && refilledAt > latest.takenAt) return "refilled";
+  if (latest.correctedRh >= humidor.targetMax) return "stillHumid";
+  return isSeasoning && isInRange(latest, humidor) ? "settling" : "dryHumidifier";
 }
 
-function getFallingSituation(overview: HumidorOverview): FallingAction["situation"] {
-  const latest = overview.recentReadings.at(-1);
-  if (!hasHumidifier(overview)) return "noHumidifier";
-  return latest && latest.correctedRh >= overview.humidor.targetMax
-    ? "stillHumid"
-    : "dryHumidifier";
-}
-
-export function getTrendWarning(overview: HumidorOverview): ReadingHints["warning"] {
+/** `refilledAt` is the humidifier task's `lastDoneAt`. */
+export function getTrendWarning(
+  overview: HumidorOverview,
+  refilledAt: string | null,
+): ReadingHints["warning"] {
   if (detectStall(overview)) return { type: "stalled" };
   const trend = detectFallingTrend(overview.recentReadings);
   if (!trend) return null;
   return {
     type: "falling",
     ...trend,
-    situation: getFallingSituation(overview),
+    situation: getDeclineSituation(overview, refilledAt),
     temperatureHint: detectTemperatureHint(overview.recentReadings),
   };
 }
@@ -73,41 +80,46 @@ export function getTrendWarning(overview: HumidorOverview): ReadingHints["warnin
 export function getReadingHints(
   overview: HumidorOverview,
   savedReadingId: string,
+  refilledAt: string | null,
 ): ReadingHints | null {
   if (overview.recentReadings.at(-1)?.id !== savedReadingId) return null;
   const temperatureHint = detectTemperatureHint(overview.recentReadings);
-  const warning = getTrendWarning(overview);
+  const warning = getTrendWarning(overview, refilledAt);
   return temperatureHint || warning ? { temperatureHint, warning } : null;
 }
 
 /** Returns the one thing to do next for a humidor: the first rule that matches. */
 export function getRecommendedAction(
   overview: HumidorOverview,
-  readingTask: ReminderTask,
+  { readingTask, refilledAt }: { readingTask: ReminderTask; refilledAt: string | null },
   now: Date,
 ): RecommendedAction {
   const { humidor, seasoning, openSoak, recentReadings } = overview;
   if (openSoak) return { type: "soakRunning", startedAt: openSoak.startedAt };
 
-  const trendWarning = getTrendWarning(overview);
+  const trendWarning = getTrendWarning(overview, refilledAt);
   if (trendWarning) return trendWarning;
 
   const slowDecline = detectSlowDecline(recentReadings, humidor);
   if (slowDecline) {
     const { dropPoints } = slowDecline;
-    return { type: "slowDecline", dropPoints, hasHumidifier: hasHumidifier(overview) };
+    return {
+      type: "slowDecline",
+      dropPoints,
+      situation: getDeclineSituation(overview, refilledAt),
+    };
   }
 
+  if (isSaltTestReady(humidor.saltTestStartedAt, now)) return { type: "saltTestReady" };
   if (humidor.saltTestStartedAt) {
-    const endsAt = getSaltTestEnd(humidor.saltTestStartedAt);
-    return endsAt <= now ? { type: "saltTestReady" } : { type: "saltTestRunning", endsAt };
+    return { type: "saltTestRunning", endsAt: getSaltTestEnd(humidor.saltTestStartedAt) };
   }
 
   if (isSeasoningInProgress(seasoning)) {
     return {
       type: "seasoning",
       step: seasoning.currentStep,
-      isPaused: seasoning.state === "paused",
+      progress: getStepProgress(overview, refilledAt, now),
     };
   }
 

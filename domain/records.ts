@@ -153,6 +153,12 @@ export type ReminderTask = z.infer<typeof reminderTaskSchema>;
 export type TaskCompletion = z.infer<typeof taskCompletionSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
+export const DEFAULT_SETTINGS: Settings = {
+  tempUnit: "C",
+  notificationsAsked: false,
+  themeMode: "system",
+};
+
 export type CardColor = Humidor["cardColor"];
 export type TargetRange = Pick<Humidor, "targetMin" | "targetMax">;
 export type SeasoningStep = Seasoning["currentStep"];

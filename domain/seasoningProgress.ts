@@ -1,7 +1,6 @@
 import { getElapsedHours } from "./dates";
 import { isInRange } from "./history";
-import type { HumidorOverview, Reading, SoakSession } from "./records";
-import { isFullSoak } from "./soak";
+import type { HumidorOverview, Reading } from "./records";
 import { detectFallingTrend, getCurrentSeries, takeLastWhile } from "./trends";
 
 export const DISH_STEP_TARGET_RH = 70;
@@ -12,6 +11,7 @@ const MAX_STALL_SPREAD = 1;
 const MIN_RISE_POINTS = 2;
 const MIN_ABOVE_RANGE_READING_COUNT = 2;
 
+export type StepProgress = "paused" | "met" | "tooHumid" | "inProgress";
 export type SeasoningStatus = "stalled" | "inRange" | "targetReached" | "rising" | "measuring";
 
 /** Returns the current series' readings saved since the step began, whatever their `takenAt`. */
@@ -91,7 +91,11 @@ function isStableInRange(overview: HumidorOverview): boolean {
   return !!first && !!latest && getElapsedHours(first.takenAt, latest.takenAt) >= STABLE_HOURS;
 }
 
-export function isStepMet(overview: HumidorOverview, soaks: SoakSession[], now: Date): boolean {
+export function isStepMet(
+  overview: HumidorOverview,
+  refilledAt: string | null,
+  now: Date,
+): boolean {
   const { currentStep, stepStartedAt } = overview.seasoning;
   switch (currentStep) {
     case 1:
@@ -99,7 +103,7 @@ export function isStepMet(overview: HumidorOverview, soaks: SoakSession[], now: 
     case 2:
       return (getStepReadings(overview).at(-1)?.correctedRh ?? 0) >= DISH_STEP_TARGET_RH;
     case 3:
-      return soaks.some((soak) => soak.startedAt >= stepStartedAt && isFullSoak(soak));
+      return refilledAt !== null && refilledAt >= stepStartedAt;
     case 4:
       return isStableInRange(overview);
     case 5:
@@ -115,4 +119,14 @@ export function shouldRemoveDishEarly(overview: HumidorOverview): boolean {
     (reading) => reading.correctedRh > overview.humidor.targetMax,
   );
   return run.length >= MIN_ABOVE_RANGE_READING_COUNT;
+}
+
+export function getStepProgress(
+  overview: HumidorOverview,
+  refilledAt: string | null,
+  now: Date,
+): StepProgress {
+  if (overview.seasoning.state === "paused") return "paused";
+  if (isStepMet(overview, refilledAt, now)) return "met";
+  return shouldRemoveDishEarly(overview) ? "tooHumid" : "inProgress";
 }

@@ -1,3 +1,5 @@
+import { isSameDay } from "date-fns/isSameDay";
+
 import type { Seasoning, SeasoningStep } from "./records";
 
 export const SEASONING_STEPS: readonly SeasoningStep[] = [1, 2, 3, 4, 5];
@@ -24,6 +26,20 @@ export function isSeasoningInProgress({ state }: Seasoning): boolean {
 
 export function getNextStep(step: SeasoningStep): SeasoningStep | undefined {
   return SEASONING_STEPS.find((candidate) => candidate === step + 1);
+}
+
+export function getStepState(
+  seasoning: Seasoning,
+  step: SeasoningStep,
+): "completed" | "skipped" | "current" | "upcoming" {
+  if (seasoning.completedSteps.includes(step)) return "completed";
+  if (step < seasoning.currentStep) return "skipped";
+  return step === seasoning.currentStep ? "current" : "upcoming";
+}
+
+/** A finished seasoning can be reopened only on the day it was finished. */
+export function canUndoStep({ currentStep, finishedAt }: Seasoning, now: Date): boolean {
+  return currentStep > 1 && (finishedAt === null || isSameDay(finishedAt, now));
 }
 
 function advanceStep(seasoning: Seasoning, timestamp: string): Seasoning {

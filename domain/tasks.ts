@@ -125,6 +125,10 @@ export function isTaskDue(task: ReminderTask, today: LocalDate): boolean {
   return task.enabled && task.nextDueDate <= today;
 }
 
+export function isTaskOverdue(task: ReminderTask, today: LocalDate): boolean {
+  return task.enabled && task.nextDueDate < today;
+}
+
 /** Returns the enabled tasks, earliest due date first. */
 export function listScheduledTasks(tasks: ReminderTask[]): ReminderTask[] {
   return tasks

@@ -14,10 +14,10 @@ export interface QueryResult<Data> {
   retryQuery: () => void;
 }
 
-/** Runs a read-only thunk, and again after each write. `createQuery` must be memoized. */
+/** Runs a read-only thunk, and again after each humidor write. Memoize `createQuery`. */
 export function useQuery<Data>(createQuery: () => AppThunk<Data>): QueryResult<Data> {
   const dispatch = useAppDispatch();
-  // Every write replaces this array, so its identity serves as the database's revision.
+  // Every humidor write replaces this array, so its identity serves as a revision.
   const revision = useAppSelector(selectOverviews);
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState<{ data?: Data; hasFailed: boolean }>({ hasFailed: false });

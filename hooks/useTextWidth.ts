@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-/** Returns the window's width divided by the text scale: the room that text has. */
+/** Returns the window's width divided by the text scale. */
 function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
@@ -11,7 +11,7 @@ export function useIsNarrow(): boolean {
   return useTextWidth() < 360;
 }
 
-/** True when enlarged text leaves no room for columns. */
+/** True when enlarged text does not fit in columns. */
 export function useHasLargeText(): boolean {
   return useTextWidth() < 290;
 }

@@ -1,12 +1,13 @@
-import type {
-  Humidor,
-  HumidorOverview,
-  Reading,
-  ReminderTask,
-  Seasoning,
-  Settings,
-  TableName,
-  TableRecords,
+import {
+  DEFAULT_SETTINGS,
+  type Humidor,
+  type HumidorOverview,
+  type Reading,
+  type ReminderTask,
+  type Seasoning,
+  type Settings,
+  type TableName,
+  type TableRecords,
 } from "@/domain/records";
 import { isSeasoningInProgress } from "@/domain/seasoningTransitions";
 import { detectFallingTrend, getSlowDeclineWindowStart } from "@/domain/trends";
@@ -14,7 +15,7 @@ import type { Reader } from "@/services/database/repository";
 import type { LocalePreferences } from "@/services/types";
 
 /** Covers the rules for an owner who reads once a day or less. */
-export const RECENT_READING_COUNT = 50;
+const RECENT_READING_COUNT = 50;
 /** Loaded when a seasoning step, the slow-decline window or a falling trend may reach further. */
 const EXTENDED_READING_COUNT = 500;
 
@@ -63,9 +64,7 @@ export async function loadOverview(reader: Reader, humidor: Humidor): Promise<Hu
 
 export async function loadSettings(reader: Reader, locale: LocalePreferences): Promise<Settings> {
   const settings = await reader.findSettings();
-  return (
-    settings ?? { tempUnit: locale.temperatureUnit, notificationsAsked: false, themeMode: "system" }
-  );
+  return settings ?? { ...DEFAULT_SETTINGS, tempUnit: locale.temperatureUnit };
 }
 
 export async function loadSnapshot(reader: Reader, locale: LocalePreferences): Promise<Snapshot> {

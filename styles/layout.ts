@@ -7,7 +7,7 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   stack: { gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  /** Items at both ends, on two lines when large text leaves no room for one. */
+  /** Items at both ends, on two lines when they exceed the available width. */
   spreadRow: {
     flexDirection: "row",
     flexWrap: "wrap",

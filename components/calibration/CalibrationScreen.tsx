@@ -10,7 +10,7 @@ import { FieldRow } from "@/components/ui/FieldRow";
 import { Screen } from "@/components/ui/Screen";
 import { NumberField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
-import { classifyOffset, getSaltTestEnd, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
+import { classifyOffset, isSaltTestReady, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { calibrationFormSchema, type CalibrationInput } from "@/domain/forms";
 import type { HumidorOverview } from "@/domain/records";
 import { useAction } from "@/hooks/useAction";
@@ -36,7 +36,9 @@ export function CalibrationScreen({ overview: { humidor } }: { overview: Humidor
     displayedRh: "",
   });
   // Before there is a result to enter, a keyboard would only cover the instructions.
-  const hasResult = !!humidor.saltTestStartedAt && getSaltTestEnd(humidor.saltTestStartedAt) <= now;
+  const hasResult = isSaltTestReady(humidor.saltTestStartedAt, now);
+  const hasTest =
+    humidor.offset !== 0 || !!humidor.offsetCalibratedAt || !!humidor.saltTestStartedAt;
 
   function returnToDetail() {
     markSaved();
@@ -67,7 +69,7 @@ export function CalibrationScreen({ overview: { humidor } }: { overview: Humidor
       label="No test / reset"
       variant="text"
       disabled={isPending}
-      onPress={() => (humidor.offset === 0 ? runAction(resetOffset) : setIsConfirmingReset(true))}
+      onPress={() => (hasTest ? setIsConfirmingReset(true) : runAction(resetOffset))}
     />
   );
 
@@ -112,7 +114,7 @@ export function CalibrationScreen({ overview: { humidor } }: { overview: Humidor
         <ConfirmSheet
           icon="refresh"
           title="Reset the offset to 0?"
-          body={`New readings will no longer be corrected by ${formatOffset(humidor.offset)}. Saved readings stay as they are.`}
+          body="The hygrometer then counts as untested, and any 24-hour timer is cleared. Saved readings stay as they are."
           confirmLabel="Reset"
           onConfirm={resetOffset}
           onClose={() => setIsConfirmingReset(false)}

@@ -7,6 +7,8 @@ import { classifyOffset } from "@/domain/calibration";
 import type { Calibration } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useHistory } from "@/hooks/useQuery";
+import { useAppDispatch } from "@/hooks/useStore";
+import { deleteHistoryRecord } from "@/store/history/thunks";
 import { formatCount, formatOffset, joinDetails } from "@/utils/format";
 
 function describeDrift(calibration: Calibration, previous: Calibration | undefined): string {
@@ -17,6 +19,7 @@ function describeDrift(calibration: Calibration, previous: Calibration | undefin
 
 export function EarlierCalibrations({ humidorId }: { humidorId: string }) {
   const { formatDate } = useFormatters();
+  const dispatch = useAppDispatch();
   const now = useCurrentTime();
   const query = useHistory("calibrations", { humidorId });
   if (!query.data?.length) return <QueryStatus query={query} subject="earlier tests" />;
@@ -39,6 +42,11 @@ export function EarlierCalibrations({ humidorId }: { humidorId: string }) {
               describeDrift(calibration, calibrations[index + 1]),
             )}
             badge={isLarge ? { tone: "warning", icon: "alert-circle", label: "Large" } : undefined}
+            deletion={{
+              subject: "test",
+              consequence: "It leaves this list. Your offset and your readings stay as they are.",
+              onConfirm: () => dispatch(deleteHistoryRecord("calibrations", calibration)),
+            }}
           />
         );
       })}

@@ -46,7 +46,7 @@ export function CareHistoryScreen({ overview: { humidor } }: { overview: Humidor
       <QueryStatus query={query} subject="the care history" />
       {records.length > 0 && (
         <AppText variant="small" color="textMuted">
-          Each entry is also marked on the chart.
+          The same icons mark your care on the chart.
         </AppText>
       )}
       {query.data?.length === 0 && (

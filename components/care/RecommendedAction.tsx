@@ -11,7 +11,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { getRecommendedAction } from "@/domain/recommendedAction";
 import type { HumidorOverview } from "@/domain/records";
-import { selectBuiltInTask } from "@/store/tasks/selectors";
+import { selectBuiltInTask, selectRefilledAt } from "@/store/tasks/selectors";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { TONES } from "@/styles/palettes";
@@ -23,9 +23,10 @@ function useRecommendedAction(overview: HumidorOverview) {
   const { humidor, openSoak } = overview;
   const formatters = useFormatters();
   const readingTask = useAppSelector((state) => selectBuiltInTask(state, humidor.id, "reading"));
+  const refilledAt = useAppSelector((state) => selectRefilledAt(state, humidor.id));
   const showsTimer = useIsFocused() && openSoak !== null;
   const now = useCurrentTime(showsTimer ? millisecondsInSecond : millisecondsInMinute);
-  const action = getRecommendedAction(overview, readingTask, now);
+  const action = getRecommendedAction(overview, { readingTask, refilledAt }, now);
   return {
     ...describeAction(action, formatters, now),
     onPress: () => router.navigate(getActionRoute(action, humidor.id)),

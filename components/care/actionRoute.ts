@@ -1,6 +1,19 @@
 import type { Href } from "expo-router";
 
-import type { RecommendedAction } from "@/domain/recommendedAction";
+import type { DeclineSituation, RecommendedAction } from "@/domain/recommendedAction";
+
+function getDeclineRoute(situation: DeclineSituation, humidorId: string): Href {
+  switch (situation) {
+    case "dryHumidifier":
+      return `/soak?humidorId=${humidorId}`;
+    case "noHumidifier":
+    case "settling":
+      return `/humidors/${humidorId}/seasoning`;
+    case "refilled":
+    case "stillHumid":
+      return `/readings/new?humidorId=${humidorId}`;
+  }
+}
 
 /** Returns the screen or advice entry that helps with `action`. */
 export function getActionRoute(action: RecommendedAction, humidorId: string): Href {
@@ -11,14 +24,11 @@ export function getActionRoute(action: RecommendedAction, humidorId: string): Hr
     case "seasoning":
       return `/humidors/${humidorId}/seasoning`;
     case "falling":
-      if (action.situation === "noHumidifier") return `/humidors/${humidorId}/seasoning`;
-      return action.situation === "dryHumidifier" && !action.temperatureHint
-        ? `/soak?humidorId=${humidorId}`
-        : `/readings/new?humidorId=${humidorId}`;
+      return action.situation === "dryHumidifier" && action.temperatureHint
+        ? `/readings/new?humidorId=${humidorId}`
+        : getDeclineRoute(action.situation, humidorId);
     case "slowDecline":
-      return action.hasHumidifier
-        ? `/soak?humidorId=${humidorId}`
-        : `/humidors/${humidorId}/seasoning`;
+      return getDeclineRoute(action.situation, humidorId);
     case "saltTestRunning":
     case "saltTestReady":
     case "untestedHygrometer":

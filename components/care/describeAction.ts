@@ -1,11 +1,19 @@
-import { SEASONING_STEP_TEXTS } from "@/components/seasoning/stepTexts";
 import { describeSoak } from "@/components/soak/describeSoak";
 import type { RecommendedAction } from "@/domain/recommendedAction";
 import { getElapsedSeconds } from "@/domain/soak";
 import { formatCount, formatDuration } from "@/utils/format";
 import type { Formatters } from "@/utils/formatters";
 
-import { type ActionDescription, describeWarning, DISH_AND_LID_ADVICE } from "./describeWarning";
+import { describeStep } from "./describeStep";
+import { type ActionDescription, DECLINE_ADVICE, describeWarning } from "./describeWarning";
+
+const SLOW_DECLINE_ADVICE = {
+  ...DECLINE_ADVICE,
+  dryHumidifier: {
+    summary: "Refill the humidifier.",
+    body: "It is time to refill the humidifier.",
+  },
+};
 
 export function describeAction(
   action: RecommendedAction,
@@ -22,17 +30,14 @@ export function describeAction(
       const title = `Soaking for ${formatDuration(elapsedSeconds)}`;
       return { tone, icon: "timer", headline: title, summary: `${label}.`, title, body: advice };
     }
-    case "slowDecline": {
-      const advice = action.hasHumidifier ? "Refill the humidifier." : DISH_AND_LID_ADVICE;
+    case "slowDecline":
       return {
+        ...SLOW_DECLINE_ADVICE[action.situation],
         tone: "warning",
         icon: "trending-down",
         headline: "Slowly drying",
-        summary: advice,
         title: `Slowly drying: down ${formatCount(action.dropPoints, "point")}`,
-        body: advice,
       };
-    }
     case "saltTestRunning": {
       const summary = `Ready ${formatters.formatUpcomingTime(action.endsAt, now)}.`;
       const title = "Salt test running";
@@ -48,18 +53,8 @@ export function describeAction(
         title: "Your salt test is ready",
         body: "Read the hygrometer through the bag and enter what it shows.",
       };
-    case "seasoning": {
-      const { title, shortTitle } = SEASONING_STEP_TEXTS[action.step];
-      const headline = action.isPaused ? "Seasoning paused" : "Seasoning";
-      return {
-        tone: "primary",
-        icon: action.isPaused ? "pause-circle" : "leaf",
-        headline,
-        summary: action.isPaused ? "Resume any time." : `${shortTitle}.`,
-        title: `${headline}, step ${action.step} of 5`,
-        body: action.isPaused ? "Resume whenever you are ready." : `${title}.`,
-      };
-    }
+    case "seasoning":
+      return describeStep(action.step, action.progress);
     case "noReading":
       return {
         tone: "primary",

@@ -1,5 +1,5 @@
 import type { NoticeContent } from "@/components/ui/Notice";
-import type { FallingAction, ReadingHints } from "@/domain/recommendedAction";
+import type { DeclineSituation, ReadingHints } from "@/domain/recommendedAction";
 import type { TemperatureHint } from "@/domain/trends";
 import { formatCount } from "@/utils/format";
 import type { Formatters } from "@/utils/formatters";
@@ -10,7 +10,7 @@ export interface ActionDescription extends NoticeContent {
   summary: string;
 }
 
-export const DISH_AND_LID_ADVICE = "Check the water dish and the lid.";
+const DISH_AND_LID_ADVICE = "Check the water dish and the lid.";
 
 const STALL_NOTICE: NoticeContent = {
   tone: "warning",
@@ -22,10 +22,18 @@ const STALL_NOTICE: NoticeContent = {
     "Do not simply wait longer.",
 };
 
-const FALLING_ADVICE: Record<FallingAction["situation"], { summary: string; body: string }> = {
+export const DECLINE_ADVICE: Record<DeclineSituation, { summary: string; body: string }> = {
   dryHumidifier: {
     summary: "The humidifier may be dry.",
     body: "The humidifier may be running dry.",
+  },
+  refilled: {
+    summary: "Refilled since. Measure again a day later.",
+    body: "You have refilled the humidifier since. Give it a day, then take a reading.",
+  },
+  settling: {
+    summary: "Still in range: keep measuring daily.",
+    body: "The wood is still taking up water. Keep measuring daily, and check the dish and the humidifier if it leaves your range.",
   },
   stillHumid: {
     summary: "Do not add water yet.",
@@ -59,7 +67,7 @@ export function describeWarning(
           summary: "But it is also warmer: measure again first.",
           body: `The last one is ${describeTemperatureHint(temperatureHint, formatters)} ${TEMPERATURE_HINT_ADVICE}`,
         }
-      : FALLING_ADVICE[situation];
+      : DECLINE_ADVICE[situation];
   return {
     ...advice,
     tone: "warning",

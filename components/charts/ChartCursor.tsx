@@ -73,7 +73,7 @@ export function ChartCursor({ points, area }: { points: ChartPoint[]; area: Plot
     .onEnd(({ x }) => setSelectedId(findReadingId(x) === selectedId ? null : findReadingId(x)));
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {selectedPoint && <Selection point={selectedPoint} area={area} />}
       </View>

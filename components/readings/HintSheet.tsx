@@ -52,7 +52,8 @@ function ComparedReading({ reading }: { reading: Reading }) {
 
 export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
   const [message, secondMessage] = listMessages(hints, useFormatters());
-  const hasDropped = hints.temperatureHint !== null || hints.warning?.type === "falling";
+  const { warning } = hints;
+  const isAboutDish = warning?.type === "stalled" || warning?.situation === "noHumidifier";
   if (!message) return null;
 
   return (
@@ -67,7 +68,7 @@ export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
       <AppText color="textMuted">Your reading is saved. {message.body}</AppText>
       {secondMessage && <Notice {...secondMessage} />}
       <Button label="OK" onPress={onDismiss} />
-      {hasDropped && <Button label="Still re-soak" variant="text" onPress={onSoak} />}
+      {!isAboutDish && <Button label="Still re-soak" variant="text" onPress={onSoak} />}
     </Sheet>
   );
 }

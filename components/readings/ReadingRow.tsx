@@ -11,12 +11,15 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
 import { getRangeStatus } from "@/domain/history";
 import type { Reading, TargetRange } from "@/domain/records";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { TONES } from "@/styles/palettes";
 import { joinDetails } from "@/utils/format";
 
 import { DeleteReadingSheet } from "./DeleteReadingSheet";
+
+const SHORT_LABELS = { below: "Low", inRange: "In range", above: "High" };
 
 interface ReadingRowProps {
   reading: Reading;
@@ -27,8 +30,10 @@ interface ReadingRowProps {
 export const ReadingRow = memo(function ReadingRow({ reading, range, now }: ReadingRowProps) {
   const { formatDateTime, formatTemperature } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isNarrow = useIsNarrow();
   const rangeStatus = getRangeStatus(reading.correctedRh, range);
   const status = RANGE_STATUSES[rangeStatus];
+  const { color } = TONES[status.tone];
   const time = formatDateTime(reading.takenAt, now);
   const details = joinDetails(
     formatTemperature(reading.tempC),
@@ -38,11 +43,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
   const editReading = () => router.navigate(`/readings/${reading.id}`);
 
   return (
-    <StripedCard
-      stripeColor={TONES[status.tone].color}
-      onEdit={editReading}
-      onDelete={() => setIsConfirming(true)}
-    >
+    <StripedCard stripeColor={color} onEdit={editReading} onDelete={() => setIsConfirming(true)}>
       <Touchable
         label={joinDetails("Edit reading", `${reading.correctedRh}%`, status.label, time)}
         accessibilityHint={details}
@@ -56,16 +57,13 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
             {details}
           </AppText>
         </View>
-        {rangeStatus === "inRange" ? (
-          <Icon name="pencil" size={18} color="primary" />
-        ) : (
-          <View style={styles.status}>
-            <Icon name={status.icon} size={18} color="warning" />
-            <AppText variant="captionStrong" color="warning">
-              {rangeStatus === "below" ? "Low" : "High"}
-            </AppText>
-          </View>
-        )}
+        <View style={styles.status}>
+          <Icon name={status.icon} size={18} color={color} />
+          <AppText variant="captionStrong" color={color}>
+            {SHORT_LABELS[rangeStatus]}
+          </AppText>
+        </View>
+        {!isNarrow && <Icon name="pencil" size={18} color="primary" />}
       </Touchable>
       {isConfirming && (
         <DeleteReadingSheet reading={reading} onClose={() => setIsConfirming(false)} />
@@ -76,5 +74,5 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md },
-  status: { alignItems: "center" },
+  status: { minWidth: 52, alignItems: "center" },
 });

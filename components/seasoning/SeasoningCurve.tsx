@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { View } from "react-native";
 
 import { HumidityChart } from "@/components/charts/HumidityChart";
@@ -6,16 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { QueryStatus } from "@/components/ui/QueryStatus";
 import { type Status, StatusBadge } from "@/components/ui/StatusBadge";
-import type { Reading, Seasoning, TargetRange } from "@/domain/records";
-import { type QueryResult, useQuery } from "@/hooks/useQuery";
-import { loadSeasoningReadings } from "@/store/history/thunks";
+import type { Reading, TargetRange } from "@/domain/records";
+import type { QueryResult } from "@/hooks/useQuery";
 import { layout } from "@/styles/layout";
-
-export function useSeasoningReadings({ humidorId, startedAt }: Seasoning): QueryResult<Reading[]> {
-  return useQuery(
-    useCallback(() => loadSeasoningReadings(humidorId, startedAt), [humidorId, startedAt]),
-  );
-}
 
 interface SeasoningCurveProps {
   query: QueryResult<Reading[]>;

@@ -1,4 +1,3 @@
-import { isSameDay } from "date-fns/isSameDay";
 import { useState } from "react";
 
 import { ActionBar } from "@/components/ui/ActionBar";
@@ -7,7 +6,11 @@ import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Screen } from "@/components/ui/Screen";
 import type { HumidorOverview } from "@/domain/records";
-import { isSeasoningInProgress, type SeasoningEvent } from "@/domain/seasoningTransitions";
+import {
+  canUndoStep,
+  isSeasoningInProgress,
+  type SeasoningEvent,
+} from "@/domain/seasoningTransitions";
 import { useAction } from "@/hooks/useAction";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppDispatch } from "@/hooks/useStore";
@@ -19,13 +22,12 @@ import { SeasoningSummary } from "./SeasoningSummary";
 
 export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
   const { humidor, seasoning } = overview;
-  const { state, currentStep, finishedAt } = seasoning;
+  const { state, currentStep } = seasoning;
   const dispatch = useAppDispatch();
   const { runAction, confirmSuccess, isPending } = useAction();
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
-
+  const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
   const now = useCurrentTime();
-  const canUndoStep = currentStep > 1 && (!finishedAt || isSameDay(finishedAt, now));
 
   function sendEvent(event: SeasoningEvent) {
     return runAction(async () => {
@@ -81,13 +83,24 @@ export function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
         <SeasoningSteps overview={overview} isPending={isPending} onEvent={sendEvent} />
       )}
       {state === "done" && <SeasoningSummary overview={overview} />}
-      {canUndoStep && (
+      {canUndoStep(seasoning, now) && (
         <Button
           label="Previous step"
           icon="arrow-undo"
           variant="text"
           shape="pill"
-          {...getEventProps("undoStep")}
+          disabled={isPending}
+          onPress={() => (state === "done" ? sendEvent("undoStep") : setIsConfirmingUndo(true))}
+        />
+      )}
+      {isConfirmingUndo && (
+        <ConfirmSheet
+          icon="arrow-undo"
+          title={`Go back to step ${currentStep - 1}?`}
+          body={`Step ${currentStep} starts afresh when you reach it again. All your readings stay in the history.`}
+          confirmLabel="Go back"
+          onConfirm={() => dispatch(updateSeasoning(humidor.id, "undoStep"))}
+          onClose={() => setIsConfirmingUndo(false)}
         />
       )}
       {isConfirmingRestart && (

@@ -8,10 +8,11 @@ import { getSeasoningStatus, type SeasoningStatus } from "@/domain/seasoningProg
 import type { SeasoningEvent } from "@/domain/seasoningTransitions";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 
-import { SeasoningCurve, useSeasoningReadings } from "./SeasoningCurve";
+import { SeasoningCurve } from "./SeasoningCurve";
 import { StepCard } from "./StepCard";
 import { StepNotice } from "./StepNotice";
 import { Stepper } from "./Stepper";
+import { useSeasoningReadings } from "./useSeasoningReadings";
 
 const STATUSES: Record<SeasoningStatus, Status> = {
   stalled: { tone: "warning", icon: "remove-circle", label: "Stalled" },

@@ -15,7 +15,8 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectScheduledTasks } from "@/store/tasks/selectors";
 import { splitElapsedTime } from "@/utils/format";
 
-import { SeasoningCurve, useSeasoningReadings } from "./SeasoningCurve";
+import { SeasoningCurve } from "./SeasoningCurve";
+import { useSeasoningReadings } from "./useSeasoningReadings";
 
 export function SeasoningSummary({
   overview: { humidor, seasoning },

@@ -12,12 +12,11 @@ import { Illustration, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow"
 import { Inset } from "@/components/ui/Inset";
 import type { HumidorOverview, SeasoningStep } from "@/domain/records";
 import { getStepReadings } from "@/domain/seasoningProgress";
-import { getNextStep } from "@/domain/seasoningTransitions";
+import { getNextStep, getStepState } from "@/domain/seasoningTransitions";
 import { getElapsedSeconds } from "@/domain/soak";
 import { layout } from "@/styles/layout";
 import { splitElapsedTime } from "@/utils/format";
 
-import { getStepState } from "./Stepper";
 import { SEASONING_STEP_TEXTS } from "./stepTexts";
 
 interface StepCardProps {

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Seasoning, SeasoningStep } from "@/domain/records";
-import { SEASONING_STEPS } from "@/domain/seasoningTransitions";
+import { getStepState, SEASONING_STEPS } from "@/domain/seasoningTransitions";
 import { useColors } from "@/hooks/useColors";
 import { radius } from "@/styles/metrics";
 
@@ -15,15 +15,6 @@ const STEP_APPEARANCES = {
   current: { fill: "primary", icon: null },
   upcoming: { fill: "surface", icon: null },
 } as const;
-
-export function getStepState(
-  seasoning: Seasoning,
-  step: SeasoningStep,
-): keyof typeof STEP_APPEARANCES {
-  if (seasoning.completedSteps.includes(step)) return "completed";
-  if (step < seasoning.currentStep) return "skipped";
-  return step === seasoning.currentStep ? "current" : "upcoming";
-}
 
 interface StepperProps {
   seasoning: Seasoning;

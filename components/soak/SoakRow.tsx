@@ -1,3 +1,5 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
 import { HistoryRow } from "@/components/care/HistoryRow";
 import { Figure } from "@/components/ui/Figure";
 import type { Status } from "@/components/ui/StatusBadge";
@@ -7,7 +9,7 @@ import { hasCautionMark, isFullSoak } from "@/domain/soak";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteHistoryRecord } from "@/store/history/thunks";
 import { TONES } from "@/styles/palettes";
-import { formatDuration } from "@/utils/format";
+import { formatDaysAgo, formatDuration } from "@/utils/format";
 
 function getBadge(soak: SoakSession): Status | undefined {
   if (hasCautionMark(soak)) return { tone: "danger", icon: "warning", label: "Over 15 min" };
@@ -16,14 +18,14 @@ function getBadge(soak: SoakSession): Status | undefined {
 
 export function SoakRow({ soak, now }: { soak: SoakSession; now: Date }) {
   const dispatch = useAppDispatch();
-  const { formatAge, formatDay } = useFormatters();
+  const { formatDay } = useFormatters();
   const badge = getBadge(soak);
   return (
     <HistoryRow
       stripeColor={badge ? TONES[badge.tone].color : "success"}
       leading={<Figure value={formatDuration(soak.durationSec ?? 0)} />}
       title={formatDay(soak.startedAt)}
-      subtitle={formatAge(soak.startedAt, now)}
+      subtitle={formatDaysAgo(differenceInCalendarDays(now, soak.startedAt))}
       badge={badge}
       deletion={{
         subject: "soak",

@@ -8,7 +8,12 @@ import { useIsNarrow } from "@/hooks/useTextWidth";
 import { TONES } from "@/styles/palettes";
 import { formatDuration } from "@/utils/format";
 
-import { BURST_WARNING, describeSoak, type SoakDescription } from "./describeSoak";
+import {
+  BURST_WARNING,
+  describeFinishedSoak,
+  describeSoak,
+  type SoakDescription,
+} from "./describeSoak";
 import { SoakRing } from "./SoakRing";
 
 const IDLE_DESCRIPTION: SoakDescription = {
@@ -60,9 +65,12 @@ function RunningTimerCard({ startedAt }: { startedAt: string }) {
   return <TimerCard elapsedSeconds={elapsedSeconds} {...describeSoak(elapsedSeconds)} />;
 }
 
-export function SoakTimerCard({ openSoak }: { openSoak: SoakSession | null }) {
-  if (!openSoak) return <TimerCard elapsedSeconds={0} {...IDLE_DESCRIPTION} />;
-  return <RunningTimerCard key={openSoak.id} startedAt={openSoak.startedAt} />;
+/** Shows `soak` running or finished, or the idle timer without it. */
+export function SoakTimerCard({ soak }: { soak: SoakSession | null }) {
+  if (!soak) return <TimerCard elapsedSeconds={0} {...IDLE_DESCRIPTION} />;
+  if (soak.durationSec === null)
+    return <RunningTimerCard key={soak.id} startedAt={soak.startedAt} />;
+  return <TimerCard elapsedSeconds={soak.durationSec} {...describeFinishedSoak(soak)} />;
 }
 
 const styles = StyleSheet.create({

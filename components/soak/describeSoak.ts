@@ -1,4 +1,10 @@
-import { getSoakPhase, SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
+import type { SoakSession } from "@/domain/records";
+import {
+  getSoakPhase,
+  hasCautionMark,
+  SOAK_ALARM_SECONDS,
+  SOAK_WARNING_SECONDS,
+} from "@/domain/soak";
 import type { Tone } from "@/styles/palettes";
 import { formatDuration } from "@/utils/format";
 
@@ -8,6 +14,17 @@ export interface SoakDescription {
   tone: Tone;
   label: string;
   advice: string;
+}
+
+export function describeFinishedSoak(soak: SoakSession): SoakDescription {
+  const advice = "Let the humidifier drain, dry its outside and put it in the box.";
+  return hasCautionMark(soak)
+    ? {
+        tone: "danger",
+        label: "Soaked too long",
+        advice: `Check for swelling or cracks first. ${advice}`,
+      }
+    : { tone: "success", label: "Refill recorded", advice };
 }
 
 export function describeSoak(elapsedSeconds: number): SoakDescription {

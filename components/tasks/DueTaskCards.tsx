@@ -3,6 +3,7 @@ import Animated, { LinearTransition } from "react-native-reanimated";
 import { StripedCard } from "@/components/ui/StripedCard";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
+import { isTaskOverdue } from "@/domain/tasks";
 import { useCompleteTask } from "@/hooks/useCompleteTask";
 import { TRANSITION_MS } from "@/styles/metrics";
 
@@ -19,7 +20,7 @@ export function DueTaskCards({ tasks, today, onNavigate }: DueTaskCardsProps) {
   const completion = useCompleteTask();
   return tasks.map((task) => (
     <Animated.View key={task.id} layout={LinearTransition.duration(TRANSITION_MS)}>
-      <StripedCard stripeColor={task.nextDueDate < today ? "danger" : "primary"}>
+      <StripedCard stripeColor={isTaskOverdue(task, today) ? "danger" : "primary"}>
         <ScheduledTaskRow
           task={task}
           today={today}

@@ -2,16 +2,7 @@ import { Notice } from "@/components/ui/Notice";
 import { useServices } from "@/context/ServicesContext";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsPermissionRefused } from "@/store/notifications/selectors";
-import { reportFailure } from "@/utils/toast";
-
-export function openSettingsPage(openPage: () => Promise<void>): void {
-  openPage().catch((error) =>
-    reportFailure(
-      error,
-      "Could not open that page. Look for Humidor Care in your phone’s settings.",
-    ),
-  );
-}
+import { openSettingsPage } from "@/utils/openSettingsPage";
 
 /** Shown only after the notification permission was refused. `body` says what still works. */
 export function PermissionNotice({ body }: { body: string }) {

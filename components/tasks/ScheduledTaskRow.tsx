@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useFormatters } from "@/context/FormattersContext";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
+import { isTaskOverdue } from "@/domain/tasks";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverview } from "@/store/humidors/selectors";
 import { joinDetails } from "@/utils/format";
@@ -27,7 +28,7 @@ export function ScheduledTaskRow({ task, today, accessory, onNavigate }: Schedul
   const humidorName = useAppSelector(
     (state) => selectOverview(state, task.humidorId)?.humidor.name,
   );
-  const isOverdue = task.nextDueDate < today;
+  const isOverdue = isTaskOverdue(task, today);
   const dueDate = formatDueDate(task.nextDueDate, today);
   const dueText =
     task.nextDueDate === today

@@ -9,7 +9,7 @@ import { Toggle } from "@/components/ui/Toggle";
 import { useFormatters } from "@/context/FormattersContext";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { getBaseDate, getShiftDays } from "@/domain/tasks";
+import { getBaseDate, getShiftDays, isTaskOverdue } from "@/domain/tasks";
 import { useAction } from "@/hooks/useAction";
 import { useCompleteTask } from "@/hooks/useCompleteTask";
 import { useAppDispatch } from "@/hooks/useStore";
@@ -25,7 +25,7 @@ function describeShift(task: ReminderTask, { formatDay }: Formatters): string | 
   const shiftDays = getShiftDays(task);
   if (!task.enabled || shiftDays <= 0) return null;
   const baseDay = formatDay(parseISO(getBaseDate(task)));
-  return `moved ${formatCount(shiftDays, "day")} later, as another task had ${baseDay}`;
+  return `moved ${formatCount(shiftDays, "day")} later, as ${baseDay} was taken by another task`;
 }
 
 export const TaskCard = memo(function TaskCard({
@@ -41,7 +41,7 @@ export const TaskCard = memo(function TaskCard({
   const completion = useCompleteTask();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const isOverdue = task.enabled && task.nextDueDate < today;
+  const isOverdue = isTaskOverdue(task, today);
   const tone = isOverdue ? "danger" : "primary";
   const time = formatters.formatTime(parseTimeOfDay(task.timeOfDay));
   const schedule = `Every ${formatInterval(task.intervalDays)} at ${time}`;

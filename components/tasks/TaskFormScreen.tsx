@@ -34,7 +34,7 @@ const INTERVAL_PRESETS = [7, 14, 30, 90].map((days) => ({
   label: `${days} d`,
 }));
 
-/** Takes the place of the title field, since a built-in task cannot be renamed. */
+/** Replaces the title field, since a built-in task cannot be renamed. */
 function BuiltInTaskSummary({ task }: { task: ReminderTask }) {
   const { formatDateTime } = useFormatters();
   const now = useCurrentTime();

@@ -21,7 +21,7 @@ interface ListRowProps {
   label?: string;
   onPress?: () => void;
   disabled?: boolean;
-  /** A control of its own beside the row. It takes the place of the chevron. */
+  /** A control of its own beside the row. It replaces the chevron. */
   accessory?: ReactNode;
   children?: ReactNode;
 }

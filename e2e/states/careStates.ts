@@ -67,6 +67,12 @@ const SEASONING_STATES: ScreenState[] = [
     data: buildSeasoningSeed(3, [], { completedSteps: [2] }),
     expectedText: "Open the soak timer",
   },
+  {
+    name: "seasoning-previous-step",
+    data: buildSeasoningSeed(3, []),
+    runSteps: (app) => app.pressButton("Previous step"),
+    expectedText: "Go back to step 2?",
+  },
   { name: "seasoning-step-4", data: buildSeasoningSeed(4, [70, 69]), expectedText: "Step 4 of 5" },
   {
     name: "seasoning-step-4-above-range",
@@ -104,6 +110,12 @@ const SOAK_STATES: ScreenState[] = [
   { name: "soak-running", data: buildRunningSoakSeed(250), expectedText: "Leave it in the water" },
   { name: "soak-warning", data: buildRunningSoakSeed(702), expectedText: "You can remove it" },
   { name: "soak-alarm", data: buildRunningSoakSeed(930), expectedText: "Remove now" },
+  {
+    name: "soak-finished",
+    data: buildRunningSoakSeed(702),
+    runSteps: (app) => app.pressButton("Stop"),
+    expectedText: "Refill recorded",
+  },
   { name: "soak-forgotten", data: buildRunningSoakSeed(26 * 3600), expectedText: "26:00:00" },
   {
     name: "soak-permission-denied",

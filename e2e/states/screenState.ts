@@ -22,7 +22,7 @@ export interface ScreenState {
 }
 
 /** Resolves once the fonts are loaded and nothing has changed or moved for several frames. */
-export async function waitUntilStable(page: Page) {
+async function waitUntilStable(page: Page) {
   await page.evaluate(async (requiredFrameCount) => {
     await document.fonts.ready;
     // An activity indicator's animation is infinite.

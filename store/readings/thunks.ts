@@ -9,6 +9,7 @@ import type { AppThunk } from "../createStore";
 import { selectOverview } from "../humidors/selectors";
 import { getRecord } from "../snapshot";
 import { loadBuiltInTask, recordCompletion } from "../tasks/operations";
+import { selectRefilledAt } from "../tasks/selectors";
 import { type WriteContext, writeHumidor } from "../writeHumidor";
 
 async function insertReading(context: WriteContext, input: ReadingInput): Promise<Reading> {
@@ -41,7 +42,9 @@ export function addReading(
       writeHumidor(humidorId, (context) => insertReading(context, input)),
     );
     const overview = selectOverview(getState(), humidorId);
-    return { reading, hints: overview ? getReadingHints(overview, reading.id) : null };
+    if (!overview) return { reading, hints: null };
+    const refilledAt = selectRefilledAt(getState(), humidorId);
+    return { reading, hints: getReadingHints(overview, reading.id, refilledAt) };
   };
 }
 

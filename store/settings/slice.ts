@@ -1,15 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { Settings } from "@/domain/records";
+import { DEFAULT_SETTINGS, type Settings } from "@/domain/records";
 
 import { snapshotLoaded } from "../actions";
 
-/** In effect only until the snapshot is loaded. */
-const initialState: Settings = { tempUnit: "C", notificationsAsked: false, themeMode: "system" };
-
 export const settingsSlice = createSlice({
   name: "settings",
-  initialState,
+  initialState: DEFAULT_SETTINGS,
   reducers: { settingsWritten: (_state, action: PayloadAction<Settings>) => action.payload },
   extraReducers: (builder) => {
     builder.addCase(snapshotLoaded, (_state, action) => action.payload.settings);

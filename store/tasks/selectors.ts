@@ -21,4 +21,8 @@ export function selectBuiltInTask(
   return getBuiltInTask(state.tasks, humidorId, kind);
 }
 
+export function selectRefilledAt(state: RootState, humidorId: string): string | null {
+  return selectBuiltInTask(state, humidorId, "humidifier").lastDoneAt;
+}
+
 export const selectScheduledTasks = createSelector([selectTasks], listScheduledTasks);

@@ -30,8 +30,11 @@ function buildScenario({ readings = [], step, state = "active", isSoaking, ...hu
   });
 }
 
-function getAction(scenario, readingTask = buildTask({ intervalDays: 7 })) {
-  return getRecommendedAction(buildScenario(scenario), readingTask, DEFAULT_NOW);
+function getAction(
+  { refilledAt = null, ...scenario },
+  readingTask = buildTask({ intervalDays: 7 }),
+) {
+  return getRecommendedAction(buildScenario(scenario), { readingTask, refilledAt }, DEFAULT_NOW);
 }
 
 describe("getRecommendedAction", () => {
@@ -58,7 +61,10 @@ describe("getRecommendedAction", () => {
     ["stillHumid", { readings: [74, 72, 70] }],
     ["noHumidifier", { readings: [70, 68, 66], step: 1 }],
     ["noHumidifier", { readings: [70, 68, 66], step: 2, state: "paused" }],
-    ["dryHumidifier", { readings: [70, 68, 66], step: 3 }],
+    ["settling", { readings: [70, 68, 66], step: 4 }],
+    ["dryHumidifier", { readings: [68, 66, 64], step: 4 }],
+    ["refilled", { readings: [70, 68, 66], refilledAt: getTimestamp({ minutes: 1 }) }],
+    ["dryHumidifier", { readings: [70, 68, 66], refilledAt: getTimestamp({ days: -1 }) }],
   ])("describes a falling trend as %s for %j", (situation, scenario) => {
     expect(getAction(scenario)).toMatchObject({ type: "falling", situation });
   });
@@ -73,7 +79,7 @@ describe("getRecommendedAction", () => {
   it("notes that a slow decline in seasoning step 2 has no humidifier", () => {
     const action = getAction({ readings: [70, 68, 68, 66, 66], step: 2 });
 
-    expect(action).toEqual({ type: "slowDecline", dropPoints: 4, hasHumidifier: false });
+    expect(action).toEqual({ type: "slowDecline", dropPoints: 4, situation: "noHumidifier" });
   });
 
   it.each([
@@ -86,7 +92,15 @@ describe("getRecommendedAction", () => {
   it("names the step of a paused seasoning", () => {
     const action = getAction({ step: 2, state: "paused", readings: [62, 62, 62, 62] });
 
-    expect(action).toEqual({ type: "seasoning", step: 2, isPaused: true });
+    expect(action).toEqual({ type: "seasoning", step: 2, progress: "paused" });
+  });
+
+  it.each([
+    ["inProgress", 2, [62]],
+    ["met", 2, [72]],
+    ["tooHumid", 4, [80, 80]],
+  ])("reports %s for step %i with readings %j", (progress, step, readings) => {
+    expect(getAction({ step, readings })).toEqual({ type: "seasoning", step, progress });
   });
 
   it.each([
@@ -128,7 +142,7 @@ describe("isReadingStale with a 3-day interval", () => {
 describe("getReadingHints", () => {
   function getHints(scenario, savedIndex = -1) {
     const overview = buildScenario(scenario);
-    return getReadingHints(overview, overview.recentReadings.at(savedIndex).id);
+    return getReadingHints(overview, overview.recentReadings.at(savedIndex).id, null);
   }
 
   it("returns the temperature hint alone after two readings", () => {

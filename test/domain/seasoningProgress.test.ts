@@ -5,7 +5,7 @@ import {
   shouldRemoveDishEarly,
 } from "@/domain/seasoningProgress";
 
-import { buildOverview, buildSeasoning, buildSoakSession } from "../support/builders";
+import { buildOverview, buildSeasoning } from "../support/builders";
 import { DEFAULT_NOW, getTimestamp } from "../support/fakeClock";
 import { parseSeasoningReadings } from "./readingSeries";
 
@@ -87,7 +87,7 @@ describe("isStepMet", () => {
     [false, 23.9],
     [true, 24],
   ])("is %s in step 1 after %d hours", (expected, hours) => {
-    expect(isStepMet(buildStep(1), [], new Date(getTimestamp({ hours })))).toBe(expected);
+    expect(isStepMet(buildStep(1), null, new Date(getTimestamp({ hours })))).toBe(expected);
   });
 
   it.each([
@@ -104,17 +104,15 @@ describe("isStepMet", () => {
   ])("is %s in step %d with %j", (expected, step, notation) => {
     const now = new Date(getTimestamp({ days: 5 }));
 
-    expect(isStepMet(buildStep(step, notation), [], now)).toBe(expected);
+    expect(isStepMet(buildStep(step, notation), null, now)).toBe(expected);
   });
 
   it.each([
-    [true, "of 10 minutes", { durationSec: 600 }],
-    [false, "of less than 10 minutes", { durationSec: 599 }],
-    [false, "from before the step", { startedAt: getTimestamp({ days: -1 }) }],
-  ])("is %s in step 3 with a soak %s", (expected, _description, fields) => {
-    const soak = buildSoakSession({ startedAt: getTimestamp(), ...fields });
-
-    expect(isStepMet(buildStep(3), [soak], DEFAULT_NOW)).toBe(expected);
+    [true, getTimestamp({ minutes: 12 })],
+    [false, getTimestamp({ days: -1 })],
+    [false, null],
+  ])("is %s in step 3 with refilledAt=%s", (expected, refilledAt) => {
+    expect(isStepMet(buildStep(3), refilledAt, DEFAULT_NOW)).toBe(expected);
   });
 });
 

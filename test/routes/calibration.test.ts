@@ -75,6 +75,15 @@ it("shows the drift between earlier tests", async () => {
   expect(screen.getByText("Showed 70 at 75% · drifted 3 points")).toBeOnTheScreen();
 });
 
+it("deletes an earlier test after a confirmation", async () => {
+  const app = await renderApp({ route, humidors, calibrations: [buildCalibration()] });
+
+  await pressButton("Delete test");
+  await pressButton("Delete");
+
+  expect((await app.loadData()).calibrations).toEqual([]);
+});
+
 it("explains the method for a fixed dial", async () => {
   await renderApp({ route, humidors });
 
@@ -109,10 +118,19 @@ describe("the 24-hour timer", () => {
     expect(screen.getByText(/enter it below/)).toBeOnTheScreen();
   });
 
+  it("is not cleared by No test / reset without a confirmation", async () => {
+    const { notifications } = await startTimer();
+
+    await pressButton("No test / reset");
+
+    expect(notifications.getScheduled()).toHaveLength(1);
+  });
+
   it("leaves no notification when canceled", async () => {
     const { notifications } = await startTimer();
 
     await pressButton("Clear the timer");
+    await pressButton("Clear");
 
     expect(notifications.getScheduled()).toEqual([]);
   });

@@ -29,6 +29,20 @@ describe("the recommended action", () => {
     expect(app.getPathname()).toBe(expectedPathname);
   });
 
+  it("stops asking for a refill once the humidifier is soaked", async () => {
+    await renderApp({ humidors, readings: buildDailyReadings([70, 68, 68, 66, 66]) });
+
+    await pressButton(/^Slowly drying/);
+    await pressButton("Start");
+    await returnFromBackground({ minutes: 12 });
+    await pressButton("Stop");
+    await pressButton("Close");
+
+    expect(
+      getButton("Slowly drying. Refilled since. Measure again a day later."),
+    ).toBeOnTheScreen();
+  });
+
   it("adds the temperature hint to a falling trend in Detail", async () => {
     const [first, second, third] = buildDailyReadings([70, 68, 66], { tempC: 18 });
 

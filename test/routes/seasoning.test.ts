@@ -58,17 +58,32 @@ it("advances one step on a double tap", async () => {
   expect(getButton("Step 3, current")).toBeOnTheScreen();
 });
 
-it.each(["Undo", "Previous step"])(
-  "takes a step back through %j, with its time spent",
-  async (name) => {
-    await renderStep(2);
-    await pressButton("Next step");
+it("takes a step back through Undo, with its time spent", async () => {
+  await renderStep(2);
+  await pressButton("Next step");
 
-    await pressButton(name);
+  await pressButton("Undo");
 
-    expect(screen.getByText("Step 2 of 5 · Day 6")).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByText("Step 2 of 5 · Day 6")).toBeOnTheScreen();
+});
+
+it.each([
+  ["Go back", 1],
+  ["Cancel", 2],
+])("asks before Previous step, and after %j is at step %i", async (answer, expectedStep) => {
+  await renderStep(2);
+
+  await pressButton("Previous step");
+  await pressButton(answer);
+
+  expect(getButton(`Step ${expectedStep}, current`)).toBeOnTheScreen();
+});
+
+it("says on Home when a step is met", async () => {
+  await renderStep(2, [72], "/");
+
+  expect(getButton("Seasoning. Ready for step 3.")).toBeOnTheScreen();
+});
 
 it("completes step 3 with a full soak", async () => {
   await renderStep(3);
@@ -79,7 +94,7 @@ it("completes step 3 with a full soak", async () => {
   await pressButton("Stop");
   await pressButton("Back");
 
-  expect(screen.getByText("This step is complete")).toBeOnTheScreen();
+  expect(screen.getByText("Step 3 is complete")).toBeOnTheScreen();
 });
 
 it.each([

@@ -91,6 +91,15 @@ it("keeps the display awake until the timer stops", async () => {
   expect(display.keepAwakeCount).toBe(0);
 });
 
+it("says what to do with the humidifier after a full soak", async () => {
+  await startTimer();
+  await returnFromBackground({ minutes: 12 });
+
+  await pressButton("Stop");
+
+  expect(screen.getByText(/^Let the humidifier drain/)).toBeOnTheScreen();
+});
+
 it("cancels its notifications when stopped", async () => {
   const { notifications } = await startTimer();
 

@@ -1,5 +1,5 @@
 import { getSeasoningStatus } from "@/domain/seasoningProgress";
-import { detectSlowDecline } from "@/domain/trends";
+import { detectFallingTrend, detectSlowDecline } from "@/domain/trends";
 import { exportAllData } from "@/store/data/thunks";
 import { syncNotifications } from "@/store/notifications/thunks";
 import { addReading } from "@/store/readings/thunks";
@@ -136,6 +136,13 @@ describe("a long history", () => {
     const decline = detectSlowDecline(app.getOverview().recentReadings, humidor);
 
     expect(decline).toMatchObject({ dropPoints: 4 });
+  });
+
+  it("is loaded far enough for a falling trend over 80 readings", async () => {
+    const values = Array.from({ length: 80 }, (_, index) => 90 - index);
+    const app = await startStore({ humidors: [humidor], readings: buildSeries(values, 24) });
+
+    expect(detectFallingTrend(app.getOverview().recentReadings).readingCount).toBe(80);
   });
 
   it("is loaded back to the first of a seasoning step's 150 readings", async () => {

@@ -37,7 +37,7 @@ export async function returnFromBackground(duration: Duration = {}): Promise<voi
 }
 
 /** Presses `element`, then waits until another press would no longer be a double tap. */
-export async function pressElement(element): Promise<void> {
+async function pressElement(element): Promise<void> {
   await fireEventAsync.press(element);
   await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
 }
