@@ -107,7 +107,7 @@ export const calibrationFormSchema = z
       classifyOffset(calculateOffset(referenceRh, displayedRh)) !== "rejected",
     {
       path: ["displayedRh"],
-      message: `Enter a value within ${OFFSET_LIMITS.max} points of the reference.`,
+      message: `Stay within ${OFFSET_LIMITS.max} points of the reference.`,
     },
   );
 

@@ -23,17 +23,15 @@ export const HumidorCard = memo(function HumidorCard({ overview }: { overview: H
   const { humidor, seasoning, recentReadings } = overview;
   const latest = useLatestSummary(overview);
   const sparklineWidth = useIsNarrow() ? 80 : 128;
-  const details = joinDetails(
-    latest?.age,
-    `Target ${formatRange(humidor)}%`,
-    isSeasoningInProgress(seasoning) && `Step ${seasoning.currentStep} of 5`,
-  );
+  const details = joinDetails(latest?.age, `Target ${formatRange(humidor)}%`);
+  const step = isSeasoningInProgress(seasoning) && `Step ${seasoning.currentStep} of 5`;
   const label = joinDetails(
     humidor.name,
     latest ? `${latest.correctedRh}%` : "No reading yet",
     latest?.temperature,
     latest?.status.label,
     details,
+    step,
   );
 
   return (
@@ -50,9 +48,16 @@ export const HumidorCard = memo(function HumidorCard({ overview }: { overview: H
             <LatestReading summary={latest} />
             <Sparkline readings={recentReadings} range={humidor} width={sparklineWidth} />
           </View>
-          <AppText variant="caption" color="onDark">
-            {details}
-          </AppText>
+          <View style={layout.spreadRow}>
+            <AppText variant="caption" color="onDark">
+              {details}
+            </AppText>
+            {step && (
+              <AppText variant="captionStrong" color="onDark">
+                {step}
+              </AppText>
+            )}
+          </View>
         </WoodPanel>
       </Touchable>
       <RecommendedActionFooter overview={overview} />

@@ -103,7 +103,7 @@ export function HumidorFormScreen({ overview }: { overview?: HumidorOverview }) 
           <NumberField control={control} name="targetMax" label="Maximum humidity" unit="%" />
         </FieldRow>
         <AppText variant="caption" color="textMuted">
-          Your target range. Most owners aim for 65–70%.
+          Most owners aim for 65–70%.
         </AppText>
       </Card>
       <Card>

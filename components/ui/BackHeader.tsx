@@ -18,7 +18,7 @@ export function BackHeader({ title, subtitle, action }: BackHeaderProps) {
       leading={<IconButton icon="chevron-back" label="Back" onPress={goBack} />}
       trailing={action}
     >
-      <AppText variant="title" role="heading" isCentered numberOfLines={2}>
+      <AppText variant="title" role="heading" isCentered numberOfLines={3}>
         {title}
       </AppText>
       {!!subtitle && (

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { useServices } from "@/context/ServicesContext";
@@ -39,6 +39,7 @@ export function SystemDateTimeInput(props: DateTimeInputProps) {
   }
 
   function openPicker() {
+    Keyboard.dismiss();
     if (Platform.OS === "ios") setIsSheetOpen(true);
     else if (mode === "time") openAndroidTimeDialog(value);
     else openAndroidDateDialog();

@@ -22,7 +22,7 @@ const CALIBRATION_STATES: ScreenState[] = [
   {
     name: "calibration-rejected",
     runSteps: (app) => app.submitForm({ "Hygrometer shows": "64" }),
-    expectedText: "Enter a value within",
+    expectedText: "Stay within",
   },
   {
     name: "calibration-test-running",

@@ -88,7 +88,7 @@ describe("the calibration form", () => {
 
   it.each(["64", "86"])("rejects %s, which is 11 points from the reference", (displayedRh) => {
     expect(getErrors({ displayedRh })).toEqual({
-      displayedRh: ["Enter a value within 10 points of the reference."],
+      displayedRh: ["Stay within 10 points of the reference."],
     });
   });
 
