@@ -11,7 +11,7 @@ import {
 import type { ScreenState } from "./screenState";
 
 const HUMIDOR_FORM_STATES: ScreenState[] = [
-  { name: "humidor-add", url: "/humidors/new", expectedText: "Your target range" },
+  { name: "humidor-add", url: "/humidors/new", expectedText: "Most owners aim" },
   {
     name: "humidor-invalid",
     url: "/humidors/new",
