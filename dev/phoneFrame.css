@@ -32,6 +32,6 @@ body {
 }
 
 /* As on a phone, a vertical drag that starts on a chart scrolls the screen. */
-[role="img"] > div {
+[role="img"] div {
   touch-action: pan-y !important;
 }
