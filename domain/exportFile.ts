@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 
 import { describeRecord, findConsistencyProblem } from "./dataConsistency";
+import { FIELD_LABELS } from "./fieldLabels";
 import {
   type AppData,
   calibrationSchema,
@@ -64,9 +65,11 @@ function parseJson(text: string): unknown {
 function parseObject<Output>(schema: z.ZodType<Output>, value: unknown, subject: string): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const field = result.error.issues[0]?.path.join(".");
+  const field = result.error.issues[0]?.path.findLast((key) => typeof key === "string");
   throw createDamageError(
-    field ? `${subject} has a missing or invalid “${field}”.` : `${subject} cannot be read.`,
+    field
+      ? `${subject} has a missing or invalid ${FIELD_LABELS[field]}.`
+      : `${subject} cannot be read.`,
   );
 }
 
@@ -83,7 +86,7 @@ export function parseExport(text: string): ExportFile {
 
   function parseTable<Output>(table: TableName, schema: z.ZodType<Output>): Output[] {
     const records = content[table];
-    if (!Array.isArray(records)) throw createDamageError(`Its list of “${table}” is missing.`);
+    if (!Array.isArray(records)) throw createDamageError(`Its ${FIELD_LABELS[table]} is missing.`);
     return records.map((record, index) =>
       parseObject(schema, record, describeRecord(table, index)),
     );
