@@ -16,7 +16,7 @@ const task = buildTask({ kind: "cleaning" });
 const calibrationInput = { referenceRh: 75, displayedRh: 70 };
 let app;
 
-const dispatchTogether = (...thunks) => Promise.all(thunks.map(app.dispatch));
+const dispatchTogether = (...thunks) => Promise.all(thunks.map(app.dispatchThunk));
 const dispatchTwice = (thunk) => dispatchTogether(thunk, thunk);
 
 beforeEach(async () => {
@@ -43,7 +43,7 @@ describe("a double tap", () => {
   });
 
   it("records one refill for a stopped soak", async () => {
-    await app.dispatch(startSoak(HUMIDOR_ID));
+    await app.dispatchThunk(startSoak(HUMIDOR_ID));
     app.clock.advanceTime({ minutes: 12 });
 
     await dispatchTwice(stopSoak(HUMIDOR_ID));
@@ -140,9 +140,9 @@ describe("a write during a slow notification sync", () => {
         await new Promise((resolve) => (resumeSync = resolve));
         return scheduleNotification(request);
       });
-    await app.dispatch(enableAllTasks(HUMIDOR_ID));
+    await app.dispatchThunk(enableAllTasks(HUMIDOR_ID));
 
-    await app.dispatch(write);
+    await app.dispatchThunk(write);
     resumeSync();
     await waitForBackgroundWork();
 

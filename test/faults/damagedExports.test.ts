@@ -80,10 +80,10 @@ it.each(Object.entries(DAMAGED_FILES))(
       const stateBefore = await app.captureState();
       app.files.setPickedFile(content);
 
-      const [result] = await Promise.allSettled([app.dispatch(pickExportFile())]);
+      const [result] = await Promise.allSettled([app.dispatchThunk(pickExportFile())]);
 
       if (result.status === "fulfilled") {
-        await app.dispatch(restoreData(result.value));
+        await app.dispatchThunk(restoreData(result.value));
         await expectInvariants(app);
       } else {
         expect(result.reason).toBeInstanceOf(InvalidExportError);

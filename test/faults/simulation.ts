@@ -22,7 +22,7 @@ type Model = Record<string, { offset: number; readings: Record<string, ModelRead
 type ModelReading = { rawRh: number; offsetApplied: number };
 
 export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
-  const { dispatch, clock, files, notifications } = app;
+  const { dispatchThunk, clock, files, notifications } = app;
   let model: Model = {};
   let exportedModel: Model = {};
   let pendingUndo = null;
@@ -32,8 +32,8 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
   const pickInterval = () => pickItem([1, 2, 3, 7, 14, 365]);
   const pickTask = () => pickItem(app.getState().tasks);
   const pickRecord = async (table, humidorId) =>
-    pickItem(await dispatch(loadHistory(table, { humidorId })));
-  const enterForeground = () => dispatch(syncNotifications({ rescheduleAll: true }));
+    pickItem(await dispatchThunk(loadHistory(table, { humidorId })));
+  const enterForeground = () => dispatchThunk(syncNotifications({ rescheduleAll: true }));
 
   function moveClock(duration) {
     clock.advanceTime(duration);
@@ -46,8 +46,8 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
     advanceHours: () => moveClock({ hours: pickInteger(1, 30) }),
     advanceDays: () => moveClock({ days: pickInteger(1, 20) }),
     setClockBack: () => moveClock({ hours: -pickInteger(1, 72) }),
-    updateSettings: () => dispatch(updateSettings({ tempUnit: pickItem(["C", "F"]) })),
-    undoCompletion: () => pendingUndo && dispatch(tasks.undoCompletion(pendingUndo)),
+    updateSettings: () => dispatchThunk(updateSettings({ tempUnit: pickItem(["C", "F"]) })),
+    undoCompletion: () => pendingUndo && dispatchThunk(tasks.undoCompletion(pendingUndo)),
     changePermission() {
       notifications.setPermission({ granted: pickInteger(0, 3) > 0, canAskAgain: true });
       notifications.setPromptResult(pickInteger(0, 3) > 0);
@@ -55,10 +55,10 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
     },
     async addHumidor() {
       if (Object.keys(model).length === MAX_HUMIDOR_COUNT) return;
-      model[await dispatch(addHumidor(buildHumidorInput()))] = { offset: 0, readings: {} };
+      model[await dispatchThunk(addHumidor(buildHumidorInput()))] = { offset: 0, readings: {} };
     },
     async exportAllData() {
-      await dispatch(exportAllData());
+      await dispatchThunk(exportAllData());
       files.setPickedFile(files.sharedFiles.at(-1).content);
       exportedModel = structuredClone(model);
     },
@@ -66,39 +66,43 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
 
   const humidorActions = {
     renameHumidor: (id) =>
-      dispatch(updateHumidor(id, buildHumidorInput({ name: `Box ${pickInteger(1, 9)}` }))),
-    dismissSetup: (id) => dispatch(dismissSetup(id)),
-    updateSeasoning: (id) => dispatch(updateSeasoning(id, pickItem(SEASONING_EVENTS))),
-    startSoak: (id) => dispatch(startSoak(id)),
-    stopSoak: (id) => dispatch(stopSoak(id)),
-    startSaltTest: (id) => dispatch(calibration.startSaltTest(id)),
-    cancelSaltTest: (id) => dispatch(calibration.cancelSaltTest(id)),
-    enableAllTasks: (id) => dispatch(tasks.enableAllTasks(id)),
+      dispatchThunk(updateHumidor(id, buildHumidorInput({ name: `Box ${pickInteger(1, 9)}` }))),
+    dismissSetup: (id) => dispatchThunk(dismissSetup(id)),
+    updateSeasoning: (id) => dispatchThunk(updateSeasoning(id, pickItem(SEASONING_EVENTS))),
+    startSoak: (id) => dispatchThunk(startSoak(id)),
+    stopSoak: (id) => dispatchThunk(stopSoak(id)),
+    startSaltTest: (id) => dispatchThunk(calibration.startSaltTest(id)),
+    cancelSaltTest: (id) => dispatchThunk(calibration.cancelSaltTest(id)),
+    enableAllTasks: (id) => dispatchThunk(tasks.enableAllTasks(id)),
     addTask: (humidorId) =>
-      dispatch(tasks.addTask(buildTaskInput({ humidorId, intervalDays: pickInterval() }))),
-    switchTask: () => dispatch(tasks.updateTask(pickTask(), { enabled: pickItem([true, false]) })),
-    changeInterval: () => dispatch(tasks.updateTask(pickTask(), { intervalDays: pickInterval() })),
+      dispatchThunk(tasks.addTask(buildTaskInput({ humidorId, intervalDays: pickInterval() }))),
+    switchTask: () =>
+      dispatchThunk(tasks.updateTask(pickTask(), { enabled: pickItem([true, false]) })),
+    changeInterval: () =>
+      dispatchThunk(tasks.updateTask(pickTask(), { intervalDays: pickInterval() })),
     changeTimeOfDay: () =>
-      dispatch(tasks.updateTask(pickTask(), { timeOfDay: pickItem(["00:00", "02:30", "23:59"]) })),
+      dispatchThunk(
+        tasks.updateTask(pickTask(), { timeOfDay: pickItem(["00:00", "02:30", "23:59"]) }),
+      ),
     async completeTask() {
-      pendingUndo = await dispatch(tasks.completeTask(pickTask()));
+      pendingUndo = await dispatchThunk(tasks.completeTask(pickTask()));
     },
     async deleteTask() {
       const task = pickTask();
-      if (task.kind === "custom") await dispatch(tasks.deleteTask(task));
+      if (task.kind === "custom") await dispatchThunk(tasks.deleteTask(task));
     },
     saveCalibration(id) {
       model[id].offset = pickInteger(-10, 10);
       const input = { referenceRh: 75, displayedRh: 75 - model[id].offset };
-      return dispatch(calibration.saveCalibration(id, input));
+      return dispatchThunk(calibration.saveCalibration(id, input));
     },
     resetCalibration(id) {
       model[id].offset = 0;
-      return dispatch(calibration.resetCalibration(id));
+      return dispatchThunk(calibration.resetCalibration(id));
     },
     async addReading(id, takenAt = null) {
       const input = { rawRh: pickInteger(0, 100), tempC: pickItem([null, 0, 20.5]), takenAt };
-      const { reading } = await dispatch(addReading(id, input));
+      const { reading } = await dispatchThunk(addReading(id, input));
       model[id].readings[reading.id] = { rawRh: input.rawRh, offsetApplied: model[id].offset };
     },
     addBackDatedReading: (id) =>
@@ -107,14 +111,14 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
       const reading = await pickRecord("readings", id);
       if (!reading) return;
       const rawRh = pickInteger(0, 100);
-      await dispatch(updateReading(reading, { rawRh }));
+      await dispatchThunk(updateReading(reading, { rawRh }));
       model[id].readings[reading.id].rawRh = rawRh;
     },
     async deleteHistoryRecord(id) {
       const table = pickItem(["readings", "calibrations", "soakSessions", "taskCompletions"]);
       const record = await pickRecord(table, id);
       if (!record) return;
-      await dispatch(deleteHistoryRecord(table, record));
+      await dispatchThunk(deleteHistoryRecord(table, record));
       delete model[id].readings[record.id];
     },
   };
@@ -122,16 +126,16 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
   const destructiveActions = {
     deleteHumidor(id) {
       delete model[id];
-      return dispatch(deleteHumidor(id));
+      return dispatchThunk(deleteHumidor(id));
     },
     deleteAllData() {
       model = {};
-      return dispatch(deleteAllData());
+      return dispatchThunk(deleteAllData());
     },
     async restoreData() {
-      const file = await dispatch(pickExportFile());
+      const file = await dispatchThunk(pickExportFile());
       if (!file) return;
-      await dispatch(restoreData(file));
+      await dispatchThunk(restoreData(file));
       model = structuredClone(exportedModel);
     },
   };

@@ -59,7 +59,7 @@ const WRITES = {
 async function listStatementNumbers(write) {
   const { database, dispatch } = await startStore(data);
   database.resetStatistics();
-  await dispatch(write);
+  await dispatchThunk(write);
   const numbers = database.statements.map((_, index) => index + 1);
   const commitNumber = database.statements.findIndex(({ sql }) => sql === "COMMIT") + 1;
   return { untilCommit: numbers.slice(0, commitNumber), afterCommit: numbers.slice(commitNumber) };
@@ -70,7 +70,7 @@ describe.each(Object.entries(WRITES))("%s", (_name, write) => {
 
   async function failWrite(app, statementNumber) {
     app.database.failStatement(statementNumber);
-    await expect(app.dispatch(write)).rejects.toThrow(STATEMENT_FAILURE_MESSAGE);
+    await expect(app.dispatchThunk(write)).rejects.toThrow(STATEMENT_FAILURE_MESSAGE);
   }
 
   beforeAll(async () => {
@@ -96,7 +96,7 @@ describe.each(Object.entries(WRITES))("%s", (_name, write) => {
       const dataBefore = await app.loadData();
       await failWrite(app, statementNumber);
 
-      await app.dispatch(write);
+      await app.dispatchThunk(write);
 
       expect(await app.loadData()).not.toEqual(dataBefore);
       await expectInvariants(app);
@@ -112,9 +112,9 @@ describe("a statement that fails after the commit", () => {
     for (const statementNumber of afterCommit) {
       const app = await startStore(data);
       app.database.failStatement(statementNumber);
-      await captureWarnings(() => app.dispatch(WRITES.enableAllTasks));
+      await captureWarnings(() => app.dispatchThunk(WRITES.enableAllTasks));
 
-      await app.dispatch(syncNotifications());
+      await app.dispatchThunk(syncNotifications());
 
       expect(selectSyncFailureCount(app.getState())).toBe(1);
       await expectInvariants(app);
@@ -126,6 +126,6 @@ describe("a statement that fails after the commit", () => {
     const app = await startStore(data);
     app.database.failStatement(afterCommit[0]);
 
-    expect(await app.dispatch(WRITES.deleteAllData)).toEqual({ isPurged: false });
+    expect(await app.dispatchThunk(WRITES.deleteAllData)).toEqual({ isPurged: false });
   });
 });

@@ -21,7 +21,7 @@ it("restores every record of the version 1 export", async () => {
   const app = await startStore();
   app.files.setPickedFile(VERSION_1_EXPORT);
 
-  await app.dispatch(restoreData(await app.dispatch(pickExportFile())));
+  await app.dispatchThunk(restoreData(await app.dispatchThunk(pickExportFile())));
 
   expect(await app.loadData()).toEqual(expectedData);
 });
@@ -44,7 +44,7 @@ describe("the version 1 database", () => {
     const app = await openDatabase();
     app.clock.setNow(new Date(exportedAt));
 
-    await app.dispatch(exportAllData());
+    await app.dispatchThunk(exportAllData());
 
     const file = JSON.parse(app.files.sharedFiles[0].content);
     expect(file).toEqual({ formatVersion, exportedAt, ...expectedData });
@@ -53,7 +53,7 @@ describe("the version 1 database", () => {
   it("stays consistent when a humidor is deleted", async () => {
     const app = await openDatabase();
 
-    await app.dispatch(deleteHumidor(expectedData.humidors[0].id));
+    await app.dispatchThunk(deleteHumidor(expectedData.humidors[0].id));
 
     await expectInvariants(app);
   });

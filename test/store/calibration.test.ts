@@ -12,7 +12,7 @@ const readings = [buildReading()];
 let app;
 
 function saveResult(displayedRh) {
-  return app.dispatch(saveCalibration(HUMIDOR_ID, { referenceRh: 75, displayedRh }));
+  return app.dispatchThunk(saveCalibration(HUMIDOR_ID, { referenceRh: 75, displayedRh }));
 }
 
 beforeEach(async () => {
@@ -63,7 +63,7 @@ describe("saveCalibration", () => {
 it("resetCalibration sets offset 0 without a time of test", async () => {
   await saveResult(71);
 
-  await app.dispatch(resetCalibration(HUMIDOR_ID));
+  await app.dispatchThunk(resetCalibration(HUMIDOR_ID));
 
   expect(app.getOverview().humidor).toMatchObject({
     offset: 0,
@@ -73,7 +73,7 @@ it("resetCalibration sets offset 0 without a time of test", async () => {
 });
 
 describe("a running salt test", () => {
-  beforeEach(() => app.dispatch(startSaltTest(HUMIDOR_ID)));
+  beforeEach(() => app.dispatchThunk(startSaltTest(HUMIDOR_ID)));
 
   it("has a notification after 24 hours", () => {
     expect(app.notifications.getScheduled()).toMatchObject([
@@ -90,8 +90,8 @@ describe("a running salt test", () => {
   });
 
   it.each([
-    ["cancelSaltTest", () => app.dispatch(cancelSaltTest(HUMIDOR_ID))],
-    ["resetCalibration", () => app.dispatch(resetCalibration(HUMIDOR_ID))],
+    ["cancelSaltTest", () => app.dispatchThunk(cancelSaltTest(HUMIDOR_ID))],
+    ["resetCalibration", () => app.dispatchThunk(resetCalibration(HUMIDOR_ID))],
     ["saveCalibration", () => saveResult(71)],
   ])("ends at %s", async (_name, endSaltTest) => {
     await endSaltTest();

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 it("countReadings counts the stored readings", async () => {
-  expect(await app.dispatch(countReadings())).toBe(2);
+  expect(await app.dispatchThunk(countReadings())).toBe(2);
 });
 
 describe.each([
@@ -30,7 +30,7 @@ describe.each([
   ],
 ])("%s", (_name, exportFile, expectedFile) => {
   it("shares one file named after the local date", async () => {
-    await app.dispatch(exportFile());
+    await app.dispatchThunk(exportFile());
 
     expect(app.files.sharedFiles).toMatchObject([expectedFile]);
   });
@@ -39,7 +39,7 @@ describe.each([
     app = await startStore({ humidors: [buildHumidor(), buildHumidor({ id: "other" })] });
     const onProgress = jest.fn();
 
-    await app.dispatch(exportFile(onProgress));
+    await app.dispatchThunk(exportFile(onProgress));
 
     expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
@@ -47,7 +47,7 @@ describe.each([
   it("rejects when sharing fails", async () => {
     app.files.rejectNextShare();
 
-    await expect(app.dispatch(exportFile())).rejects.toThrow("Share rejected");
+    await expect(app.dispatchThunk(exportFile())).rejects.toThrow("Share rejected");
   });
 });
 
@@ -59,34 +59,34 @@ it.each([
   const data = { settings: { tempUnit }, humidors: [buildHumidor({ name: "Desktop" })], readings };
   app = await startStore(data, { locale: { decimalSeparator } });
 
-  await app.dispatch(exportReadingsCsv());
+  await app.dispatchThunk(exportReadingsCsv());
 
   expect(app.files.sharedFiles[0].content.split("\r\n")[1]).toBe(expected);
 });
 
 describe("pickExportFile", () => {
   it("resolves to null when the picker is canceled", async () => {
-    expect(await app.dispatch(pickExportFile())).toBeNull();
+    expect(await app.dispatchThunk(pickExportFile())).toBeNull();
   });
 
   it("reads an export that was saved again with a BOM, CRLF and indentation", async () => {
-    await app.dispatch(exportAllData());
+    await app.dispatchThunk(exportAllData());
     const file = JSON.parse(app.files.sharedFiles[0].content);
     app.files.setPickedFile(`\uFEFF${JSON.stringify(file, null, 4).replaceAll("\n", "\r\n")}`);
 
-    expect(await app.dispatch(pickExportFile())).toEqual(file);
+    expect(await app.dispatchThunk(pickExportFile())).toEqual(file);
   });
 
   it("rejects a foreign file with InvalidExportError", async () => {
     app.files.setPickedFile("name,humidity");
 
-    await expect(app.dispatch(pickExportFile())).rejects.toBeInstanceOf(InvalidExportError);
+    await expect(app.dispatchThunk(pickExportFile())).rejects.toBeInstanceOf(InvalidExportError);
   });
 
   it("names the limit for a file over 50 MB", async () => {
     app.files.setPickedFile(new Uint8Array(MAX_EXPORT_BYTES + 1));
 
-    await expect(app.dispatch(pickExportFile())).rejects.toMatchObject({
+    await expect(app.dispatchThunk(pickExportFile())).rejects.toMatchObject({
       userMessage: expect.stringContaining("50 MB"),
     });
   });
@@ -99,7 +99,7 @@ describe("restoreData", () => {
   it("replaces the stored records and the settings", async () => {
     const data = buildAppData({ humidors, settings });
 
-    await app.dispatch(restoreData(data));
+    await app.dispatchThunk(restoreData(data));
 
     expect(await app.loadData()).toEqual(data);
     expect(app.getSnapshot()).toEqual(await app.loadSnapshot());
@@ -108,7 +108,7 @@ describe("restoreData", () => {
   it("replaces the notifications of the earlier data", async () => {
     const task = buildTask({ humidorId: "restored" });
 
-    await app.dispatch(restoreData(buildAppData({ humidors, reminderTasks: [task] })));
+    await app.dispatchThunk(restoreData(buildAppData({ humidors, reminderTasks: [task] })));
 
     const targets = app.notifications.getScheduled().map(({ target }) => target);
     expect(targets.filter(({ type }) => type !== "overdueSummary")).toMatchObject([
@@ -119,7 +119,7 @@ describe("restoreData", () => {
   it("clears a notificationId that has no request on this phone", async () => {
     const task = buildTask({ humidorId: "restored", enabled: false, notificationId: "stale" });
 
-    await app.dispatch(restoreData(buildAppData({ humidors, reminderTasks: [task] })));
+    await app.dispatchThunk(restoreData(buildAppData({ humidors, reminderTasks: [task] })));
 
     expect(app.getTask("reading", "restored").notificationId).toBeNull();
   });
@@ -129,7 +129,7 @@ describe("restoreData", () => {
       buildTask({ humidorId: "restored", kind, intervalDays: 7, nextDueDate: "2027-03-17" }),
     );
 
-    await app.dispatch(restoreData(buildAppData({ humidors, reminderTasks })));
+    await app.dispatchThunk(restoreData(buildAppData({ humidors, reminderTasks })));
 
     expect(app.getTask("cleaning", "restored").nextDueDate).toBe("2027-03-18");
   });
@@ -138,7 +138,7 @@ describe("restoreData", () => {
     const readings = Array.from({ length: 994 }, () => buildReading({ humidorId: "restored" }));
     const onProgress = jest.fn();
 
-    await app.dispatch(restoreData(buildAppData({ humidors, readings }), onProgress));
+    await app.dispatchThunk(restoreData(buildAppData({ humidors, readings }), onProgress));
 
     expect(onProgress.mock.calls.flat()).toEqual([0.001, 0.501, 0.995, 0.996, 1]);
   });
@@ -148,7 +148,7 @@ describe("deleteAllData", () => {
   it("leaves the store and the database as on a fresh install", async () => {
     const freshApp = await startStore();
 
-    await app.dispatch(deleteAllData());
+    await app.dispatchThunk(deleteAllData());
 
     expect(app.getState()).toEqual(freshApp.getState());
     expect(await app.loadData()).toEqual(await freshApp.loadData());
@@ -157,7 +157,7 @@ describe("deleteAllData", () => {
   it("removes pending and delivered notifications", async () => {
     app.clock.advanceTime({ hours: 1 });
 
-    await app.dispatch(deleteAllData());
+    await app.dispatchThunk(deleteAllData());
 
     expect(app.notifications.getScheduled()).toEqual([]);
     expect(app.notifications.getDelivered()).toEqual([]);
@@ -166,14 +166,14 @@ describe("deleteAllData", () => {
   it("removes the deleted text from the database file", async () => {
     const { note } = app.getOverview().humidor;
 
-    expect(await app.dispatch(deleteAllData())).toEqual({ isPurged: true });
+    expect(await app.dispatchThunk(deleteAllData())).toEqual({ isPurged: true });
     expect(Buffer.from(app.database.exportFile()).includes(note)).toBe(false);
   });
 
   it("deletes cached exports", async () => {
-    await app.dispatch(exportAllData());
+    await app.dispatchThunk(exportAllData());
 
-    await app.dispatch(deleteAllData());
+    await app.dispatchThunk(deleteAllData());
 
     expect(app.files.cachedFiles).toEqual([]);
   });
@@ -181,6 +181,6 @@ describe("deleteAllData", () => {
   it("reports cached files that cannot be deleted", async () => {
     jest.spyOn(app.files, "deleteCachedFiles").mockRejectedValue(new Error("Access denied"));
 
-    expect(await app.dispatch(deleteAllData())).toEqual({ isPurged: false });
+    expect(await app.dispatchThunk(deleteAllData())).toEqual({ isPurged: false });
   });
 });

@@ -9,13 +9,13 @@ it("has equal data after export, delete all and restore", async () => {
   const property = fc.asyncProperty(appDataArbitrary, async (data) => {
     const app = await startStore();
     // A first restore staggers the generated due dates, as every write does.
-    await app.dispatch(restoreData(data));
+    await app.dispatchThunk(restoreData(data));
     const stateBefore = await app.captureState();
 
-    await app.dispatch(exportAllData());
-    await app.dispatch(deleteAllData());
+    await app.dispatchThunk(exportAllData());
+    await app.dispatchThunk(deleteAllData());
     app.files.setPickedFile(app.files.sharedFiles[0].content);
-    await app.dispatch(restoreData(await app.dispatch(pickExportFile())));
+    await app.dispatchThunk(restoreData(await app.dispatchThunk(pickExportFile())));
 
     expect(await app.captureState()).toEqual(stateBefore);
   });

@@ -11,7 +11,7 @@ describe("addHumidor", () => {
     const app = await startStore();
     const input = buildHumidorInput({ name: "Cabinet", targetMin: 62, note: "Hall" });
 
-    const id = await app.dispatch(addHumidor(input));
+    const id = await app.dispatchThunk(addHumidor(input));
 
     expect(app.getOverview(id)).toEqual(buildOverview({ humidor: buildHumidor({ ...input, id }) }));
   });
@@ -19,7 +19,7 @@ describe("addHumidor", () => {
   it("creates the four built-in tasks, disabled, at 18:00", async () => {
     const app = await startStore();
 
-    await app.dispatch(addHumidor(buildHumidorInput()));
+    await app.dispatchThunk(addHumidor(buildHumidorInput()));
 
     expect(app.getState().tasks).toMatchObject([
       { kind: "reading", intervalDays: 7, enabled: false, timeOfDay: "18:00" },
@@ -32,7 +32,7 @@ describe("addHumidor", () => {
   it("lists the new humidor last", async () => {
     const app = await startStore({ humidors: [buildHumidor({ name: "Desktop" })] });
 
-    await app.dispatch(addHumidor(buildHumidorInput({ name: "Cabinet" })));
+    await app.dispatchThunk(addHumidor(buildHumidorInput({ name: "Cabinet" })));
 
     expect(selectHumidors(app.getState()).map(({ name }) => name)).toEqual(["Desktop", "Cabinet"]);
   });
@@ -44,7 +44,7 @@ describe("updateHumidor", () => {
     const app = await startStore(data);
     const input = buildHumidorInput({ name: "Cabinet" });
 
-    await app.dispatch(updateHumidor(HUMIDOR_ID, input));
+    await app.dispatchThunk(updateHumidor(HUMIDOR_ID, input));
 
     expect(app.getOverview().humidor).toEqual({ ...data.humidors[0], ...input });
   });
@@ -54,7 +54,7 @@ describe("updateHumidor", () => {
     const otherOverview = app.getOverview("other");
     const task = app.getTask("reading");
 
-    await app.dispatch(updateHumidor(HUMIDOR_ID, buildHumidorInput({ name: "Cabinet" })));
+    await app.dispatchThunk(updateHumidor(HUMIDOR_ID, buildHumidorInput({ name: "Cabinet" })));
 
     expect(app.getOverview("other")).toBe(otherOverview);
     expect(app.getTask("reading")).toBe(task);
@@ -64,7 +64,7 @@ describe("updateHumidor", () => {
 it("keeps the setup checklist dismissed after a restart", async () => {
   const app = await startStore({ humidors: [buildHumidor()] });
 
-  await app.dispatch(dismissSetup(HUMIDOR_ID));
+  await app.dispatchThunk(dismissSetup(HUMIDOR_ID));
   await app.restartApp();
 
   expect(app.getOverview().humidor.setupDismissed).toBe(true);
@@ -78,13 +78,13 @@ describe("deleteHumidor while its timers run", () => {
   });
 
   it("removes the humidor and its tasks from the store", async () => {
-    await app.dispatch(deleteHumidor(HUMIDOR_ID));
+    await app.dispatchThunk(deleteHumidor(HUMIDOR_ID));
 
     expect(app.getState()).toMatchObject({ humidors: [], tasks: [] });
   });
 
   it("leaves no row in any table", async () => {
-    await app.dispatch(deleteHumidor(HUMIDOR_ID));
+    await app.dispatchThunk(deleteHumidor(HUMIDOR_ID));
 
     const rows = TABLE_NAMES.flatMap((table) => app.database.executeSql(`SELECT * FROM ${table}`));
     expect(rows).toEqual([]);
@@ -93,7 +93,7 @@ describe("deleteHumidor while its timers run", () => {
   it("cancels its notifications", async () => {
     expect(app.notifications.getScheduled()).not.toEqual([]);
 
-    await app.dispatch(deleteHumidor(HUMIDOR_ID));
+    await app.dispatchThunk(deleteHumidor(HUMIDOR_ID));
 
     expect(app.notifications.getScheduled()).toEqual([]);
   });

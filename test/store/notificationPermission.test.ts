@@ -14,7 +14,7 @@ const humidors = [buildHumidor()];
 const task = buildTask({ enabled: false });
 let app;
 
-const enableTask = () => app.dispatch(updateTask(task, { enabled: true }));
+const enableTask = () => app.dispatchThunk(updateTask(task, { enabled: true }));
 const countPrompts = () =>
   app.notifications.calls.filter(({ method }) => method === "requestPermission").length;
 
@@ -41,7 +41,7 @@ it.each([
     restoreData(buildAppData({ humidors, reminderTasks: [buildTask()] })),
   ],
 ])("prompts, then schedules, after %s", async (_description, thunk) => {
-  await app.dispatch(thunk);
+  await app.dispatchThunk(thunk);
 
   expect(countPrompts()).toBe(1);
   expect(app.notifications.getScheduled()).not.toEqual([]);
@@ -52,13 +52,13 @@ it.each([
   ["adding a reading", addReading(HUMIDOR_ID, buildReadingInput())],
   ["restoring only disabled tasks", restoreData(buildAppData({ humidors }))],
 ])("does not prompt after %s", async (_description, thunk) => {
-  await app.dispatch(thunk);
+  await app.dispatchThunk(thunk);
 
   expect(countPrompts()).toBe(0);
 });
 
 it("prompts after restoring notificationsAsked, which would otherwise mean a refusal", async () => {
-  await app.dispatch(
+  await app.dispatchThunk(
     restoreData(buildAppData({ humidors, settings: { notificationsAsked: true } })),
   );
 
@@ -68,7 +68,7 @@ it("prompts after restoring notificationsAsked, which would otherwise mean a ref
 it("starts the soak while the prompt is still open", async () => {
   jest.spyOn(app.notifications, "requestPermission").mockReturnValue(new Promise(() => {}));
 
-  await app.dispatch(startSoak(HUMIDOR_ID));
+  await app.dispatchThunk(startSoak(HUMIDOR_ID));
 
   expect(app.getOverview().openSoak).not.toBeNull();
 });
@@ -85,7 +85,7 @@ it("reports a refusal when the permission is revoked in the system settings", as
   await enableTask();
   app.notifications.setPermission({ granted: false, canAskAgain: false });
 
-  await app.dispatch(syncNotifications());
+  await app.dispatchThunk(syncNotifications());
 
   expect(selectIsPermissionRefused(app.getState())).toBe(true);
 });
@@ -108,7 +108,7 @@ describe("a refused prompt", () => {
   });
 
   it("is not repeated when canAskAgain is false", async () => {
-    await app.dispatch(startSoak(HUMIDOR_ID));
+    await app.dispatchThunk(startSoak(HUMIDOR_ID));
 
     expect(countPrompts()).toBe(1);
   });
@@ -116,7 +116,7 @@ describe("a refused prompt", () => {
   it("ends at the first sync after a grant in the system settings", async () => {
     app.notifications.setPermission({ granted: true, canAskAgain: true });
 
-    await app.dispatch(syncNotifications());
+    await app.dispatchThunk(syncNotifications());
 
     expect(selectIsPermissionRefused(app.getState())).toBe(false);
     expect(app.getTask("reading").notificationId).not.toBeNull();

@@ -12,7 +12,7 @@ const task = buildTask({ intervalDays: 7, timeOfDay: "18:00", enabled: false });
 const FIRE_TIME = new Date(2027, 2, 17, 18);
 let app;
 
-const enableTask = () => app.dispatch(updateTask(task, { enabled: true }));
+const enableTask = () => app.dispatchThunk(updateTask(task, { enabled: true }));
 const setLeadTime = (leadTimeMs) => app.clock.setNow(new Date(FIRE_TIME.getTime() - leadTimeMs));
 const listScheduled = (type) =>
   app.notifications.getScheduled().filter(({ target }) => target.type === type);
@@ -37,7 +37,7 @@ describe("an enabled task", () => {
   it("moves its notification when it is done", async () => {
     app.clock.advanceTime({ days: 2 });
 
-    await app.dispatch(completeTask(task));
+    await app.dispatchThunk(completeTask(task));
 
     expect(listScheduled("task")).toMatchObject([
       { fireAt: new Date(2027, 2, 19, 18).toISOString() },
@@ -45,7 +45,7 @@ describe("an enabled task", () => {
   });
 
   it("moves its notification to a new time of day", async () => {
-    await app.dispatch(updateTask(task, { timeOfDay: "08:00" }));
+    await app.dispatchThunk(updateTask(task, { timeOfDay: "08:00" }));
 
     expect(listScheduled("task")).toMatchObject([
       { fireAt: new Date(2027, 2, 17, 8).toISOString() },
@@ -53,21 +53,21 @@ describe("an enabled task", () => {
   });
 
   it("has the new name of its humidor in the notification", async () => {
-    await app.dispatch(updateHumidor(HUMIDOR_ID, buildHumidorInput({ name: "Cabinet" })));
+    await app.dispatchThunk(updateHumidor(HUMIDOR_ID, buildHumidorInput({ name: "Cabinet" })));
 
     expect(listScheduled("task")).toMatchObject([{ body: expect.stringContaining("Cabinet") }]);
   });
 
   it("loses its notifications when it is disabled", async () => {
-    await app.dispatch(updateTask(task, { enabled: false }));
+    await app.dispatchThunk(updateTask(task, { enabled: false }));
 
     expect(app.notifications.getScheduled()).toEqual([]);
     expect(app.getTask("reading").notificationId).toBeNull();
   });
 
   it.each([
-    ["a plain sync", 0, () => app.dispatch(syncNotifications())],
-    ["rescheduleAll", 4, () => app.dispatch(syncNotifications({ rescheduleAll: true }))],
+    ["a plain sync", 0, () => app.dispatchThunk(syncNotifications())],
+    ["rescheduleAll", 4, () => app.dispatchThunk(syncNotifications({ rescheduleAll: true }))],
     ["a launch", 4, () => app.restartApp()],
   ])("at %s has %i of its 4 requests scheduled again", async (_name, expectedCount, runSync) => {
     const schedule = jest.spyOn(app.notifications, "scheduleNotification");
@@ -80,7 +80,7 @@ describe("an enabled task", () => {
   it("keeps a notification that is about to fire", async () => {
     setLeadTime(500);
 
-    await app.dispatch(syncNotifications({ rescheduleAll: true }));
+    await app.dispatchThunk(syncNotifications({ rescheduleAll: true }));
 
     expect(listScheduled("task")).toMatchObject([{ id: app.getTask("reading").notificationId }]);
   });
@@ -91,7 +91,7 @@ describe("an enabled task", () => {
     const cancel = jest.spyOn(app.notifications, "cancelNotification");
     setLeadTime(-60_000);
 
-    await app.dispatch(syncNotifications({ rescheduleAll: true }));
+    await app.dispatchThunk(syncNotifications({ rescheduleAll: true }));
 
     expect(cancel).not.toHaveBeenCalled();
   });
@@ -128,7 +128,7 @@ describe("70 enabled tasks on consecutive days", () => {
   });
 
   it("lose their latest two notifications to a soak timer", async () => {
-    await app.dispatch(startSoak(HUMIDOR_ID));
+    await app.dispatchThunk(startSoak(HUMIDOR_ID));
 
     expect(listScheduled("soak")).toHaveLength(2);
     expect(listScheduledTaskIds()).toEqual(taskIds.slice(0, 62));
@@ -137,7 +137,7 @@ describe("70 enabled tasks on consecutive days", () => {
   it("get the remaining notifications as earlier ones fire", async () => {
     app.clock.advanceTime({ days: 3 });
 
-    await app.dispatch(syncNotifications());
+    await app.dispatchThunk(syncNotifications());
 
     expect(listScheduledTaskIds()).toEqual(taskIds.slice(2, 66));
   });
@@ -154,7 +154,7 @@ describe("failures", () => {
     await enableTask();
     jest.spyOn(app.notifications, method).mockRejectedValue(new Error("Native call failed"));
 
-    await captureWarnings(() => app.dispatch(updateTask(task, { timeOfDay: "08:00" })));
+    await captureWarnings(() => app.dispatchThunk(updateTask(task, { timeOfDay: "08:00" })));
 
     expect(selectSyncFailureCount(app.getState())).toBe(1);
     expect(app.getTask("reading")).toMatchObject({ enabled: true, timeOfDay: "08:00" });
@@ -176,7 +176,7 @@ describe("failures", () => {
     });
 
     it("are retried by the next sync", async () => {
-      await app.dispatch(syncNotifications());
+      await app.dispatchThunk(syncNotifications());
 
       expect(listScheduled("task")).toHaveLength(1);
     });

@@ -16,7 +16,7 @@ beforeEach(async () => {
 it("keeps the reminder of a task that is still due", async () => {
   app.clock.advanceTime({ days: 8 });
 
-  await app.dispatch(syncNotifications());
+  await app.dispatchThunk(syncNotifications());
 
   expect(listDeliveredTypes()).toEqual(["task"]);
 });
@@ -29,30 +29,30 @@ it.each([
   app.clock.advanceTime({ days: 11 });
   expect(listDeliveredTypes()).toEqual(["task", "overdueSummary"]);
 
-  await app.dispatch(thunk);
+  await app.dispatchThunk(thunk);
 
   expect(listDeliveredTypes()).toEqual([]);
 });
 
 it("dismisses the alert of a soak that is stopped", async () => {
-  await app.dispatch(startSoak(HUMIDOR_ID));
+  await app.dispatchThunk(startSoak(HUMIDOR_ID));
   app.clock.advanceTime({ minutes: 11 });
   expect(listDeliveredTypes()).toEqual(["soak"]);
 
-  await app.dispatch(stopSoak(HUMIDOR_ID));
+  await app.dispatchThunk(stopSoak(HUMIDOR_ID));
 
   expect(listDeliveredTypes()).toEqual([]);
 });
 
 it("keeps an alert that fires during a sync", async () => {
-  await app.dispatch(startSoak(HUMIDOR_ID));
+  await app.dispatchThunk(startSoak(HUMIDOR_ID));
   const { listPending } = app.notifications;
   jest.spyOn(app.notifications, "listPending").mockImplementationOnce(() => {
     app.clock.advanceTime({ minutes: 10 });
     return listPending();
   });
 
-  await app.dispatch(syncNotifications());
+  await app.dispatchThunk(syncNotifications());
 
   expect(listDeliveredTypes()).toEqual(["soak"]);
 });

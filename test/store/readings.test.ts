@@ -12,8 +12,8 @@ const humidors = [buildHumidor()];
 async function submitReading(app, fields, unit = "C") {
   const schema = createReadingFormSchema(unit, app.clock.getNow);
   const input = schema.parse({ rawRh: "68", tempC: "", takenAt: null, ...fields });
-  const { reading, hints } = await app.dispatch(addReading(HUMIDOR_ID, input));
-  return { hints, reading: await app.dispatch(loadReading(reading.id)) };
+  const { reading, hints } = await app.dispatchThunk(addReading(HUMIDOR_ID, input));
+  return { hints, reading: await app.dispatchThunk(loadReading(reading.id)) };
 }
 
 describe("addReading", () => {
@@ -130,39 +130,41 @@ describe("a reading saved at offset +2 of a humidor now at +4", () => {
   });
 
   it("keeps offsetApplied, tempC and takenAt when rawRh is edited", async () => {
-    await app.dispatch(updateReading(reading, { rawRh: 60 }));
+    await app.dispatchThunk(updateReading(reading, { rawRh: 60 }));
 
-    const storedReading = await app.dispatch(loadReading(reading.id));
+    const storedReading = await app.dispatchThunk(loadReading(reading.id));
     expect(storedReading).toEqual({ ...reading, rawRh: 60, correctedRh: 62 });
   });
 
   it("loses its temperature when tempC is set to null", async () => {
-    await app.dispatch(updateReading(reading, { tempC: null }));
+    await app.dispatchThunk(updateReading(reading, { tempC: null }));
 
-    expect(await app.dispatch(loadReading(reading.id))).toEqual({ ...reading, tempC: null });
+    expect(await app.dispatchThunk(loadReading(reading.id))).toEqual({ ...reading, tempC: null });
   });
 
   it("becomes the latest when takenAt is edited", async () => {
-    await app.dispatch(updateReading(reading, { takenAt: getTimestamp() }));
+    await app.dispatchThunk(updateReading(reading, { takenAt: getTimestamp() }));
 
     expect(app.getOverview().recentReadings.at(-1).id).toBe(reading.id);
   });
 
   it("leaves the overview when it is deleted", async () => {
-    await app.dispatch(deleteHistoryRecord("readings", reading));
+    await app.dispatchThunk(deleteHistoryRecord("readings", reading));
 
     expect(app.getOverview().recentReadings).toEqual([laterReading]);
   });
 
   it("cannot be edited after its deletion", async () => {
-    await app.dispatch(deleteHistoryRecord("readings", reading));
+    await app.dispatchThunk(deleteHistoryRecord("readings", reading));
 
-    await expect(app.dispatch(updateReading(reading, { rawRh: 60 }))).rejects.toThrow("not found");
+    await expect(app.dispatchThunk(updateReading(reading, { rawRh: 60 }))).rejects.toThrow(
+      "not found",
+    );
   });
 
   it("is absent from a history window that starts after it", async () => {
     const query = { humidorId: HUMIDOR_ID, since: getTimestamp({ days: -7 }) };
 
-    expect(await app.dispatch(loadHistory("readings", query))).toEqual([laterReading]);
+    expect(await app.dispatchThunk(loadHistory("readings", query))).toEqual([laterReading]);
   });
 });

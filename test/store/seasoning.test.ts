@@ -11,21 +11,21 @@ describe("a seasoning in step 2", () => {
 
   function addReadingAt(hours, rawRh) {
     const takenAt = new Date(getTimestamp({ hours }));
-    return app.dispatch(addReading(HUMIDOR_ID, buildReadingInput({ rawRh, takenAt })));
+    return app.dispatchThunk(addReading(HUMIDOR_ID, buildReadingInput({ rawRh, takenAt })));
   }
 
   beforeEach(async () => {
     app = await startStore({ humidors: [buildHumidor()] });
-    await app.dispatch(updateSeasoning(HUMIDOR_ID, "start"));
-    await app.dispatch(updateSeasoning(HUMIDOR_ID, "completeStep"));
+    await app.dispatchThunk(updateSeasoning(HUMIDOR_ID, "start"));
+    await app.dispatchThunk(updateSeasoning(HUMIDOR_ID, "completeStep"));
   });
 
   it("resumes with the same stepStartedAt after a pause and a restart", async () => {
-    await app.dispatch(updateSeasoning(HUMIDOR_ID, "pause"));
+    await app.dispatchThunk(updateSeasoning(HUMIDOR_ID, "pause"));
     app.clock.advanceTime({ days: 2 });
     await app.restartApp();
 
-    await app.dispatch(updateSeasoning(HUMIDOR_ID, "resume"));
+    await app.dispatchThunk(updateSeasoning(HUMIDOR_ID, "resume"));
 
     expect(app.getOverview().seasoning).toMatchObject({
       state: "active",
@@ -47,6 +47,8 @@ describe("a seasoning in step 2", () => {
     const { reading } = await addReadingAt(-72, 62);
     const { startedAt } = app.getOverview().seasoning;
 
-    expect(await app.dispatch(loadSeasoningReadings(HUMIDOR_ID, startedAt))).toEqual([reading]);
+    expect(await app.dispatchThunk(loadSeasoningReadings(HUMIDOR_ID, startedAt))).toEqual([
+      reading,
+    ]);
   });
 });

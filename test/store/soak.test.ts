@@ -9,7 +9,7 @@ describe("a running soak", () => {
 
   beforeEach(async () => {
     app = await startStore({ humidors: [buildHumidor()] });
-    await app.dispatch(startSoak(HUMIDOR_ID));
+    await app.dispatchThunk(startSoak(HUMIDOR_ID));
   });
 
   it("has notifications at 10 and 15 minutes", () => {
@@ -30,7 +30,7 @@ describe("a running soak", () => {
   it("keeps its start time when it is started again", async () => {
     app.clock.advanceTime({ minutes: 5 });
 
-    await app.dispatch(startSoak(HUMIDOR_ID));
+    await app.dispatchThunk(startSoak(HUMIDOR_ID));
 
     expect(app.getOverview().openSoak.startedAt).toBe(getTimestamp());
   });
@@ -42,7 +42,7 @@ describe("a running soak", () => {
   ])("stops after %j with durationSec %i", async (duration, durationSec) => {
     app.clock.advanceTime(duration);
 
-    await app.dispatch(stopSoak(HUMIDOR_ID));
+    await app.dispatchThunk(stopSoak(HUMIDOR_ID));
 
     expect((await app.loadData()).soakSessions).toMatchObject([
       { stoppedAt: getTimestamp(duration), durationSec },
@@ -50,15 +50,15 @@ describe("a running soak", () => {
   });
 
   it("cancels its notifications when it stops", async () => {
-    await app.dispatch(stopSoak(HUMIDOR_ID));
+    await app.dispatchThunk(stopSoak(HUMIDOR_ID));
 
     expect(app.notifications.getScheduled()).toEqual([]);
   });
 
   it("can be deleted once it is stopped", async () => {
-    const soak = await app.dispatch(stopSoak(HUMIDOR_ID));
+    const soak = await app.dispatchThunk(stopSoak(HUMIDOR_ID));
 
-    await app.dispatch(deleteHistoryRecord("soakSessions", soak));
+    await app.dispatchThunk(deleteHistoryRecord("soakSessions", soak));
 
     expect((await app.loadData()).soakSessions).toEqual([]);
   });

@@ -24,7 +24,7 @@ it("is ready without humidors on a fresh install", async () => {
 
 it("deletes the exports that were cached before the launch", async () => {
   const app = await startStore();
-  await app.dispatch(exportAllData());
+  await app.dispatchThunk(exportAllData());
 
   await app.restartApp();
 
@@ -66,13 +66,13 @@ describe("a launch that cannot read the database", () => {
   });
 
   it("loads the stored data on retry", async () => {
-    await app.dispatch(startApp());
+    await app.dispatchThunk(startApp());
 
     expect(app.getSnapshot()).toEqual(snapshotBefore);
   });
 
   it("keeps the pending notifications through a sync", async () => {
-    await app.dispatch(syncNotifications({ rescheduleAll: true }));
+    await app.dispatchThunk(syncNotifications({ rescheduleAll: true }));
 
     expect(app.notifications.getScheduled()).toEqual(scheduledBefore);
   });
@@ -87,8 +87,8 @@ describe("settings", () => {
 
   it("keep each change across a restart", async () => {
     const app = await startStore();
-    await app.dispatch(updateSettings({ tempUnit: "F" }));
-    await app.dispatch(updateSettings({ themeMode: "dark" }));
+    await app.dispatchThunk(updateSettings({ tempUnit: "F" }));
+    await app.dispatchThunk(updateSettings({ themeMode: "dark" }));
 
     await app.restartApp();
 
@@ -122,7 +122,7 @@ describe("a long history", () => {
     async function countRowsRead(readingCount) {
       const app = await startWithDailyReadings(readingCount);
       app.database.resetStatistics();
-      await app.dispatch(addReading(HUMIDOR_ID, buildReadingInput()));
+      await app.dispatchThunk(addReading(HUMIDOR_ID, buildReadingInput()));
       return app.database.readRowCount;
     }
 

@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 describe("completeTask", () => {
   it("counts the next interval from now", async () => {
-    await app.dispatch(completeTask(readingTask));
+    await app.dispatchThunk(completeTask(readingTask));
 
     expect(app.getTask("reading")).toMatchObject({
       lastDoneAt: getTimestamp(),
@@ -34,7 +34,7 @@ describe("completeTask", () => {
   });
 
   it("adds a care history entry", async () => {
-    await app.dispatch(completeTask(customTask));
+    await app.dispatchThunk(completeTask(customTask));
 
     expect(await loadCompletions()).toMatchObject([
       {
@@ -47,17 +47,19 @@ describe("completeTask", () => {
   });
 
   it("adds no care history entry for a reading task", async () => {
-    await app.dispatch(completeTask(readingTask));
+    await app.dispatchThunk(completeTask(readingTask));
 
     expect(await loadCompletions()).toEqual([]);
   });
 
   it("ignores a repeated response to the same notification", async () => {
     const [{ target }] = app.notifications.getScheduled();
-    await app.dispatch(completeTask(refillTask, target.cycleStartedAt));
+    await app.dispatchThunk(completeTask(refillTask, target.cycleStartedAt));
     app.clock.advanceTime({ days: 1 });
 
-    const undo = await app.dispatch(completeTask(app.getTask("humidifier"), target.cycleStartedAt));
+    const undo = await app.dispatchThunk(
+      completeTask(app.getTask("humidifier"), target.cycleStartedAt),
+    );
 
     expect(undo).toBeNull();
     expect(await loadCompletions()).toHaveLength(1);
@@ -66,13 +68,15 @@ describe("completeTask", () => {
 
 describe("doing the work", () => {
   function addReadingAt(takenAt) {
-    return app.dispatch(addReading(HUMIDOR_ID, buildReadingInput({ takenAt: new Date(takenAt) })));
+    return app.dispatchThunk(
+      addReading(HUMIDOR_ID, buildReadingInput({ takenAt: new Date(takenAt) })),
+    );
   }
 
   async function runSoak(seconds) {
-    await app.dispatch(startSoak(HUMIDOR_ID));
+    await app.dispatchThunk(startSoak(HUMIDOR_ID));
     app.clock.advanceTime({ seconds });
-    await app.dispatch(stopSoak(HUMIDOR_ID));
+    await app.dispatchThunk(stopSoak(HUMIDOR_ID));
   }
 
   it("completes the reading task as of the reading's takenAt", async () => {
@@ -112,7 +116,7 @@ describe("doing the work", () => {
   });
 
   it("completes the hygrometer check with a calibration, even while it is disabled", async () => {
-    await app.dispatch(saveCalibration(HUMIDOR_ID, { referenceRh: 75, displayedRh: 72 }));
+    await app.dispatchThunk(saveCalibration(HUMIDOR_ID, { referenceRh: 75, displayedRh: 72 }));
 
     expect(app.getTask("hygrometerCheck").lastDoneAt).toBe(getTimestamp());
     expect(await loadCompletions()).toMatchObject([{ kind: "hygrometerCheck" }]);
@@ -124,9 +128,9 @@ describe("undoCompletion", () => {
     "restores the data of a $kind task",
     async (task) => {
       const dataBefore = await app.loadData();
-      const undo = await app.dispatch(completeTask(task));
+      const undo = await app.dispatchThunk(completeTask(task));
 
-      await app.dispatch(undoCompletion(undo));
+      await app.dispatchThunk(undoCompletion(undo));
 
       expect(await app.loadData()).toEqual(dataBefore);
     },
@@ -134,37 +138,37 @@ describe("undoCompletion", () => {
 
   it("restores the pending notifications", async () => {
     const scheduledBefore = app.notifications.getScheduled();
-    const undo = await app.dispatch(completeTask(refillTask));
+    const undo = await app.dispatchThunk(completeTask(refillTask));
 
-    await app.dispatch(undoCompletion(undo));
+    await app.dispatchThunk(undoCompletion(undo));
 
     expect(app.notifications.getScheduled()).toEqual(scheduledBefore);
   });
 
   it("keeps a later completion of the same task", async () => {
-    const undo = await app.dispatch(completeTask(refillTask));
+    const undo = await app.dispatchThunk(completeTask(refillTask));
     app.clock.advanceTime({ minutes: 1 });
-    await app.dispatch(completeTask(app.getTask("humidifier")));
+    await app.dispatchThunk(completeTask(app.getTask("humidifier")));
 
-    await app.dispatch(undoCompletion(undo));
+    await app.dispatchThunk(undoCompletion(undo));
 
     expect(app.getTask("humidifier").lastDoneAt).toBe(getTimestamp({ minutes: 1 }));
   });
 
   it("applies an interval that was changed since the completion", async () => {
-    const undo = await app.dispatch(completeTask(refillTask));
-    await app.dispatch(updateTask(refillTask, { intervalDays: 12 }));
+    const undo = await app.dispatchThunk(completeTask(refillTask));
+    await app.dispatchThunk(updateTask(refillTask, { intervalDays: 12 }));
 
-    await app.dispatch(undoCompletion(undo));
+    await app.dispatchThunk(undoCompletion(undo));
 
     expect(app.getTask("humidifier").nextDueDate).toBe("2027-03-08");
   });
 
   it("does not recreate a task that was deleted since the completion", async () => {
-    const undo = await app.dispatch(completeTask(customTask));
-    await app.dispatch(deleteTask(customTask));
+    const undo = await app.dispatchThunk(completeTask(customTask));
+    await app.dispatchThunk(deleteTask(customTask));
 
-    await app.dispatch(undoCompletion(undo));
+    await app.dispatchThunk(undoCompletion(undo));
 
     expect(app.getState().tasks.map(({ id }) => id)).not.toContain(customTask.id);
   });

@@ -17,7 +17,9 @@ const NEWER_ID = "a-newer-humidor";
 let app;
 
 function enableTask(kind, intervalDays, humidorId = HUMIDOR_ID) {
-  return app.dispatch(updateTask(app.getTask(kind, humidorId), { enabled: true, intervalDays }));
+  return app.dispatchThunk(
+    updateTask(app.getTask(kind, humidorId), { enabled: true, intervalDays }),
+  );
 }
 
 function getSchedule() {
@@ -29,7 +31,7 @@ beforeEach(async () => {
 });
 
 it("enableAllTasks enables the four tasks of one humidor", async () => {
-  await app.dispatch(enableAllTasks(HUMIDOR_ID));
+  await app.dispatchThunk(enableAllTasks(HUMIDOR_ID));
 
   expect(getSchedule()).toEqual([
     "2027-03-17 reading",
@@ -42,7 +44,7 @@ it("enableAllTasks enables the four tasks of one humidor", async () => {
 it("addTask stores an enabled custom task that is due after its interval", async () => {
   const input = buildTaskInput({ intervalDays: 5 });
 
-  await app.dispatch(addTask(input));
+  await app.dispatchThunk(addTask(input));
 
   expect(selectScheduledTasks(app.getState())).toMatchObject([
     { ...input, kind: "custom", nextDueDate: "2027-03-15" },
@@ -50,14 +52,16 @@ it("addTask stores an enabled custom task that is due after its interval", async
 });
 
 it("deleteTask rejects a built-in task", async () => {
-  await expect(app.dispatch(deleteTask(app.getTask("cleaning")))).rejects.toThrow("kind=cleaning");
+  await expect(app.dispatchThunk(deleteTask(app.getTask("cleaning")))).rejects.toThrow(
+    "kind=cleaning",
+  );
 });
 
 it("deleteTask frees the task's date for a shifted task", async () => {
-  await app.dispatch(addTask(buildTaskInput({ intervalDays: 5 })));
-  await app.dispatch(addTask(buildTaskInput({ intervalDays: 5 })));
+  await app.dispatchThunk(addTask(buildTaskInput({ intervalDays: 5 })));
+  await app.dispatchThunk(addTask(buildTaskInput({ intervalDays: 5 })));
 
-  await app.dispatch(deleteTask(selectScheduledTasks(app.getState())[0]));
+  await app.dispatchThunk(deleteTask(selectScheduledTasks(app.getState())[0]));
 
   expect(getSchedule()).toEqual(["2027-03-15 custom"]);
 });
@@ -85,7 +89,7 @@ describe("a reading and a cleaning task with the same base date", () => {
   it.each([{ enabled: false }, { intervalDays: 5 }])(
     "return the cleaning to its base date when the reading gets %j",
     async (changes) => {
-      await app.dispatch(updateTask(app.getTask("reading"), changes));
+      await app.dispatchThunk(updateTask(app.getTask("reading"), changes));
 
       expect(app.getTask("cleaning").nextDueDate).toBe("2027-03-11");
     },
@@ -94,26 +98,26 @@ describe("a reading and a cleaning task with the same base date", () => {
   it("keep the cleaning's date when the daily reading is done", async () => {
     app.clock.advanceTime({ days: 1 });
 
-    await app.dispatch(completeTask(app.getTask("reading")));
+    await app.dispatchThunk(completeTask(app.getTask("reading")));
 
     expect(getSchedule()).toEqual(["2027-03-12 cleaning", "2027-03-13 reading"]);
   });
 
   it("give the cleaning its shifted date back after an undo", async () => {
     app.clock.advanceTime({ days: 1 });
-    await app.dispatch(completeTask(app.getTask("reading")));
-    const undo = await app.dispatch(completeTask(app.getTask("cleaning")));
+    await app.dispatchThunk(completeTask(app.getTask("reading")));
+    const undo = await app.dispatchThunk(completeTask(app.getTask("cleaning")));
 
-    await app.dispatch(undoCompletion(undo));
+    await app.dispatchThunk(undoCompletion(undo));
 
     expect(getSchedule()).toEqual(["2027-03-12 cleaning", "2027-03-13 reading"]);
   });
 
   it("keep the cleaning's shifted date when only its time of day changes", async () => {
     app.clock.advanceTime({ days: 1 });
-    await app.dispatch(completeTask(app.getTask("reading")));
+    await app.dispatchThunk(completeTask(app.getTask("reading")));
 
-    await app.dispatch(
+    await app.dispatchThunk(
       updateTask(app.getTask("cleaning"), { intervalDays: 1, timeOfDay: "08:00" }),
     );
 
@@ -147,7 +151,7 @@ describe("the reading tasks of two humidors with the same base date", () => {
   });
 
   it("lose the shift when the older humidor is deleted", async () => {
-    await app.dispatch(deleteHumidor(HUMIDOR_ID));
+    await app.dispatchThunk(deleteHumidor(HUMIDOR_ID));
 
     expect(getSchedule()).toEqual(["2027-03-17 reading"]);
   });

@@ -41,7 +41,7 @@ export async function startStore(
   let store;
 
   /** Resolves once the background notification sync has finished too. */
-  async function dispatch<Result>(thunk: AppThunk<Result>): Promise<Result> {
+  async function dispatchThunk<Result>(thunk: AppThunk<Result>): Promise<Result> {
     try {
       return await store.dispatch(thunk);
     } finally {
@@ -53,7 +53,7 @@ export async function startStore(
   function restartApp(): Promise<void> {
     repository = createSqliteRepository(database.openConnection);
     store = createStore({ ...services, repository });
-    return dispatch(startApp());
+    return dispatchThunk(startApp());
   }
 
   function getSnapshot(): Snapshot {
@@ -75,7 +75,7 @@ export async function startStore(
     database,
     files,
     notifications,
-    dispatch,
+    dispatchThunk,
     restartApp,
     getState: () => store.getState(),
     getOverview: (humidorId = HUMIDOR_ID) => selectOverview(store.getState(), humidorId),
