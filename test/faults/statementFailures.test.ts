@@ -57,7 +57,7 @@ const WRITES = {
 
 /** Runs `write`, and splits its statement numbers at its first COMMIT. */
 async function listStatementNumbers(write) {
-  const { database, dispatch } = await startStore(data);
+  const { database, dispatchThunk } = await startStore(data);
   database.resetStatistics();
   await dispatchThunk(write);
   const numbers = database.statements.map((_, index) => index + 1);
