@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 /** A layer may import only the layers after it. */
 const LAYERS = [
@@ -14,6 +14,25 @@ const LAYERS = [
   "services",
   "domain",
 ];
+/** The directories of components/. Each may import only those after it. */
+const COMPONENT_SUBJECTS = [
+  "home",
+  "shell",
+  "settings",
+  "humidors",
+  "imports",
+  "seasoning",
+  "calibration",
+  "soak",
+  "readings",
+  "care",
+  "tasks",
+  "guidance",
+  "advice",
+  "charts",
+  "drawings",
+  "ui",
+].map((subject) => `components/${subject}`);
 const SHIPPED_FILES = ["index.tsx", "App.tsx", ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
 const UNSHIPPED_DIRECTORIES = ["dev", "test", "e2e", "bench"];
 
@@ -47,11 +66,29 @@ const importZones = [
     target: layer,
     from: [...LAYERS.slice(0, index), ...UNSHIPPED_DIRECTORIES],
   })),
+  ...COMPONENT_SUBJECTS.slice(1).map((subject, index) => ({
+    target: subject,
+    from: COMPONENT_SUBJECTS.slice(0, index + 1),
+  })),
 ];
 
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "ios", "android", "test-results", "playwright-report"]),
   expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", "parent", ["sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          distinctGroup: false,
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },

@@ -1,7 +1,6 @@
+import { defineConfig } from "@playwright/test";
 import { existsSync } from "node:fs";
 import path from "node:path";
-
-import { defineConfig } from "@playwright/test";
 
 const HOST = "127.0.0.1";
 const PORT = process.env.E2E_PORT ?? "4817";

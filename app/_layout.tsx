@@ -2,8 +2,8 @@ import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { SoakAlerts } from "@/components/soak/SoakAlerts";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
+import { SoakAlerts } from "@/components/soak/SoakAlerts";
 import { useNotificationResponses } from "@/hooks/useNotificationResponses";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
 import type { AppTheme } from "@/styles/theme";

@@ -1,10 +1,9 @@
 // Renders every PNG in this directory from logo.svg: `node assets/renderIcons.js`.
 // Requires Chromium (on PATH or in CHROMIUM_PATH) and ImageMagick's `convert`.
+const { chromium } = require("@playwright/test");
 const { execFileSync } = require("node:child_process");
 const { readFileSync } = require("node:fs");
 const path = require("node:path");
-
-const { chromium } = require("@playwright/test");
 
 const LOGO = readFileSync(path.join(__dirname, "logo.svg"), "utf8");
 const ICON_BACKGROUND = "linear-gradient(#2F5273, #12222F)";

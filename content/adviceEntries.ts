@@ -1,4 +1,4 @@
-import type { AdviceEntry } from "@/domain/advice";
+import type { AdviceEntry } from "@/domain/advice/search";
 
 import analogOrDigital from "./advice/analog-or-digital.md";
 import choosingAHygrometer from "./advice/choosing-a-hygrometer.md";

@@ -1,6 +1,6 @@
 import { createContext, use } from "react";
 
-import type { Formatters } from "@/utils/formatters";
+import type { Formatters } from "@/utils/localeFormatters";
 
 export const FormattersContext = createContext<Formatters | null>(null);
 

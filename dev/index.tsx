@@ -1,12 +1,11 @@
 import "@expo/metro-runtime";
 
-import { registerRootComponent } from "expo";
-import { randomUUID } from "expo-crypto";
-
 import { App } from "@/App";
 import { systemClock } from "@/services/clock";
 import { getLocalePreferences } from "@/services/device/locale";
 import type { Services } from "@/services/types";
+import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
 
 import "./phoneFrame.css";
 import { injectFault } from "./previewFaults";

@@ -1,9 +1,8 @@
-import { openDatabaseAsync } from "expo-sqlite";
-
 import type { AppData } from "@/domain/records";
-import { createSqliteRepository } from "@/services/database/sqliteRepository";
 import type { Repository } from "@/services/database/repository";
+import { createSqliteRepository } from "@/services/database/sqliteRepository";
 import { replaceAppData } from "@/store/data/operations";
+import { openDatabaseAsync } from "expo-sqlite";
 
 import { createBulkData } from "./scenarios/bulk";
 import { createSampleData } from "./scenarios/sample";

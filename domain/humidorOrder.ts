@@ -1,8 +1,9 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
 
+import { listScheduledTasks } from "@/domain/reminders/tasks";
+
 import type { HumidorOverview, ReminderTask } from "./records";
-import { listScheduledTasks } from "./tasks";
 
 /** A humidor without readings comes first. */
 export function findLeastRecentlyRead(overviews: HumidorOverview[]): HumidorOverview | undefined {

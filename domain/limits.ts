@@ -10,6 +10,7 @@ export const OFFSET_LIMITS: Limits = { min: -10, max: 10 };
 export const CELSIUS_LIMITS: Limits = { min: -10, max: 50 };
 export const INTERVAL_LIMITS: Limits = { min: 1, max: 365 };
 
+export const EARLIEST_READING_YEAR = 2000;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 1000;
 

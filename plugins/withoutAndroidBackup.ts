@@ -1,5 +1,3 @@
-import path from "node:path";
-
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -8,6 +6,7 @@ import {
   XML,
   type ConfigPlugin,
 } from "expo/config-plugins";
+import path from "node:path";
 
 const RULES_RESOURCE_NAME = "data_extraction_rules";
 /** The database is in the `file` domain; the texts of pending notifications are in `sharedpref`. */

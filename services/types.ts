@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 
-import type { NotificationTarget, PlannedNotification } from "@/domain/notifications";
 import type { TemperatureUnit, ThemeMode } from "@/domain/records";
+import type { NotificationTarget, PlannedNotification } from "@/domain/reminders/notifications";
 
 import type { Repository } from "./database/repository";
 

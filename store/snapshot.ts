@@ -1,3 +1,4 @@
+import { detectFallingTrend, getSlowDeclineWindowStart } from "@/domain/readings/trends";
 import {
   DEFAULT_SETTINGS,
   type Humidor,
@@ -9,8 +10,7 @@ import {
   type TableName,
   type TableRecords,
 } from "@/domain/records";
-import { isSeasoningInProgress } from "@/domain/seasoningTransitions";
-import { detectFallingTrend, getSlowDeclineWindowStart } from "@/domain/trends";
+import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
 import type { Reader } from "@/services/database/repository";
 import type { LocalePreferences } from "@/services/types";
 

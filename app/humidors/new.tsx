@@ -1,5 +1,5 @@
-import { HumidorFormScreen } from "@/components/humidors/HumidorFormScreen";
+import { HumidorForm } from "@/components/humidors/HumidorForm";
 
 export default function AddHumidorRoute() {
-  return <HumidorFormScreen />;
+  return <HumidorForm />;
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { TaskFormScreen } from "@/components/tasks/TaskFormScreen";
+import { TaskForm } from "@/components/tasks/TaskForm";
 import { RecordGate } from "@/components/ui/RecordGate";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverview } from "@/store/humidors/selectors";
@@ -13,7 +13,7 @@ export default function EditTaskRoute() {
   const overview = useAppSelector((state) => selectOverview(state, task?.humidorId));
   return (
     <RecordGate record={task && overview && { task, overview }} subject="Task" onDeleted={goBack}>
-      {(props) => <TaskFormScreen key={taskId} {...props} />}
+      {(props) => <TaskForm key={taskId} {...props} />}
     </RecordGate>
   );
 }

@@ -1,9 +1,9 @@
-import { HumidorRoute } from "@/components/humidors/HumidorRoute";
-import { TaskFormScreen } from "@/components/tasks/TaskFormScreen";
+import { TaskForm } from "@/components/tasks/TaskForm";
+import { HumidorGate } from "@/components/ui/HumidorGate";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHumidors } from "@/store/humidors/selectors";
 
 export default function AddTaskRoute() {
   const [oldestHumidor] = useAppSelector(selectHumidors);
-  return <HumidorRoute screen={TaskFormScreen} defaultHumidorId={oldestHumidor?.id} />;
+  return <HumidorGate screen={TaskForm} defaultHumidorId={oldestHumidor?.id} />;
 }

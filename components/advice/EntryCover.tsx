@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { WoodPanel } from "@/components/ui/WoodPanel";
-import type { AdviceEntry } from "@/domain/advice";
+import type { AdviceEntry } from "@/domain/advice/search";
 import type { CardColor } from "@/domain/records";
+import type { IconName } from "@/styles/icons";
 import { radius, spacing } from "@/styles/metrics";
 
 const WORDS_PER_MINUTE = 200;

@@ -6,10 +6,10 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
-import { type AdviceMatch, searchAdvice } from "@/domain/advice";
+import { type AdviceMatch, searchAdvice } from "@/domain/advice/search";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
-import { formatCount, joinDetails } from "@/utils/format";
+import { formatCount, joinDetails } from "@/utils/plainText";
 
 function ResultRow({ entry, passage }: AdviceMatch) {
   const highlight = { backgroundColor: useColors().warningContainer };

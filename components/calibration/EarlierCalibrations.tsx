@@ -1,5 +1,5 @@
-import { HistoryRow } from "@/components/care/HistoryRow";
 import { Figure } from "@/components/ui/Figure";
+import { HistoryRow } from "@/components/ui/HistoryRow";
 import { QueryStatus } from "@/components/ui/QueryStatus";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useFormatters } from "@/context/FormattersContext";
@@ -9,7 +9,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useHistory } from "@/hooks/useQuery";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteHistoryRecord } from "@/store/history/thunks";
-import { formatCount, formatOffset, joinDetails } from "@/utils/format";
+import { formatCount, formatOffset, joinDetails } from "@/utils/plainText";
 
 function describeDrift(calibration: Calibration, previous: Calibration | undefined): string {
   if (!previous) return "first test";

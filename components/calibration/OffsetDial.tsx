@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 
-import { SvgLabel } from "@/components/charts/SvgLabel";
+import { SvgLabel } from "@/components/ui/SvgLabel";
 import type { TargetRange } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
 import { TRANSITION_MS } from "@/styles/metrics";

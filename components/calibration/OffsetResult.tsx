@@ -10,13 +10,14 @@ import {
   correctHumidity,
   type OffsetClass,
 } from "@/domain/calibration";
-import { type CalibrationInput, parseHumidity } from "@/domain/forms";
+import type { CalibrationInput } from "@/domain/forms/calibrationForm";
+import { parseHumidity } from "@/domain/forms/fields";
 import { OFFSET_LIMITS } from "@/domain/limits";
 import type { Humidor } from "@/domain/records";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { layout } from "@/styles/layout";
-import { formatOffset } from "@/utils/format";
+import { formatOffset } from "@/utils/plainText";
 
 import { OffsetDial } from "./OffsetDial";
 

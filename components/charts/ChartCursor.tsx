@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useFormatters } from "@/context/FormattersContext";
 import { useColors } from "@/hooks/useColors";
 import { spacing } from "@/styles/metrics";
-import { joinDetails } from "@/utils/format";
+import { joinDetails } from "@/utils/plainText";
 
 import type { ChartPoint, PlotArea } from "./chartScales";
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
+import type { IconName } from "@/styles/icons";
 import type { Scale } from "@/utils/linearScale";
 
 import type { PlotArea } from "./chartScales";

@@ -5,13 +5,14 @@ import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Inset } from "@/components/ui/Inset";
+import { SvgLabel } from "@/components/ui/SvgLabel";
 import { useFormatters } from "@/context/FormattersContext";
 import { getElapsedHours } from "@/domain/dates";
-import { isInRange } from "@/domain/history";
+import { isInRange } from "@/domain/readings/history";
 import type { Reading, TargetRange } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
 import { spacing } from "@/styles/metrics";
-import { formatCount, formatRange } from "@/utils/format";
+import { formatCount, formatRange } from "@/utils/plainText";
 
 import { ChartCursor } from "./ChartCursor";
 import { type ChartMarker, ChartMarkers } from "./ChartMarkers";
@@ -24,7 +25,6 @@ import {
   type PlotArea,
   toChartPoints,
 } from "./chartScales";
-import { SvgLabel } from "./SvgLabel";
 import { TemperatureLine } from "./TemperatureLine";
 
 const AXIS_WIDTH = 28;

@@ -1,12 +1,12 @@
 import { Path } from "react-native-svg";
 
+import { SvgLabel } from "@/components/ui/SvgLabel";
 import { useFormatters } from "@/context/FormattersContext";
 import { formatNumber } from "@/domain/numbers";
 import { convertFromCelsius } from "@/domain/temperature";
 import { useColors } from "@/hooks/useColors";
 
 import { buildLinePath, type ChartPoint, createValueAxis, type PlotArea } from "./chartScales";
-import { SvgLabel } from "./SvgLabel";
 
 const MARGIN_DEGREES = 2;
 /** Dashes through more samples read as noise. */

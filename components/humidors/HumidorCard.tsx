@@ -2,19 +2,19 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RecommendedActionFooter } from "@/components/care/RecommendedAction";
 import { Sparkline } from "@/components/charts/Sparkline";
+import { RecommendedActionFooter } from "@/components/guidance/RecommendedAction";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { StatusBadge } from "@/components/ui/StatusBadge";
 import { Touchable } from "@/components/ui/Touchable";
 import { WoodPanel } from "@/components/ui/WoodPanel";
 import type { HumidorOverview } from "@/domain/records";
-import { isSeasoningInProgress } from "@/domain/seasoningTransitions";
+import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
-import { formatRange, joinDetails } from "@/utils/format";
+import { formatRange, joinDetails } from "@/utils/plainText";
 
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";

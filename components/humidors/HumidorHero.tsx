@@ -8,7 +8,7 @@ import type { Humidor, HumidorOverview } from "@/domain/records";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
-import { formatRange } from "@/utils/format";
+import { formatRange } from "@/utils/plainText";
 
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";

@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsNarrow } from "@/hooks/useTextWidth";
+import type { IconName } from "@/styles/icons";
 import { spacing } from "@/styles/metrics";
 
 export function HumidorLinks({ humidorId }: { humidorId: string }) {

@@ -1,13 +1,12 @@
+import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
 import type { Status } from "@/components/ui/StatusBadge";
 import { useFormatters } from "@/context/FormattersContext";
-import { getRangeStatus } from "@/domain/history";
-import { isReadingStale } from "@/domain/recommendedAction";
+import { isReadingStale } from "@/domain/guidance/recommendedAction";
+import { getRangeStatus } from "@/domain/readings/history";
 import type { HumidorOverview } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectBuiltInTask } from "@/store/tasks/selectors";
-
-import { RANGE_STATUSES } from "./rangeStatus";
 
 export interface LatestSummary {
   correctedRh: number;

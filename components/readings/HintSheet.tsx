@@ -4,7 +4,7 @@ import {
   describeTemperatureHint,
   describeWarning,
   TEMPERATURE_HINT_ADVICE,
-} from "@/components/care/describeWarning";
+} from "@/components/guidance/describeWarning";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Figure } from "@/components/ui/Figure";
@@ -13,11 +13,11 @@ import { Inset } from "@/components/ui/Inset";
 import { Notice, type NoticeContent } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFormatters } from "@/context/FormattersContext";
-import type { ReadingHints } from "@/domain/recommendedAction";
+import type { ReadingHints } from "@/domain/guidance/recommendedAction";
 import type { Reading } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { layout } from "@/styles/layout";
-import type { Formatters } from "@/utils/formatters";
+import type { Formatters } from "@/utils/localeFormatters";
 
 interface HintSheetProps {
   hints: ReadingHints;

@@ -1,23 +1,24 @@
 import { type Control, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { RANGE_STATUSES } from "@/components/humidors/rangeStatus";
 import { AppText } from "@/components/ui/AppText";
 import { BareInput } from "@/components/ui/BareInput";
 import { Card } from "@/components/ui/Card";
 import { FieldError } from "@/components/ui/FieldError";
 import { Inset } from "@/components/ui/Inset";
+import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
 import { StatusBadge } from "@/components/ui/StatusBadge";
 import { correctHumidity } from "@/domain/calibration";
-import { parseHumidity, type ReadingFields, type ReadingInput } from "@/domain/forms";
-import { getRangeDistance, getRangeStatus } from "@/domain/history";
+import { parseHumidity } from "@/domain/forms/fields";
+import type { ReadingFields, ReadingInput } from "@/domain/forms/readingForm";
+import { getRangeDistance, getRangeStatus } from "@/domain/readings/history";
 import type { TargetRange } from "@/domain/records";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
 import { fontFamilies } from "@/styles/typography";
-import { formatOffset, formatRange } from "@/utils/format";
+import { formatOffset, formatRange } from "@/utils/plainText";
 
 export type ReadingControl = Control<ReadingFields, unknown, ReadingInput>;
 

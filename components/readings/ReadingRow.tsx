@@ -2,20 +2,20 @@ import { router } from "expo-router";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RANGE_STATUSES } from "@/components/humidors/rangeStatus";
 import { AppText } from "@/components/ui/AppText";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
+import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
 import { StripedCard } from "@/components/ui/StripedCard";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
-import { getRangeStatus } from "@/domain/history";
+import { getRangeStatus } from "@/domain/readings/history";
 import type { Reading, TargetRange } from "@/domain/records";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { TONES } from "@/styles/palettes";
-import { joinDetails } from "@/utils/format";
+import { joinDetails } from "@/utils/plainText";
 
 import { DeleteReadingSheet } from "./DeleteReadingSheet";
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { useFormatters } from "@/context/FormattersContext";
 import { useServices } from "@/context/ServicesContext";
-import { createReadingFormSchema } from "@/domain/forms";
+import { createReadingFormSchema } from "@/domain/forms/readingForm";
 import type { Reading } from "@/domain/records";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 

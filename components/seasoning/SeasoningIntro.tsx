@@ -5,9 +5,8 @@ import { IllustratedRow, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRo
 import { Inset } from "@/components/ui/Inset";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { SEASONING_STEPS } from "@/domain/seasoningTransitions";
-
-import { SEASONING_STEP_TEXTS } from "./stepTexts";
+import { SEASONING_STEP_TEXTS } from "@/content/seasoningSteps";
+import { SEASONING_STEPS } from "@/domain/seasoning/transitions";
 
 export function SeasoningIntro() {
   return (

@@ -4,8 +4,8 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import type { Status } from "@/components/ui/StatusBadge";
 import type { HumidorOverview } from "@/domain/records";
-import { getSeasoningStatus, type SeasoningStatus } from "@/domain/seasoningProgress";
-import type { SeasoningEvent } from "@/domain/seasoningTransitions";
+import { getSeasoningStatus, type SeasoningStatus } from "@/domain/seasoning/progress";
+import type { SeasoningEvent } from "@/domain/seasoning/transitions";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 
 import { SeasoningCurve } from "./SeasoningCurve";

@@ -13,7 +13,7 @@ import { getElapsedSeconds } from "@/domain/soak";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectScheduledTasks } from "@/store/tasks/selectors";
-import { splitElapsedTime } from "@/utils/format";
+import { splitElapsedTime } from "@/utils/plainText";
 
 import { SeasoningCurve } from "./SeasoningCurve";
 import { useSeasoningReadings } from "./useSeasoningReadings";

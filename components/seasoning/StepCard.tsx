@@ -10,14 +10,13 @@ import { Card } from "@/components/ui/Card";
 import { Figure, FigureRow } from "@/components/ui/Figure";
 import { Illustration, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
 import { Inset } from "@/components/ui/Inset";
+import { SEASONING_STEP_TEXTS } from "@/content/seasoningSteps";
 import type { HumidorOverview, SeasoningStep } from "@/domain/records";
-import { getStepReadings } from "@/domain/seasoningProgress";
-import { getNextStep, getStepState } from "@/domain/seasoningTransitions";
+import { getStepReadings } from "@/domain/seasoning/progress";
+import { getNextStep, getStepState } from "@/domain/seasoning/transitions";
 import { getElapsedSeconds } from "@/domain/soak";
 import { layout } from "@/styles/layout";
-import { splitElapsedTime } from "@/utils/format";
-
-import { SEASONING_STEP_TEXTS } from "./stepTexts";
+import { splitElapsedTime } from "@/utils/plainText";
 
 interface StepCardProps {
   overview: HumidorOverview;

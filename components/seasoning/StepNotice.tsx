@@ -1,10 +1,10 @@
-import { describeStep } from "@/components/care/describeStep";
-import { describeWarning } from "@/components/care/describeWarning";
+import { describeStep } from "@/components/guidance/describeStep";
+import { describeWarning } from "@/components/guidance/describeWarning";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatters } from "@/context/FormattersContext";
-import { getTrendWarning } from "@/domain/recommendedAction";
+import { getTrendWarning } from "@/domain/guidance/recommendedAction";
 import type { HumidorOverview } from "@/domain/records";
-import { getStepProgress } from "@/domain/seasoningProgress";
+import { getStepProgress } from "@/domain/seasoning/progress";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectRefilledAt } from "@/store/tasks/selectors";
 

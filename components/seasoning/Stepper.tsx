@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Seasoning, SeasoningStep } from "@/domain/records";
-import { getStepState, SEASONING_STEPS } from "@/domain/seasoningTransitions";
+import { getStepState, SEASONING_STEPS } from "@/domain/seasoning/transitions";
 import { useColors } from "@/hooks/useColors";
 import { radius } from "@/styles/metrics";
 

@@ -3,12 +3,13 @@ import { Divider } from "react-native-paper";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { type ChoiceProps, SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { Settings } from "@/domain/records";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectTemperatureUnit, selectThemeMode } from "@/store/settings/slice";
 import { updateSettings } from "@/store/settings/thunks";
+import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { reportFailure } from "@/utils/toast";
 

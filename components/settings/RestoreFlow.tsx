@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { type ExportFile, InvalidExportError } from "@/domain/exportFile";
+import { type ExportFile, InvalidExportError } from "@/domain/exports/exportFile";
 import { useAction } from "@/hooks/useAction";
 import { useAppDispatch } from "@/hooks/useStore";
 import { pickExportFile, restoreData } from "@/store/data/thunks";

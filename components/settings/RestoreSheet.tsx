@@ -2,7 +2,7 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFormatters } from "@/context/FormattersContext";
-import type { ExportFile } from "@/domain/exportFile";
+import type { ExportFile } from "@/domain/exports/exportFile";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 
 import { describeContents, useStoredContents } from "./dataSummary";

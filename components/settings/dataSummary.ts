@@ -2,7 +2,7 @@ import { useQuery } from "@/hooks/useQuery";
 import { useAppSelector } from "@/hooks/useStore";
 import { countReadings } from "@/store/data/thunks";
 import { selectOverviews } from "@/store/humidors/selectors";
-import { formatCount } from "@/utils/format";
+import { formatCount } from "@/utils/plainText";
 
 export function describeContents(humidorCount: number, readingCount?: number): string {
   const humidors = formatCount(humidorCount, "humidor");

@@ -5,7 +5,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useAppForeground } from "@/hooks/useAppForeground";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectTemperatureUnit } from "@/store/settings/slice";
-import { createFormatters } from "@/utils/formatters";
+import { createFormatters } from "@/utils/localeFormatters";
 
 export function FormattersProvider({ children }: { children: ReactNode }) {
   const { getLocalePreferences } = useServices();

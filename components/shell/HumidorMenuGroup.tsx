@@ -2,9 +2,10 @@ import { type Href, router } from "expo-router";
 import { memo, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
+import type { IconName } from "@/styles/icons";
 
 import { MenuRow } from "./MenuRow";
 

@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { useColors } from "@/hooks/useColors";
 import { useHasLargeText } from "@/hooks/useTextWidth";
+import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 

@@ -4,10 +4,10 @@ import { type ComponentProps, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
-import type { IconName } from "@/components/ui/Icon";
 import { useServices } from "@/context/ServicesContext";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectThemeMode } from "@/store/settings/slice";
+import type { IconName } from "@/styles/icons";
 import { darkTheme, lightTheme } from "@/styles/theme";
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { useColors } from "@/hooks/useColors";
+import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { CARD_SHADOW, radius, spacing, TRANSITION_MS } from "@/styles/metrics";
 import type { ColorName } from "@/styles/palettes";

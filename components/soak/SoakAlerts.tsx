@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import { describeSoak } from "@/content/soakTexts";
 import { useServices } from "@/context/ServicesContext";
 import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
 import { useElapsedSeconds } from "@/hooks/useCurrentTime";
@@ -8,8 +9,6 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
 import { selectIsPermissionRefused } from "@/store/notifications/selectors";
 import { showToast } from "@/utils/toast";
-
-import { describeSoak } from "./describeSoak";
 
 const THRESHOLDS = [
   { seconds: SOAK_WARNING_SECONDS, feedback: "warning", toastType: "warning" },

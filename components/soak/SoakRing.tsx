@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedProps, withTiming } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 
-import { SvgLabel } from "@/components/charts/SvgLabel";
+import { SvgLabel } from "@/components/ui/SvgLabel";
 import { getSoakPhase, SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
 import { useColors } from "@/hooks/useColors";
 import { TRANSITION_MS } from "@/styles/metrics";

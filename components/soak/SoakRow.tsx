@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
-import { HistoryRow } from "@/components/care/HistoryRow";
 import { Figure } from "@/components/ui/Figure";
+import { HistoryRow } from "@/components/ui/HistoryRow";
 import type { Status } from "@/components/ui/StatusBadge";
 import { useFormatters } from "@/context/FormattersContext";
 import type { SoakSession } from "@/domain/records";
@@ -9,7 +9,7 @@ import { hasCautionMark, isFullSoak } from "@/domain/soak";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteHistoryRecord } from "@/store/history/thunks";
 import { TONES } from "@/styles/palettes";
-import { formatDaysAgo, formatDuration } from "@/utils/format";
+import { formatDaysAgo, formatDuration } from "@/utils/plainText";
 
 function getBadge(soak: SoakSession): Status | undefined {
   if (hasCautionMark(soak)) return { tone: "danger", icon: "warning", label: "Over 15 min" };

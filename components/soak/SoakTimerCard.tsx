@@ -2,18 +2,18 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import type { SoakSession } from "@/domain/records";
-import { useElapsedSeconds } from "@/hooks/useCurrentTime";
-import { useIsNarrow } from "@/hooks/useTextWidth";
-import { TONES } from "@/styles/palettes";
-import { formatDuration } from "@/utils/format";
-
 import {
   BURST_WARNING,
   describeFinishedSoak,
   describeSoak,
   type SoakDescription,
-} from "./describeSoak";
+} from "@/content/soakTexts";
+import type { SoakSession } from "@/domain/records";
+import { useElapsedSeconds } from "@/hooks/useCurrentTime";
+import { useIsNarrow } from "@/hooks/useTextWidth";
+import { TONES } from "@/styles/palettes";
+import { formatDuration } from "@/utils/plainText";
+
 import { SoakRing } from "./SoakRing";
 
 const IDLE_DESCRIPTION: SoakDescription = {

@@ -3,7 +3,7 @@ import Animated, { LinearTransition } from "react-native-reanimated";
 import { StripedCard } from "@/components/ui/StripedCard";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { isTaskOverdue } from "@/domain/tasks";
+import { isTaskOverdue } from "@/domain/reminders/tasks";
 import { useCompleteTask } from "@/hooks/useCompleteTask";
 import { TRANSITION_MS } from "@/styles/metrics";
 

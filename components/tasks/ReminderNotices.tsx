@@ -1,5 +1,5 @@
 import { Notice } from "@/components/ui/Notice";
-import { isScheduleOverloaded } from "@/domain/tasks";
+import { isScheduleOverloaded } from "@/domain/reminders/tasks";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectTasks } from "@/store/tasks/selectors";
 

@@ -3,17 +3,16 @@ import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
+import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { isTaskOverdue } from "@/domain/tasks";
+import { isTaskOverdue } from "@/domain/reminders/tasks";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverview } from "@/store/humidors/selectors";
-import { joinDetails } from "@/utils/format";
-import { parseTimeOfDay } from "@/utils/formatters";
+import { parseTimeOfDay } from "@/utils/localeFormatters";
 import { getTaskWorkRoute } from "@/utils/navigation";
-
-import { TASK_ICONS } from "./taskIcons";
+import { joinDetails } from "@/utils/plainText";
 
 interface ScheduledTaskRowProps {
   task: ReminderTask;

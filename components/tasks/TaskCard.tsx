@@ -6,20 +6,20 @@ import { AppText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
 import { StripedCard } from "@/components/ui/StripedCard";
 import { Toggle } from "@/components/ui/Toggle";
+import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { getBaseDate, getShiftDays, isTaskOverdue } from "@/domain/tasks";
+import { getBaseDate, getShiftDays, isTaskOverdue } from "@/domain/reminders/tasks";
 import { useAction } from "@/hooks/useAction";
 import { useCompleteTask } from "@/hooks/useCompleteTask";
 import { useAppDispatch } from "@/hooks/useStore";
 import { updateTask } from "@/store/tasks/thunks";
-import { formatCount, formatInterval, joinDetails } from "@/utils/format";
-import { type Formatters, parseTimeOfDay } from "@/utils/formatters";
+import { type Formatters, parseTimeOfDay } from "@/utils/localeFormatters";
+import { formatCount, formatInterval, joinDetails } from "@/utils/plainText";
 
 import { DeleteTaskSheet } from "./DeleteTaskSheet";
 import { DoneButton } from "./DoneButton";
-import { TASK_ICONS } from "./taskIcons";
 
 function describeShift(task: ReminderTask, { formatDay }: Formatters): string | null {
   const shiftDays = getShiftDays(task);

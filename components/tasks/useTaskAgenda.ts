@@ -1,4 +1,4 @@
-import { isTaskDue } from "@/domain/tasks";
+import { isTaskDue } from "@/domain/reminders/tasks";
 import { useToday } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectScheduledTasks } from "@/store/tasks/selectors";

@@ -1,8 +1,8 @@
 import { useAction } from "@/hooks/useAction";
+import type { IconName } from "@/styles/icons";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";
-import type { IconName } from "./Icon";
 import { Sheet } from "./Sheet";
 
 interface ConfirmSheetProps {

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import type { IconName } from "@/styles/icons";
 import { spacing } from "@/styles/metrics";
 import type { Tone } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
-import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 
 export interface EmptyStateProps {

@@ -1,9 +1,8 @@
-import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
+import { Ionicons } from "@react-native-vector-icons/ionicons";
 
 import { useColors } from "@/hooks/useColors";
+import type { IconName } from "@/styles/icons";
 import type { ColorName } from "@/styles/palettes";
-
-export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;

@@ -1,9 +1,10 @@
 import { StyleSheet } from "react-native";
 
+import type { IconName } from "@/styles/icons";
 import { radius } from "@/styles/metrics";
 import type { ColorName } from "@/styles/palettes";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface IconButtonProps extends Omit<TouchableProps, "children" | "style"> {

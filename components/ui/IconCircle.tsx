@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
+import type { IconName } from "@/styles/icons";
 import { type Tone, TONES } from "@/styles/palettes";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon } from "./Icon";
 
 interface IconCircleProps {
   name: IconName;

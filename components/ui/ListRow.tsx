@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useIsNarrow } from "@/hooks/useTextWidth";
+import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import type { ColorName, Tone } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Touchable } from "./Touchable";
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
+import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
 import { type Tone, TONES } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 export interface NoticeContent {

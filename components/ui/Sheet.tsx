@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
+import type { IconName } from "@/styles/icons";
 import type { Tone } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
-import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Overlay } from "./Overlay";
 

@@ -1,5 +1,3 @@
-import { addSeconds } from "date-fns/addSeconds";
-
 import { SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { toLocalDate } from "@/domain/dates";
 import type {
@@ -14,17 +12,18 @@ import type {
   TaskKind,
 } from "@/domain/records";
 import {
-  applySeasoningEvent,
-  createSeasoning,
-  isSeasoningInProgress,
-  type SeasoningEvent,
-} from "@/domain/seasoningTransitions";
-import {
   createBuiltInTasks,
   createTask,
   DEFAULT_TIME_OF_DAY,
   staggerDueDates,
-} from "@/domain/tasks";
+} from "@/domain/reminders/tasks";
+import {
+  applySeasoningEvent,
+  createSeasoning,
+  isSeasoningInProgress,
+  type SeasoningEvent,
+} from "@/domain/seasoning/transitions";
+import { addSeconds } from "date-fns/addSeconds";
 
 export interface Measurement {
   takenAt: Date;

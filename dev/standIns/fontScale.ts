@@ -1,6 +1,5 @@
-import { Dimensions } from "react-native";
-
 import { getMaxFontScale, textVariants, type TextVariant } from "@/styles/typography";
+import { Dimensions } from "react-native";
 
 /**
  * Approximates the phone's text size setting, which react-native-web lacks. Call it before the

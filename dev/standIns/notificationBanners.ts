@@ -1,4 +1,4 @@
-import type { PlannedNotification } from "@/domain/notifications";
+import type { PlannedNotification } from "@/domain/reminders/notifications";
 import type { NotificationResponse } from "@/services/types";
 
 import "./notificationBanners.css";

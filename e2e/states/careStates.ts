@@ -8,6 +8,7 @@ import {
   NEW_HUMIDOR_SEED,
   SAMPLE_SEED,
 } from "../support/seeds";
+
 import type { ScreenState } from "./screenState";
 
 const SAMPLE_CALIBRATION = { url: "/humidors/study/calibration", data: SAMPLE_SEED };

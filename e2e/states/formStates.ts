@@ -8,6 +8,7 @@ import {
   SAMPLE_SEED,
   TEN_HUMIDORS_SEED,
 } from "../support/seeds";
+
 import type { ScreenState } from "./screenState";
 
 const HUMIDOR_FORM_STATES: ScreenState[] = [

@@ -1,7 +1,8 @@
-import { serializeExport } from "@/domain/exportFile";
+import { serializeExport } from "@/domain/exports/exportFile";
 import { DEFAULT_NOW } from "@/test/support/fakeClock";
 
 import { buildHumidorSeed, DETAIL_URL, SAMPLE_SEED } from "../support/seeds";
+
 import type { ScreenState } from "./screenState";
 
 const SAMPLE_EXPORT = serializeExport(SAMPLE_SEED, DEFAULT_NOW);

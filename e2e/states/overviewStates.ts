@@ -14,6 +14,7 @@ import {
   SAMPLE_SEED,
   TEN_HUMIDORS_SEED,
 } from "../support/seeds";
+
 import type { ScreenState } from "./screenState";
 
 const SAMPLE_DETAIL = { url: "/humidors/study", data: SAMPLE_SEED };

@@ -9,6 +9,7 @@ import {
   NEW_HUMIDOR_SEED,
   SAMPLE_SEED,
 } from "../support/seeds";
+
 import type { ScreenState } from "./screenState";
 
 const OVERLOADED_SEED = {

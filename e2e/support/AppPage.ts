@@ -1,8 +1,7 @@
-import { readFile } from "node:fs/promises";
-
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { Duration } from "date-fns";
 import { milliseconds } from "date-fns/milliseconds";
+import { readFile } from "node:fs/promises";
 
 import { buildAppData, type PartialAppData } from "@/test/support/builders";
 import { DEFAULT_NOW } from "@/test/support/fakeClock";

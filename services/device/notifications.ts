@@ -6,7 +6,7 @@ import {
   getFingerprint,
   notificationTargetSchema,
   type PlannedNotification,
-} from "@/domain/notifications";
+} from "@/domain/reminders/notifications";
 
 import type { NotificationResponse, NotificationService } from "../types";
 

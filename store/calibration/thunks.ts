@@ -1,5 +1,5 @@
 import { calculateOffset } from "@/domain/calibration";
-import type { CalibrationInput } from "@/domain/forms";
+import type { CalibrationInput } from "@/domain/forms/calibrationForm";
 
 import type { AppThunk } from "../createStore";
 import { loadBuiltInTask, recordCompletion } from "../tasks/operations";

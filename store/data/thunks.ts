@@ -6,16 +6,17 @@ import {
   MAX_EXPORT_MEGABYTES,
   parseExport,
   serializeExport,
-} from "@/domain/exportFile";
-import { planNotifications } from "@/domain/notificationPlan";
-import { serializeReadingsCsv } from "@/domain/readingsCsv";
+} from "@/domain/exports/exportFile";
+import { serializeReadingsCsv } from "@/domain/exports/readingsCsv";
 import type { AppData } from "@/domain/records";
+import { planNotifications } from "@/domain/reminders/notificationPlan";
 
 import { snapshotLoaded } from "../actions";
 import type { AppThunk } from "../createStore";
 import { requestNotificationPermission, syncNotifications } from "../notifications/thunks";
 import { loadSnapshot } from "../snapshot";
 import { restaggerTasks } from "../tasks/operations";
+
 import {
   loadAppData,
   loadReadingHistories,

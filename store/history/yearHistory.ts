@@ -1,4 +1,4 @@
-import { getWindowStart, LONGEST_WINDOW_DAYS } from "@/domain/history";
+import { getWindowStart, LONGEST_WINDOW_DAYS } from "@/domain/readings/history";
 import type { Reading, TaskCompletion } from "@/domain/records";
 
 import type { AppThunk } from "../createStore";

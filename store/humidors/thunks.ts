@@ -1,7 +1,7 @@
-import type { HumidorInput } from "@/domain/forms";
+import type { HumidorInput } from "@/domain/forms/humidorForm";
 import type { Humidor } from "@/domain/records";
-import { createSeasoning } from "@/domain/seasoningTransitions";
-import { createBuiltInTasks } from "@/domain/tasks";
+import { createBuiltInTasks } from "@/domain/reminders/tasks";
+import { createSeasoning } from "@/domain/seasoning/transitions";
 
 import type { AppThunk } from "../createStore";
 import { restaggerTasks } from "../tasks/operations";

@@ -1,7 +1,7 @@
 import { shallowEqual } from "react-redux";
 
-import type { NotificationPlan } from "@/domain/notificationPlan";
-import { getFingerprint, type PlannedNotification } from "@/domain/notifications";
+import type { NotificationPlan } from "@/domain/reminders/notificationPlan";
+import { getFingerprint, type PlannedNotification } from "@/domain/reminders/notifications";
 import type { Clock, Services } from "@/services/types";
 
 /** A nearer trigger may be in the past on arrival: Android drops it and iOS rejects it. */

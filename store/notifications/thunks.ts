@@ -1,14 +1,15 @@
+import type { ReminderTask } from "@/domain/records";
 import {
   getTaskNotificationId,
   type NotificationPlan,
   planNotifications,
-} from "@/domain/notificationPlan";
-import type { ReminderTask } from "@/domain/records";
+} from "@/domain/reminders/notificationPlan";
 
 import type { AppThunk } from "../createStore";
 import { updateSettings } from "../settings/thunks";
 import { selectStartupStatus } from "../startup/slice";
 import { tasksWritten } from "../tasks/slice";
+
 import { applyPlan, dismissObsoleteNotifications } from "./applyPlan";
 import { permissionChecked, syncFailed } from "./slice";
 

@@ -1,9 +1,9 @@
 import { correctHumidity } from "@/domain/calibration";
-import type { ReadingInput } from "@/domain/forms";
-import { getReadingHints, type ReadingHints } from "@/domain/recommendedAction";
+import type { ReadingInput } from "@/domain/forms/readingForm";
+import { getReadingHints, type ReadingHints } from "@/domain/guidance/recommendedAction";
 import type { Reading } from "@/domain/records";
-import { isSeasoningInProgress } from "@/domain/seasoningTransitions";
-import { getCycleStart } from "@/domain/tasks";
+import { getCycleStart } from "@/domain/reminders/tasks";
+import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
 
 import type { AppThunk } from "../createStore";
 import { selectOverview } from "../humidors/selectors";

@@ -1,4 +1,4 @@
-import { applySeasoningEvent, type SeasoningEvent } from "@/domain/seasoningTransitions";
+import { applySeasoningEvent, type SeasoningEvent } from "@/domain/seasoning/transitions";
 
 import type { AppThunk } from "../createStore";
 import { selectOverview } from "../humidors/selectors";

@@ -1,6 +1,6 @@
 import { toLocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { type BuiltInTaskKind, getBuiltInTask, staggerDueDates } from "@/domain/tasks";
+import { type BuiltInTaskKind, getBuiltInTask, staggerDueDates } from "@/domain/reminders/tasks";
 import type { Transaction } from "@/services/database/repository";
 
 import type { WriteContext } from "../writeHumidor";

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import type { ReminderTask } from "@/domain/records";
-import { type BuiltInTaskKind, getBuiltInTask, listScheduledTasks } from "@/domain/tasks";
+import { type BuiltInTaskKind, getBuiltInTask, listScheduledTasks } from "@/domain/reminders/tasks";
 
 import type { RootState } from "../createStore";
 

@@ -1,10 +1,11 @@
-import type { TaskInput } from "@/domain/forms";
+import type { TaskInput } from "@/domain/forms/taskForm";
 import type { ReminderTask } from "@/domain/records";
-import { createTask, getCycleStart } from "@/domain/tasks";
+import { createTask, getCycleStart } from "@/domain/reminders/tasks";
 
 import type { AppThunk } from "../createStore";
 import { getRecord } from "../snapshot";
 import { writeHumidor } from "../writeHumidor";
+
 import { recordCompletion, rescheduleTasks, restaggerTasks } from "./operations";
 
 /** What `undoCompletion` needs to reverse `completeTask`. */

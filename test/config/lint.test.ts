@@ -1,7 +1,6 @@
+import type { ESLint } from "eslint";
 import { spawnSync } from "node:child_process";
 import path from "node:path";
-
-import type { ESLint } from "eslint";
 
 const PROJECT_ROOT = path.resolve(__dirname, "../..");
 const ESLINT_PATH = path.join(PROJECT_ROOT, "node_modules/eslint/bin/eslint.js");

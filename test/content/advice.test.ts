@@ -1,5 +1,5 @@
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
-import { searchAdvice } from "@/domain/advice";
+import { searchAdvice } from "@/domain/advice/search";
 
 const WORD_COUNT_LIMITS = { qa: { min: 50, max: 110 }, article: { min: 600, max: 780 } };
 const TEMPERATURE_PAIR = /(\d+)\s°C \((\d+)\s°F\)/g;

@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import { createBulkData } from "@/dev/scenarios/bulk";
-import { parseExport, serializeExport } from "@/domain/exportFile";
-import { isTaskDue } from "@/domain/tasks";
+import { parseExport, serializeExport } from "@/domain/exports/exportFile";
+import { isTaskDue } from "@/domain/reminders/tasks";
 
 const now = new Date("2027-01-08T14:00");
 

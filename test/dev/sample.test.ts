@@ -1,10 +1,10 @@
 import { createSampleData } from "@/dev/scenarios/sample";
 import { countDaysBetween, toLocalDate } from "@/domain/dates";
-import { getRecommendedAction } from "@/domain/recommendedAction";
-import { estimateRefillDays } from "@/domain/refillDuration";
-import { getSetupChecklist } from "@/domain/setupChecklist";
+import { getRecommendedAction } from "@/domain/guidance/recommendedAction";
+import { estimateRefillDays } from "@/domain/guidance/refillDuration";
+import { getSetupChecklist } from "@/domain/guidance/setupChecklist";
+import { getBuiltInTask, getShiftDays, isTaskDue } from "@/domain/reminders/tasks";
 import { hasCautionMark } from "@/domain/soak";
-import { getBuiltInTask, getShiftDays, isTaskDue } from "@/domain/tasks";
 
 describe.each([
   "2027-01-08T14:00",

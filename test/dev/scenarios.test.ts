@@ -1,6 +1,6 @@
 import { createBulkData } from "@/dev/scenarios/bulk";
 import { createSampleData } from "@/dev/scenarios/sample";
-import { parseExport, serializeExport } from "@/domain/exportFile";
+import { parseExport, serializeExport } from "@/domain/exports/exportFile";
 
 const TIMESTAMP_PATTERN = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 const MIDNIGHT = new Date("2027-01-08T00:00");

@@ -7,10 +7,9 @@ import { set } from "date-fns/set";
 import { Platform } from "react-native";
 
 import { SystemDateTimeInput } from "@/components/ui/SystemDateTimeInput";
-
-import { buildHumidor } from "../support/builders";
-import { getButton, pressButton } from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+import { buildHumidor } from "@/test/support/builders";
+import { getButton, pressButton } from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 
-import type { NotificationTarget } from "@/domain/notifications";
+import type { NotificationTarget } from "@/domain/reminders/notifications";
 import { createNotificationService } from "@/services/device/notifications";
 
 jest.mock("expo-notifications", () => jest.requireActual("./expoNotificationsMock"));

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { getFingerprint, type PlannedNotification } from "@/domain/notifications";
+import { getFingerprint, type PlannedNotification } from "@/domain/reminders/notifications";
 import { createNotificationService } from "@/services/device/notifications";
 
 jest.mock("expo-notifications", () => jest.requireActual("./expoNotificationsMock"));

@@ -5,9 +5,8 @@ import {
   getDisplayedRange,
   needsCalibration,
 } from "@/domain/calibration";
-
-import { buildHumidor } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
+import { buildHumidor } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 
 it.each([
   [75, 71, 4],

@@ -1,12 +1,12 @@
 import { findLeastRecentlyRead, findNextToSoak, findNextUnread } from "@/domain/humidorOrder";
-
 import {
   buildHumidor,
   buildOverview,
   buildReading,
   buildSoakSession,
   buildTask,
-} from "../support/builders";
+} from "@/test/support/builders";
+
 import { getLocalTimestamp } from "./localTime";
 
 const NOW = new Date("2027-03-10T12:00");

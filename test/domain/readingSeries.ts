@@ -1,5 +1,5 @@
-import { buildReading } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
+import { buildReading } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 
 /**
  * Returns one reading a day, ending at `DEFAULT_NOW`. An entry is a corrected humidity, or the

@@ -1,7 +1,6 @@
 import { getElapsedSeconds, getSoakPhase, hasCautionMark, isFullSoak } from "@/domain/soak";
-
-import { buildSoakSession } from "../support/builders";
-import { DEFAULT_NOW, getTimestamp } from "../support/fakeClock";
+import { buildSoakSession } from "@/test/support/builders";
+import { DEFAULT_NOW, getTimestamp } from "@/test/support/fakeClock";
 
 describe("getElapsedSeconds", () => {
   it.each([

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { InvalidExportError } from "@/domain/exportFile";
+import { InvalidExportError } from "@/domain/exports/exportFile";
 import { TABLE_NAMES } from "@/domain/records";
 import { pickExportFile, restoreData } from "@/store/data/thunks";
 import { buildPopulatedData } from "@/test/support/populatedData";

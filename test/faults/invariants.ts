@@ -1,6 +1,6 @@
-import { parseExport, serializeExport } from "@/domain/exportFile";
-import { getTaskNotificationId, planNotifications } from "@/domain/notificationPlan";
-import { getBaseDate } from "@/domain/tasks";
+import { parseExport, serializeExport } from "@/domain/exports/exportFile";
+import { getTaskNotificationId, planNotifications } from "@/domain/reminders/notificationPlan";
+import { getBaseDate } from "@/domain/reminders/tasks";
 import type { TestStore } from "@/test/support/startStore";
 
 function indexById(notifications) {

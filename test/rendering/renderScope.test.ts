@@ -5,12 +5,12 @@ import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { NewReadingScreen } from "@/components/readings/NewReadingScreen";
+import NewReadingRoute from "@/app/readings/new";
+import { buildHumidor, buildReading, buildSoakSession, HUMIDOR_ID } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
+import { advanceTimers, fillField, getButton } from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
-import { buildHumidor, buildReading, buildSoakSession, HUMIDOR_ID } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
-import { advanceTimers, fillField, getButton } from "../support/interactions";
-import { renderApp } from "../support/renderApp";
 import { listRenderedSubtrees } from "./listRenderedSubtrees";
 
 const humidors = [buildHumidor(), buildHumidor({ id: "humidor-2", name: "Cabinet" })];
@@ -44,7 +44,7 @@ describe("typing a humidity", () => {
   // The first digit also enables the unsaved-changes guard, which renders the router's stack.
   it("renders only the humidity card of the form for the first digit", async () => {
     await renderApp({ route: "/readings/new", humidors });
-    const form = screen.UNSAFE_getByType(NewReadingScreen);
+    const form = screen.UNSAFE_getByType(NewReadingRoute);
 
     const subtrees = await listRenderedSubtrees(() => fillField("Humidity", "6"), form);
 

@@ -3,9 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
 import { TABLE_NAMES } from "@/domain/records";
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
-
-import { buildHumidor, buildReading, buildSeasoning, buildTask } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
+import { buildHumidor, buildReading, buildSeasoning, buildTask } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 import {
   advanceTimers,
   fillField,
@@ -15,9 +14,9 @@ import {
   pressSwitch,
   returnFromBackground,
   saveReading,
-} from "../support/interactions";
-import { DETAIL_ROUTE, refusePermission, renderApp } from "../support/renderApp";
-import { createSqlJsDatabase } from "../support/sqlJsConnection";
+} from "@/test/support/interactions";
+import { DETAIL_ROUTE, refusePermission, renderApp } from "@/test/support/renderApp";
+import { createSqlJsDatabase } from "@/test/support/sqlJsConnection";
 
 const humidors = [buildHumidor()];
 

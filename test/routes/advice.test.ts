@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, getButton, pressButton } from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+import { fillField, getButton, pressButton } from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
 const DISCLAIMER = /Always follow your humidor maker’s instructions/;
 

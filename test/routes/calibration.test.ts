@@ -1,9 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { buildCalibration, buildHumidor } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
-import { fillField, getButton, pressButton, returnFromBackground } from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+import { buildCalibration, buildHumidor } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
+import {
+  fillField,
+  getButton,
+  pressButton,
+  returnFromBackground,
+} from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const route = `${DETAIL_ROUTE}/calibration`;

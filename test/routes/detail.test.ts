@@ -5,9 +5,9 @@ import {
   buildDailyReadings,
   buildHumidor,
   buildReading,
-} from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
-import { getTimestamp } from "../support/fakeClock";
+} from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
+import { getTimestamp } from "@/test/support/fakeClock";
 import {
   fillField,
   getButton,
@@ -17,8 +17,8 @@ import {
   pressSwipeAction,
   pressSwitch,
   queryButton,
-} from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const route = DETAIL_ROUTE;

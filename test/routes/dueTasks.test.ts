@@ -1,15 +1,15 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { buildHumidor, buildTask } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
+import { buildHumidor, buildTask } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 import {
   advanceTimers,
   getButton,
   pressButton,
   queryButton,
   saveReading,
-} from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 

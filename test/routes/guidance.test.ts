@@ -6,10 +6,10 @@ import {
   buildHumidor,
   buildReading,
   buildTask,
-} from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
-import { getButton, pressButton, returnFromBackground } from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+} from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
+import { getButton, pressButton, returnFromBackground } from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 

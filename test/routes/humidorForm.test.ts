@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { buildHumidor } from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
+import { buildHumidor } from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
 import {
   doubleTapButton,
   fillField,
@@ -11,8 +11,8 @@ import {
   pressButton,
   pressRadio,
   queryButton,
-} from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { buildDailyReadings, buildHumidor, buildTask } from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
-import { getTimestamp } from "../support/fakeClock";
+import { buildDailyReadings, buildHumidor, buildTask } from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
+import { getTimestamp } from "@/test/support/fakeClock";
 import {
   doubleTapButton,
   fillField,
@@ -12,8 +12,8 @@ import {
   pressBackButton,
   pressButton,
   saveReading,
-} from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const route = "/readings/new";

@@ -1,15 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { buildHumidor, buildTask, HUMIDOR_ID } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
+import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 import {
   advanceTimers,
   fillField,
   getButton,
   pressBackButton,
   pressButton,
-} from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const task = buildTask({ kind: "humidifier", lastDoneAt: getTimestamp({ days: -14 }) });

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildHumidor, buildTask } from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
-import { TEST_LOCALE } from "../support/createTestServices";
+import { buildHumidor, buildTask } from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
+import { TEST_LOCALE } from "@/test/support/createTestServices";
 import {
   fillField,
   getButton,
@@ -12,8 +12,8 @@ import {
   pressSwipeAction,
   pressSwitch,
   returnFromBackground,
-} from "../support/interactions";
-import { grantPermission, refusePermission, renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { grantPermission, refusePermission, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const route = "/reminders";

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDailyReadings, buildHumidor, buildReading } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
-import { fillField, pressButton, queryButton } from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+import { buildDailyReadings, buildHumidor, buildReading } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
+import { fillField, pressButton, queryButton } from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
 const humidors = ["Study", "Cabinet", "Cellar", "Travel"].map((name) =>
   buildHumidor({ id: name, name }),

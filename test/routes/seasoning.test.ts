@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDailyReadings, buildHumidor, buildSeasoning } from "../support/builders";
-import { getTimestamp } from "../support/fakeClock";
+import { buildDailyReadings, buildHumidor, buildSeasoning } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 import {
   doubleTapButton,
   getButton,
   pressButton,
   returnFromBackground,
-} from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const SEASONING_ROUTE = `${DETAIL_ROUTE}/seasoning`;

@@ -1,19 +1,23 @@
 import { screen } from "@testing-library/react-native";
 
-import { MAX_EXPORT_BYTES, serializeExport } from "@/domain/exportFile";
+import { MAX_EXPORT_BYTES, serializeExport } from "@/domain/exports/exportFile";
 import { darkPalette } from "@/styles/palettes";
-
-import { buildAppData, buildDailyReadings, buildHumidor, buildReading } from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
-import { DEFAULT_NOW } from "../support/fakeClock";
+import {
+  buildAppData,
+  buildDailyReadings,
+  buildHumidor,
+  buildReading,
+} from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
+import { DEFAULT_NOW } from "@/test/support/fakeClock";
 import {
   doubleTapButton,
   getButton,
   openMenuItem,
   pressButton,
   pressRadio,
-} from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { renderApp } from "@/test/support/renderApp";
 
 const storedData = { humidors: [buildHumidor()], readings: [buildReading({ tempC: 20 })] };
 const route = "/settings";

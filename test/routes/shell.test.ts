@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { NewerDatabaseError } from "@/services/database/repository";
-
-import { buildHumidor } from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
-import { getButton, openMenuItem, pressBackButton, pressButton } from "../support/interactions";
-import { DETAIL_ROUTE, renderApp } from "../support/renderApp";
+import { buildHumidor } from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
+import { getButton, openMenuItem, pressBackButton, pressButton } from "@/test/support/interactions";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 

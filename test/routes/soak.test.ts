@@ -1,15 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { buildHumidor, buildSoakSession } from "../support/builders";
-import { captureWarnings } from "../support/captureWarnings";
+import { buildHumidor, buildSoakSession } from "@/test/support/builders";
+import { captureWarnings } from "@/test/support/captureWarnings";
 import {
   advanceTimers,
   getButton,
   pressButton,
   returnFromBackground,
-} from "../support/interactions";
-import { refusePermission, renderApp } from "../support/renderApp";
+} from "@/test/support/interactions";
+import { refusePermission, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 

@@ -1,4 +1,4 @@
-import { InvalidExportError, MAX_EXPORT_BYTES } from "@/domain/exportFile";
+import { InvalidExportError, MAX_EXPORT_BYTES } from "@/domain/exports/exportFile";
 import {
   countReadings,
   deleteAllData,

@@ -1,4 +1,4 @@
-import { createReadingFormSchema } from "@/domain/forms";
+import { createReadingFormSchema } from "@/domain/forms/readingForm";
 import { convertFromCelsius } from "@/domain/temperature";
 import { deleteHistoryRecord, loadHistory } from "@/store/history/thunks";
 import { addReading, loadReading, updateReading } from "@/store/readings/thunks";

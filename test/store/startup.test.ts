@@ -1,5 +1,5 @@
-import { getSeasoningStatus } from "@/domain/seasoningProgress";
-import { detectFallingTrend, detectSlowDecline } from "@/domain/trends";
+import { detectFallingTrend, detectSlowDecline } from "@/domain/readings/trends";
+import { getSeasoningStatus } from "@/domain/seasoning/progress";
 import { exportAllData } from "@/store/data/thunks";
 import { syncNotifications } from "@/store/notifications/thunks";
 import { addReading } from "@/store/readings/thunks";

@@ -14,8 +14,8 @@ import type {
   Tables,
   TaskCompletion,
 } from "@/domain/records";
-import { createSeasoning, SEASONING_STEPS } from "@/domain/seasoningTransitions";
-import { createBuiltInTasks, getBaseDate } from "@/domain/tasks";
+import { createBuiltInTasks, getBaseDate } from "@/domain/reminders/tasks";
+import { createSeasoning, SEASONING_STEPS } from "@/domain/seasoning/transitions";
 
 import { getTimestamp } from "./fakeClock";
 

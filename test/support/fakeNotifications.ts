@@ -1,4 +1,4 @@
-import { getFingerprint, type PlannedNotification } from "@/domain/notifications";
+import { getFingerprint, type PlannedNotification } from "@/domain/reminders/notifications";
 import type {
   Clock,
   NotificationPermission,

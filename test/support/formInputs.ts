@@ -1,4 +1,6 @@
-import type { HumidorInput, ReadingInput, TaskInput } from "@/domain/forms";
+import type { HumidorInput } from "@/domain/forms/humidorForm";
+import type { ReadingInput } from "@/domain/forms/readingForm";
+import type { TaskInput } from "@/domain/forms/taskForm";
 
 import { buildHumidor, HUMIDOR_ID } from "./builders";
 

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-import type { BuiltInTaskKind } from "@/domain/tasks";
+import type { BuiltInTaskKind } from "@/domain/reminders/tasks";
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
 import type { LocalePreferences } from "@/services/types";
 import { type AppThunk, createStore } from "@/store/createStore";

@@ -1,6 +1,6 @@
-import { HumidorFormScreen } from "@/components/humidors/HumidorFormScreen";
-import { HumidorRoute } from "@/components/humidors/HumidorRoute";
+import { HumidorForm } from "@/components/humidors/HumidorForm";
+import { HumidorGate } from "@/components/ui/HumidorGate";
 
 export default function EditHumidorRoute() {
-  return <HumidorRoute screen={HumidorFormScreen} />;
+  return <HumidorGate screen={HumidorForm} />;
 }

@@ -1,6 +1,31 @@
-import { HumidorRemindersScreen } from "@/components/tasks/HumidorRemindersScreen";
-import { HumidorRoute } from "@/components/humidors/HumidorRoute";
+import { router } from "expo-router";
+
+import { HumidorTasks } from "@/components/tasks/HumidorTasks";
+import { ReminderNotices } from "@/components/tasks/ReminderNotices";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Button } from "@/components/ui/Button";
+import { HumidorGate } from "@/components/ui/HumidorGate";
+import { Screen } from "@/components/ui/Screen";
+import type { HumidorOverview } from "@/domain/records";
+
+function HumidorRemindersScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
+  return (
+    <Screen
+      header={<BackHeader title="Reminders" />}
+      footer={
+        <Button
+          label="Add task"
+          icon="add"
+          onPress={() => router.navigate(`/tasks/new?humidorId=${humidor.id}`)}
+        />
+      }
+    >
+      <ReminderNotices />
+      <HumidorTasks humidor={humidor} />
+    </Screen>
+  );
+}
 
 export default function HumidorRemindersRoute() {
-  return <HumidorRoute screen={HumidorRemindersScreen} />;
+  return <HumidorGate screen={HumidorRemindersScreen} />;
 }

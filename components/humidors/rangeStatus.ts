@@ -1,9 +1,0 @@
-import type { Status } from "@/components/ui/StatusBadge";
-import type { RangeStatus } from "@/domain/history";
-
-export const RANGE_STATUSES: Record<RangeStatus | "stale", Status> = {
-  inRange: { tone: "success", icon: "checkmark-circle", label: "In range" },
-  below: { tone: "warning", icon: "arrow-down-circle", label: "Below range" },
-  above: { tone: "warning", icon: "arrow-up-circle", label: "Above range" },
-  stale: { tone: "neutral", icon: "time", label: "Old reading" },
-};

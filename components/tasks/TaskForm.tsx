@@ -1,0 +1,147 @@
+import { format } from "date-fns/format";
+import { Controller, useWatch } from "react-hook-form";
+
+import { AppText } from "@/components/ui/AppText";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { DeleteButton } from "@/components/ui/DeleteButton";
+import { HumidorChips } from "@/components/ui/HumidorChips";
+import { ListRow } from "@/components/ui/ListRow";
+import { PickerField } from "@/components/ui/PickerField";
+import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { NumberField, TextField } from "@/components/ui/TextField";
+import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import { TASK_ICONS } from "@/content/taskIcons";
+import { useFormatters } from "@/context/FormattersContext";
+import { taskFormSchema, type TaskInput } from "@/domain/forms/taskForm";
+import type { HumidorOverview, ReminderTask } from "@/domain/records";
+import { DEFAULT_TIME_OF_DAY } from "@/domain/reminders/tasks";
+import { useAction } from "@/hooks/useAction";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppDispatch } from "@/hooks/useStore";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { addTask, updateTask } from "@/store/tasks/thunks";
+import { parseTimeOfDay } from "@/utils/localeFormatters";
+import { goBack } from "@/utils/navigation";
+
+import { DeleteTaskSheet } from "./DeleteTaskSheet";
+
+const DEFAULT_INTERVAL_DAYS = 30;
+const INTERVAL_PRESETS = [7, 14, 30, 90].map((days) => ({
+  value: String(days),
+  label: `${days} d`,
+}));
+
+/** Replaces the title field, since a built-in task cannot be renamed. */
+function BuiltInTaskSummary({ task }: { task: ReminderTask }) {
+  const { formatDateTime } = useFormatters();
+  const now = useCurrentTime();
+  const subtitle = task.lastDoneAt
+    ? `Last done: ${formatDateTime(task.lastDoneAt, now)}`
+    : "Not done yet";
+  return (
+    <Card isFlush>
+      <ListRow icon={TASK_ICONS[task.kind]} title={task.title} subtitle={subtitle} />
+    </Card>
+  );
+}
+
+interface TaskFormProps {
+  overview: HumidorOverview;
+  task?: ReminderTask;
+}
+
+/** Edits `task`, or adds a custom task without it. */
+export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
+  const dispatch = useAppDispatch();
+  const { formatTime } = useFormatters();
+  const { runAction, confirmSuccess, isPending } = useAction();
+  const { control, handleSubmit, setValue, isSaved, markSaved } = useValidatedForm(taskFormSchema, {
+    humidorId: humidor.id,
+    title: task?.title ?? "",
+    intervalDays: String(task?.intervalDays ?? DEFAULT_INTERVAL_DAYS),
+    timeOfDay: task?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
+  });
+  const intervalText = useWatch({ control, name: "intervalDays" });
+
+  async function saveTask({ humidorId, ...changes }: TaskInput) {
+    await dispatch(task ? updateTask(task, changes) : addTask({ humidorId, ...changes }));
+    confirmSuccess(task ? "Task updated" : "Task added");
+    markSaved();
+    goBack();
+  }
+  const submitForm = handleSubmit((input) => runAction(() => saveTask(input)));
+
+  return (
+    <Screen
+      header={
+        <BackHeader title={task ? "Edit task" : "Add task"} subtitle={task && humidor.name} />
+      }
+      footer={<Button label="Save" disabled={isPending} onPress={submitForm} />}
+    >
+      {!task && (
+        <Controller
+          control={control}
+          name="humidorId"
+          render={({ field }) => <HumidorChips humidorId={field.value} onChange={field.onChange} />}
+        />
+      )}
+      {task && task.kind !== "custom" ? (
+        <BuiltInTaskSummary task={task} />
+      ) : (
+        <Card>
+          <TextField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="Test the lid seal…"
+            autoFocus={!task}
+          />
+        </Card>
+      )}
+      <Card>
+        <NumberField
+          control={control}
+          name="intervalDays"
+          label="Interval"
+          keyboardType="number-pad"
+          unit={intervalText === "1" ? "day" : "days"}
+        />
+        <SegmentedControl
+          label="Common choices"
+          options={INTERVAL_PRESETS}
+          value={intervalText}
+          onChange={(days) =>
+            setValue("intervalDays", days, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+        <Controller
+          control={control}
+          name="timeOfDay"
+          render={({ field }) => (
+            <PickerField
+              mode="time"
+              label="Time of day"
+              value={parseTimeOfDay(field.value)}
+              valueText={formatTime(parseTimeOfDay(field.value))}
+              onChange={(date) => field.onChange(format(date, "HH:mm"))}
+            />
+          )}
+        />
+        <AppText variant="caption" color="textMuted">
+          The interval counts from the day the task was last done. If that date already has a task,
+          it moves to the next free day.
+        </AppText>
+      </Card>
+      {task?.kind === "custom" && (
+        <DeleteButton
+          label="Delete task"
+          renderConfirmation={(onClose) => <DeleteTaskSheet task={task} onClose={onClose} />}
+        />
+      )}
+      <UnsavedChangesGuard control={control} isSaved={isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { layout } from "@/styles/layout";
+import { spacing } from "@/styles/metrics";
+import type { ColorName } from "@/styles/palettes";
+
+import { AppText } from "./AppText";
+import { ConfirmSheet } from "./ConfirmSheet";
+import { IconButton } from "./IconButton";
+import { type Status, StatusBadge } from "./StatusBadge";
+import { StripedCard } from "./StripedCard";
+
+interface HistoryRowProps {
+  stripeColor: ColorName;
+  leading: ReactNode;
+  title: string;
+  subtitle: string;
+  badge?: Status;
+  /** `subject` names the record, and `consequence` says what goes with it. */
+  deletion?: { subject: string; consequence: string; onConfirm: () => Promise<void> };
+}
+
+/** An earlier soak, calibration or care entry. */
+export function HistoryRow({
+  stripeColor,
+  leading,
+  title,
+  subtitle,
+  badge,
+  deletion,
+}: HistoryRowProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const openConfirmation = () => setIsConfirming(true);
+  return (
+    <StripedCard stripeColor={stripeColor} onDelete={deletion && openConfirmation}>
+      <View style={styles.row}>
+        <View style={[layout.spreadRow, styles.content, !deletion && styles.withoutButton]}>
+          <View accessible style={[layout.row, layout.shrink]}>
+            {leading}
+            <View style={layout.shrink}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {subtitle}
+              </AppText>
+            </View>
+          </View>
+          {badge && <StatusBadge {...badge} />}
+        </View>
+        {deletion && (
+          <IconButton
+            icon="trash-outline"
+            size={19}
+            color="textMuted"
+            label={`Delete ${deletion.subject}`}
+            accessibilityHint={`${title}, ${subtitle}`}
+            onPress={openConfirmation}
+          />
+        )}
+      </View>
+      {deletion && isConfirming && (
+        <ConfirmSheet
+          title={`Delete this ${deletion.subject}?`}
+          body={deletion.consequence}
+          onConfirm={deletion.onConfirm}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </StripedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
+  withoutButton: { paddingRight: spacing.md },
+});
