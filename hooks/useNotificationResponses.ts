@@ -7,6 +7,7 @@ import type { NotificationResponse } from "@/services/types";
 import { selectOverview } from "@/store/humidors/selectors";
 import { selectTask } from "@/store/tasks/selectors";
 import { getTaskWorkRoute, goHome } from "@/utils/navigation";
+import { getCalibrationRoute, getSoakRoute } from "@/utils/routes";
 import { reportFailure } from "@/utils/toast";
 
 import { useCompleteTask } from "./useCompleteTask";
@@ -38,9 +39,7 @@ export function useNotificationResponses(): void {
     } else {
       const { type, humidorId } = target;
       if (!selectOverview(store.getState(), humidorId)) return;
-      router.navigate(
-        type === "soak" ? `/soak?humidorId=${humidorId}` : `/humidors/${humidorId}/calibration`,
-      );
+      router.navigate(type === "soak" ? getSoakRoute(humidorId) : getCalibrationRoute(humidorId));
     }
   });
 

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import type { HistoryQuery, HistoryTableName } from "@/services/database/repository";
 import type { AppThunk } from "@/store/createStore";
 import { loadHistory } from "@/store/history/thunks";
-import { selectOverviews } from "@/store/humidors/selectors";
+import { selectOverview, selectOverviews } from "@/store/humidors/selectors";
 
 import { useAppDispatch, useAppSelector } from "./useStore";
 
@@ -14,41 +14,46 @@ export interface QueryResult<Data> {
   retryQuery: () => void;
 }
 
-/** Runs a read-only thunk, and again after each humidor write. Memoize `createQuery`. */
-export function useQuery<Data>(createQuery: () => AppThunk<Data>): QueryResult<Data> {
+/** The parameters of a query. Without `humidorId`, it depends on every humidor. */
+interface QueryKey {
+  humidorId?: string;
+  [parameter: string]: string | number | undefined;
+}
+
+/** Runs a read-only thunk, and again when `key` changes or its humidor is written. */
+export function useQuery<Data>(
+  key: QueryKey,
+  createQuery: () => AppThunk<Data>,
+): QueryResult<Data> {
   const dispatch = useAppDispatch();
-  // Every humidor write replaces this array, so its identity serves as a revision.
-  const revision = useAppSelector(selectOverviews);
+  // A write replaces its humidor's overview, so that object's identity serves as a revision.
+  const revision = useAppSelector((state) =>
+    key.humidorId ? selectOverview(state, key.humidorId) : selectOverviews(state),
+  );
+  const serializedKey = JSON.stringify(key);
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState<{ data?: Data; hasFailed: boolean }>({ hasFailed: false });
+  const runQuery = useEffectEvent(() => dispatch(createQuery()));
 
   useEffect(() => {
     let isCurrent = true;
-    dispatch(createQuery()).then(
+    runQuery().then(
       (data) => {
         if (isCurrent) setResult({ data, hasFailed: false });
       },
       (error) => {
-        console.warn("Query failed", error);
+        console.warn(`Query failed: key=${serializedKey}`, error);
         if (isCurrent) setResult({ hasFailed: true });
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, createQuery, revision, attemptCount]);
+  }, [serializedKey, revision, attemptCount]);
 
   return { ...result, retryQuery: () => setAttemptCount(attemptCount + 1) };
 }
 
-export function useHistory<Table extends HistoryTableName>(
-  table: Table,
-  { humidorId, since, limit }: HistoryQuery,
-) {
-  return useQuery(
-    useCallback(
-      () => loadHistory(table, { humidorId, since, limit }),
-      [table, humidorId, since, limit],
-    ),
-  );
+export function useHistory<Table extends HistoryTableName>(table: Table, query: HistoryQuery) {
+  return useQuery({ table, ...query }, () => loadHistory(table, query));
 }

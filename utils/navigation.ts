@@ -2,34 +2,42 @@ import { type Href, router } from "expo-router";
 
 import type { ReminderTask } from "@/domain/records";
 
+import {
+  getCalibrationRoute,
+  getHumidorRemindersRoute,
+  getNewReadingRoute,
+  getSoakRoute,
+  HOME_ROUTE,
+} from "./routes";
+
 /** Falls back to Home when the screen was opened from outside the app. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace("/");
+  else router.replace(HOME_ROUTE);
 }
 
 /** Closes every pushed screen and shows Home. It has no effect on a menu screen. */
 export function dismissToHome(): void {
-  router.dismissTo("/");
+  router.dismissTo(HOME_ROUTE);
 }
 
 /** Shows Home, for callers that do not know whether a pushed screen is open. */
 export function goHome(): void {
   if (router.canDismiss()) dismissToHome();
-  else router.navigate("/");
+  else router.navigate(HOME_ROUTE);
 }
 
 /** Returns the screen on which the task is done, or else marked as done. */
 export function getTaskWorkRoute({ kind, humidorId }: ReminderTask): Href {
   switch (kind) {
     case "reading":
-      return `/readings/new?humidorId=${humidorId}`;
+      return getNewReadingRoute(humidorId);
     case "humidifier":
-      return `/soak?humidorId=${humidorId}`;
+      return getSoakRoute(humidorId);
     case "hygrometerCheck":
-      return `/humidors/${humidorId}/calibration`;
+      return getCalibrationRoute(humidorId);
     case "cleaning":
     case "custom":
-      return `/humidors/${humidorId}/reminders`;
+      return getHumidorRemindersRoute(humidorId);
   }
 }

@@ -18,6 +18,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { selectOverviews } from "@/store/humidors/selectors";
 import { spacing } from "@/styles/metrics";
+import { ADD_HUMIDOR_ROUTE } from "@/utils/routes";
 
 function WelcomeScreen() {
   const colors = useColors();
@@ -29,7 +30,7 @@ function WelcomeScreen() {
         <Button
           label="Add your first humidor"
           icon="add"
-          onPress={() => router.navigate("/humidors/new")}
+          onPress={() => router.navigate(ADD_HUMIDOR_ROUTE)}
         />
       }
     >

@@ -9,6 +9,7 @@ import { ListScreen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHumidors } from "@/store/humidors/selectors";
+import { ADD_HUMIDOR_ROUTE, getAddTaskRoute } from "@/utils/routes";
 
 export default function RemindersRoute() {
   const humidors = useAppSelector(selectHumidors);
@@ -17,7 +18,7 @@ export default function RemindersRoute() {
       label="Add task"
       icon="add"
       shape="pill"
-      onPress={() => router.navigate("/tasks/new")}
+      onPress={() => router.navigate(getAddTaskRoute())}
     />
   );
   return (
@@ -39,7 +40,7 @@ export default function RemindersRoute() {
               label="Add humidor"
               icon="add"
               shape="pill"
-              onPress={() => router.navigate("/humidors/new")}
+              onPress={() => router.navigate(ADD_HUMIDOR_ROUTE)}
             />
           }
         />

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { ABOUT_ROUTE } from "@/utils/routes";
 
 export default function SettingsRoute() {
   return (
@@ -19,7 +20,7 @@ export default function SettingsRoute() {
         <ListRow
           icon="shield-checkmark-outline"
           title="About and privacy"
-          onPress={() => router.navigate("/about")}
+          onPress={() => router.navigate(ABOUT_ROUTE)}
         />
       </Card>
     </Screen>

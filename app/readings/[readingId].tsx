@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-import { useCallback } from "react";
 
 import { DeleteReadingSheet } from "@/components/readings/DeleteReadingSheet";
 import { HumidityEntry } from "@/components/readings/HumidityEntry";
@@ -59,7 +58,7 @@ function EditReadingScreen({ reading, humidor }: { reading: Reading; humidor: Hu
 
 export default function EditReadingRoute() {
   const { readingId } = useLocalSearchParams<{ readingId: string }>();
-  const query = useQuery(useCallback(() => loadReading(readingId), [readingId]));
+  const query = useQuery({ readingId }, () => loadReading(readingId));
   const reading = query.data;
   const humidor = useAppSelector((state) => selectOverview(state, reading?.humidorId)?.humidor);
 

@@ -22,6 +22,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
 import { addReading } from "@/store/readings/thunks";
 import { dismissToHome } from "@/utils/navigation";
+import { getSoakRoute } from "@/utils/routes";
 
 function NewReadingScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
   const dispatch = useAppDispatch();
@@ -83,7 +84,7 @@ function NewReadingScreen({ overview: { humidor } }: { overview: HumidorOverview
         <HintSheet
           hints={sheet.hints}
           onDismiss={() => continueAfterSave(sheet.nextHumidorId)}
-          onSoak={() => router.replace(`/soak?humidorId=${humidor.id}`)}
+          onSoak={() => router.replace(getSoakRoute(humidor.id))}
         />
       )}
     </Screen>

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
 import { useHasLargeText } from "@/hooks/useTextWidth";
 import { radius, spacing } from "@/styles/metrics";
+import { getAdviceEntryRoute } from "@/utils/routes";
 
 import { AdviceMarkdown } from "./AdviceMarkdown";
 import { Disclaimer } from "./Disclaimer";
@@ -35,7 +36,7 @@ export function AdviceIndex() {
           <Touchable
             key={entry.id}
             label={entry.title}
-            onPress={() => router.navigate(`/advice/${entry.id}`)}
+            onPress={() => router.navigate(getAdviceEntryRoute(entry.id))}
             style={[styles.tile, hasLargeText && styles.fullWidth]}
           >
             <EntryCover entry={entry} />

@@ -10,6 +10,7 @@ import { type AdviceMatch, searchAdvice } from "@/domain/advice/search";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { formatCount, joinDetails } from "@/utils/plainText";
+import { getAdviceEntryRoute } from "@/utils/routes";
 
 function ResultRow({ entry, passage }: AdviceMatch) {
   const highlight = { backgroundColor: useColors().warningContainer };
@@ -18,7 +19,7 @@ function ResultRow({ entry, passage }: AdviceMatch) {
       icon={entry.kind === "article" ? "book" : "chatbubble-ellipses"}
       title={entry.title}
       label={joinDetails(entry.title, passage.map((part) => part.text).join(""))}
-      onPress={() => router.navigate(`/advice/${entry.id}`)}
+      onPress={() => router.navigate(getAdviceEntryRoute(entry.id))}
     >
       <AppText variant="small" color="textMuted">
         {passage.map(({ text, isMatch }, index) =>

@@ -13,6 +13,12 @@ import { selectTasks } from "@/store/tasks/selectors";
 import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
+import {
+  getCalibrationRoute,
+  getHumidorRemindersRoute,
+  getNewReadingRoute,
+  getSeasoningRoute,
+} from "@/utils/routes";
 import { reportFailure } from "@/utils/toast";
 
 interface ItemDescription {
@@ -27,25 +33,25 @@ const ITEM_DESCRIPTIONS: Record<SetupItem["name"], ItemDescription> = {
     icon: "flask",
     title: "Test the hygrometer",
     hint: "A salt test takes 24 hours",
-    getRoute: (humidorId) => `/humidors/${humidorId}/calibration`,
+    getRoute: (humidorId) => getCalibrationRoute(humidorId),
   },
   seasoning: {
     icon: "leaf",
     title: "Season the box",
     hint: "For new or dried-out wood",
-    getRoute: (humidorId) => `/humidors/${humidorId}/seasoning`,
+    getRoute: (humidorId) => getSeasoningRoute(humidorId),
   },
   reading: {
     icon: "speedometer",
     title: "Take a first reading",
     hint: "The start of your history",
-    getRoute: (humidorId) => `/readings/new?humidorId=${humidorId}`,
+    getRoute: (humidorId) => getNewReadingRoute(humidorId),
   },
   reminders: {
     icon: "alarm",
     title: "Turn on reminders",
     hint: "Never more than one task a day",
-    getRoute: (humidorId) => `/humidors/${humidorId}/reminders`,
+    getRoute: (humidorId) => getHumidorRemindersRoute(humidorId),
   },
 };
 

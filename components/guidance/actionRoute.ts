@@ -1,17 +1,24 @@
 import type { Href } from "expo-router";
 
 import type { DeclineSituation, RecommendedAction } from "@/domain/guidance/recommendedAction";
+import {
+  getAdviceEntryRoute,
+  getCalibrationRoute,
+  getNewReadingRoute,
+  getSeasoningRoute,
+  getSoakRoute,
+} from "@/utils/routes";
 
 function getDeclineRoute(situation: DeclineSituation, humidorId: string): Href {
   switch (situation) {
     case "dryHumidifier":
-      return `/soak?humidorId=${humidorId}`;
+      return getSoakRoute(humidorId);
     case "noHumidifier":
     case "settling":
-      return `/humidors/${humidorId}/seasoning`;
+      return getSeasoningRoute(humidorId);
     case "refilled":
     case "stillHumid":
-      return `/readings/new?humidorId=${humidorId}`;
+      return getNewReadingRoute(humidorId);
   }
 }
 
@@ -19,25 +26,27 @@ function getDeclineRoute(situation: DeclineSituation, humidorId: string): Href {
 export function getActionRoute(action: RecommendedAction, humidorId: string): Href {
   switch (action.type) {
     case "soakRunning":
-      return `/soak?humidorId=${humidorId}`;
+      return getSoakRoute(humidorId);
     case "stalled":
     case "seasoning":
-      return `/humidors/${humidorId}/seasoning`;
+      return getSeasoningRoute(humidorId);
     case "falling":
       return action.situation === "dryHumidifier" && action.temperatureHint
-        ? `/readings/new?humidorId=${humidorId}`
+        ? getNewReadingRoute(humidorId)
         : getDeclineRoute(action.situation, humidorId);
     case "slowDecline":
       return getDeclineRoute(action.situation, humidorId);
     case "saltTestRunning":
     case "saltTestReady":
     case "untestedHygrometer":
-      return `/humidors/${humidorId}/calibration`;
+      return getCalibrationRoute(humidorId);
     case "outOfRange":
-      return action.status === "below" ? "/advice/humidity-too-low" : "/advice/humidity-too-high";
+      return action.status === "below"
+        ? getAdviceEntryRoute("humidity-too-low")
+        : getAdviceEntryRoute("humidity-too-high");
     case "noReading":
     case "staleReading":
     case "steady":
-      return `/readings/new?humidorId=${humidorId}`;
+      return getNewReadingRoute(humidorId);
   }
 }

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
+import { ADD_HUMIDOR_ROUTE, getNewReadingRoute, getSoakRoute } from "@/utils/routes";
 
 const ACTIONS = [
-  { label: "New reading", icon: "speedometer", tone: "success", route: "/readings/new" },
-  { label: "Add humidor", icon: "add-circle", tone: "accent", route: "/humidors/new" },
-  { label: "Soak timer", icon: "timer", tone: "primary", route: "/soak" },
+  { label: "New reading", icon: "speedometer", tone: "success", route: getNewReadingRoute() },
+  { label: "Add humidor", icon: "add-circle", tone: "accent", route: ADD_HUMIDOR_ROUTE },
+  { label: "Soak timer", icon: "timer", tone: "primary", route: getSoakRoute() },
 ] as const;
 
 export function QuickActions() {

@@ -10,6 +10,7 @@ import { estimateRefillDays } from "@/domain/guidance/refillDuration";
 import type { Humidor } from "@/domain/records";
 import type { YearHistory } from "@/store/history/yearHistory";
 import { joinDetails } from "@/utils/plainText";
+import { getCareHistoryRoute } from "@/utils/routes";
 
 export function CareSummary({ humidor, history }: { humidor: Humidor; history: YearHistory }) {
   const { formatDay } = useFormatters();
@@ -30,7 +31,7 @@ export function CareSummary({ humidor, history }: { humidor: Humidor; history: Y
             ? joinDetails(describeCompletion(latest), formatDay(latest.completedAt))
             : "Refills, cleanings and checks"
         }
-        onPress={() => router.navigate(`/humidors/${humidor.id}/history`)}
+        onPress={() => router.navigate(getCareHistoryRoute(humidor.id))}
       />
       {humidor.note !== null && (
         <ListRow icon="document-text" title="Your note" subtitle={humidor.note} />

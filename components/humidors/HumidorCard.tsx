@@ -15,6 +15,7 @@ import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { formatRange, joinDetails } from "@/utils/plainText";
+import { getHumidorRoute } from "@/utils/routes";
 
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";
@@ -36,7 +37,7 @@ export const HumidorCard = memo(function HumidorCard({ overview }: { overview: H
 
   return (
     <Card isFlush>
-      <Touchable label={label} onPress={() => router.navigate(`/humidors/${humidor.id}`)}>
+      <Touchable label={label} onPress={() => router.navigate(getHumidorRoute(humidor.id))}>
         <WoodPanel color={humidor.cardColor} style={styles.panel}>
           <View style={layout.spreadRow}>
             <AppText variant="title" color="onDark" style={styles.name}>

@@ -20,6 +20,7 @@ import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { selectHumidors } from "@/store/humidors/selectors";
 import { addHumidor, deleteHumidor, updateHumidor } from "@/store/humidors/thunks";
 import { goBack } from "@/utils/navigation";
+import { getHumidorRoute } from "@/utils/routes";
 
 import { CardColorPicker } from "./CardColorPicker";
 
@@ -71,7 +72,7 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
     } else {
       const humidorId = await dispatch(addHumidor(input));
       markSaved();
-      router.replace(`/humidors/${humidorId}`);
+      router.replace(getHumidorRoute(humidorId));
     }
     confirmSuccess();
   }

@@ -8,14 +8,20 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import type { IconName } from "@/styles/icons";
 import { spacing } from "@/styles/metrics";
+import {
+  getCalibrationRoute,
+  getHumidorRemindersRoute,
+  getSeasoningRoute,
+  getSoakRoute,
+} from "@/utils/routes";
 
 export function HumidorLinks({ humidorId }: { humidorId: string }) {
   const tileStyle = useIsNarrow() ? styles.half : styles.quarter;
   const links: { label: string; icon: IconName; route: Href }[] = [
-    { label: "Calibration", icon: "flask", route: `/humidors/${humidorId}/calibration` },
-    { label: "Seasoning", icon: "leaf", route: `/humidors/${humidorId}/seasoning` },
-    { label: "Soak timer", icon: "timer", route: `/soak?humidorId=${humidorId}` },
-    { label: "Reminders", icon: "alarm", route: `/humidors/${humidorId}/reminders` },
+    { label: "Calibration", icon: "flask", route: getCalibrationRoute(humidorId) },
+    { label: "Seasoning", icon: "leaf", route: getSeasoningRoute(humidorId) },
+    { label: "Soak timer", icon: "timer", route: getSoakRoute(humidorId) },
+    { label: "Reminders", icon: "alarm", route: getHumidorRemindersRoute(humidorId) },
   ];
   return (
     <View style={styles.grid}>

@@ -16,6 +16,7 @@ import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { TONES } from "@/styles/palettes";
 import { joinDetails } from "@/utils/plainText";
+import { getEditReadingRoute } from "@/utils/routes";
 
 import { DeleteReadingSheet } from "./DeleteReadingSheet";
 
@@ -40,7 +41,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
     `displayed ${reading.rawRh}`,
     reading.duringSeasoning && "seasoning",
   );
-  const editReading = () => router.navigate(`/readings/${reading.id}`);
+  const editReading = () => router.navigate(getEditReadingRoute(reading.id));
 
   return (
     <StripedCard stripeColor={color} onEdit={editReading} onDelete={() => setIsConfirming(true)}>

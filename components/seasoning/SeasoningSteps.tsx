@@ -7,6 +7,7 @@ import type { HumidorOverview } from "@/domain/records";
 import { getSeasoningStatus, type SeasoningStatus } from "@/domain/seasoning/progress";
 import type { SeasoningEvent } from "@/domain/seasoning/transitions";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { getSoakRoute } from "@/utils/routes";
 
 import { SeasoningCurve } from "./SeasoningCurve";
 import { StepCard } from "./StepCard";
@@ -57,7 +58,7 @@ export function SeasoningSteps({ overview, isPending, onEvent }: SeasoningStepsP
             icon="timer"
             variant="tonal"
             shape="pill"
-            onPress={() => router.navigate(`/soak?humidorId=${humidor.id}`)}
+            onPress={() => router.navigate(getSoakRoute(humidor.id))}
           />
         )}
         {selectedStep !== currentStep && (

@@ -14,6 +14,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectScheduledTasks } from "@/store/tasks/selectors";
 import { splitElapsedTime } from "@/utils/plainText";
+import { getHumidorRemindersRoute } from "@/utils/routes";
 
 import { SeasoningCurve } from "./SeasoningCurve";
 import { useSeasoningReadings } from "./useSeasoningReadings";
@@ -61,7 +62,7 @@ export function SeasoningSummary({
             label="Turn on reminders"
             icon="alarm"
             shape="pill"
-            onPress={() => router.navigate(`/humidors/${humidor.id}/reminders`)}
+            onPress={() => router.navigate(getHumidorRemindersRoute(humidor.id))}
           />
         )}
       </Card>

@@ -17,6 +17,7 @@ import { getNextStep, getStepState } from "@/domain/seasoning/transitions";
 import { getElapsedSeconds } from "@/domain/soak";
 import { layout } from "@/styles/layout";
 import { splitElapsedTime } from "@/utils/plainText";
+import { getNewReadingRoute } from "@/utils/routes";
 
 interface StepCardProps {
   overview: HumidorOverview;
@@ -77,7 +78,7 @@ export function StepCard({ overview, step, now, children }: StepCardProps) {
           icon="add"
           variant="tonal"
           shape="pill"
-          onPress={() => router.navigate(`/readings/new?humidorId=${humidor.id}`)}
+          onPress={() => router.navigate(getNewReadingRoute(humidor.id))}
         />
       </View>
       {children}

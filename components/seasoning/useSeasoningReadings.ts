@@ -1,11 +1,7 @@
-import { useCallback } from "react";
-
 import type { Reading, Seasoning } from "@/domain/records";
 import { type QueryResult, useQuery } from "@/hooks/useQuery";
 import { loadSeasoningReadings } from "@/store/history/thunks";
 
 export function useSeasoningReadings({ humidorId, startedAt }: Seasoning): QueryResult<Reading[]> {
-  return useQuery(
-    useCallback(() => loadSeasoningReadings(humidorId, startedAt), [humidorId, startedAt]),
-  );
+  return useQuery({ humidorId, startedAt }, () => loadSeasoningReadings(humidorId, startedAt));
 }

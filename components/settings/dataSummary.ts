@@ -14,6 +14,6 @@ export function describeContents(humidorCount: number, readingCount?: number): s
 /** Describes what is stored on this phone. Returns null when there is no humidor. */
 export function useStoredContents(): string | null {
   const humidorCount = useAppSelector(selectOverviews).length;
-  const readingCount = useQuery(countReadings).data;
+  const readingCount = useQuery({}, countReadings).data;
   return humidorCount === 0 ? null : describeContents(humidorCount, readingCount);
 }

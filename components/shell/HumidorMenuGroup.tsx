@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
 import type { IconName } from "@/styles/icons";
+import { ADD_HUMIDOR_ROUTE, getHumidorRoute } from "@/utils/routes";
 
 import { MenuRow } from "./MenuRow";
 
@@ -60,7 +61,12 @@ export function HumidorMenuGroup({ onNavigate }: { onNavigate: () => void }) {
         }
       />
       {isExpanded && overviews.length === 0 && (
-        <NestedRow icon="add" label="Add humidor" route="/humidors/new" onNavigate={onNavigate} />
+        <NestedRow
+          icon="add"
+          label="Add humidor"
+          route={ADD_HUMIDOR_ROUTE}
+          onNavigate={onNavigate}
+        />
       )}
       {isExpanded &&
         overviews.map(({ humidor, recentReadings }) => (
@@ -68,7 +74,7 @@ export function HumidorMenuGroup({ onNavigate }: { onNavigate: () => void }) {
             key={humidor.id}
             icon="cube-outline"
             label={humidor.name}
-            route={`/humidors/${humidor.id}`}
+            route={getHumidorRoute(humidor.id)}
             correctedRh={recentReadings.at(-1)?.correctedRh}
             onNavigate={onNavigate}
           />

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { REMINDERS_ROUTE } from "@/utils/routes";
 
 import { DueTaskCards } from "./DueTaskCards";
 import { ScheduledTaskRow } from "./ScheduledTaskRow";
@@ -18,7 +19,7 @@ export function DuePanel({ onClose }: { onClose: () => void }) {
 
   function openReminders() {
     onClose();
-    router.navigate("/reminders");
+    router.navigate(REMINDERS_ROUTE);
   }
 
   return (

@@ -17,6 +17,7 @@ import { useAppDispatch } from "@/hooks/useStore";
 import { updateTask } from "@/store/tasks/thunks";
 import { type Formatters, parseTimeOfDay } from "@/utils/localeFormatters";
 import { formatCount, formatInterval, joinDetails } from "@/utils/plainText";
+import { getEditTaskRoute } from "@/utils/routes";
 
 import { DeleteTaskSheet } from "./DeleteTaskSheet";
 import { DoneButton } from "./DoneButton";
@@ -47,7 +48,7 @@ export const TaskCard = memo(function TaskCard({
   const schedule = `Every ${formatInterval(task.intervalDays)} at ${time}`;
   const dueText = task.enabled ? formatters.formatDueDate(task.nextDueDate, today) : "Off";
   const shift = describeShift(task, formatters);
-  const editTask = () => router.navigate(`/tasks/${task.id}`);
+  const editTask = () => router.navigate(getEditTaskRoute(task.id));
   const toggleTask = () => dispatch(updateTask(task, { enabled: !task.enabled }));
 
   return (

@@ -24,6 +24,7 @@ import { useAppDispatch } from "@/hooks/useStore";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { resetCalibration, saveCalibration } from "@/store/calibration/thunks";
 import { formatOffset } from "@/utils/plainText";
+import { getHumidorRoute } from "@/utils/routes";
 import { showToast } from "@/utils/toast";
 
 function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
@@ -42,7 +43,7 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
 
   function returnToDetail() {
     markSaved();
-    router.dismissTo(`/humidors/${humidor.id}`);
+    router.dismissTo(getHumidorRoute(humidor.id));
   }
 
   async function saveResult(input: CalibrationInput) {

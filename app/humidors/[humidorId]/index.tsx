@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useCallback } from "react";
 
 import { HistoryCard } from "@/components/charts/HistoryCard";
 import { RecommendedActionNotice } from "@/components/guidance/RecommendedAction";
@@ -21,6 +20,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { usePagedHistory } from "@/hooks/usePagedHistory";
 import { useQuery } from "@/hooks/useQuery";
 import { loadYearHistory } from "@/store/history/yearHistory";
+import { getEditHumidorRoute, getNewReadingRoute } from "@/utils/routes";
 
 /** The list starts below the first screenful. */
 const INITIAL_ROW_COUNT = 3;
@@ -28,21 +28,21 @@ const INITIAL_ROW_COUNT = 3;
 function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
   const { humidor, recentReadings } = overview;
   const now = useCurrentTime();
-  const history = useQuery(useCallback(() => loadYearHistory(humidor.id), [humidor.id]));
+  const history = useQuery({ humidorId: humidor.id }, () => loadYearHistory(humidor.id));
   const readingList = usePagedHistory("readings", humidor.id);
 
   const editButton = (
     <IconButton
       icon="create-outline"
       label="Edit humidor"
-      onPress={() => router.navigate(`/humidors/${humidor.id}/edit`)}
+      onPress={() => router.navigate(getEditHumidorRoute(humidor.id))}
     />
   );
   const newReadingButton = (
     <Button
       label="New reading"
       icon="add"
-      onPress={() => router.navigate(`/readings/new?humidorId=${humidor.id}`)}
+      onPress={() => router.navigate(getNewReadingRoute(humidor.id))}
     />
   );
 

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { Screen } from "@/components/ui/Screen";
 import type { HumidorOverview } from "@/domain/records";
+import { getAddTaskRoute } from "@/utils/routes";
 
 function HumidorRemindersScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
   return (
@@ -16,7 +17,7 @@ function HumidorRemindersScreen({ overview: { humidor } }: { overview: HumidorOv
         <Button
           label="Add task"
           icon="add"
-          onPress={() => router.navigate(`/tasks/new?humidorId=${humidor.id}`)}
+          onPress={() => router.navigate(getAddTaskRoute(humidor.id))}
         />
       }
     >

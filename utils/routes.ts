@@ -1,0 +1,57 @@
+import type { Href } from "expo-router";
+
+// Every path of the app. `Href` is generated from app/, so a missing route fails the type check.
+
+export const HOME_ROUTE: Href = "/";
+export const REMINDERS_ROUTE: Href = "/reminders";
+export const ABOUT_ROUTE: Href = "/about";
+export const ADD_HUMIDOR_ROUTE: Href = "/humidors/new";
+
+export function getHumidorRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]", params: { humidorId } };
+}
+
+export function getEditHumidorRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/edit", params: { humidorId } };
+}
+
+export function getCalibrationRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/calibration", params: { humidorId } };
+}
+
+export function getSeasoningRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/seasoning", params: { humidorId } };
+}
+
+export function getCareHistoryRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/history", params: { humidorId } };
+}
+
+export function getHumidorRemindersRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/reminders", params: { humidorId } };
+}
+
+/** Without `humidorId`, the screen preselects a humidor. So do the next two. */
+export function getNewReadingRoute(humidorId?: string): Href {
+  return { pathname: "/readings/new", params: { humidorId } };
+}
+
+export function getSoakRoute(humidorId?: string): Href {
+  return { pathname: "/soak", params: { humidorId } };
+}
+
+export function getAddTaskRoute(humidorId?: string): Href {
+  return { pathname: "/tasks/new", params: { humidorId } };
+}
+
+export function getEditReadingRoute(readingId: string): Href {
+  return { pathname: "/readings/[readingId]", params: { readingId } };
+}
+
+export function getEditTaskRoute(taskId: string): Href {
+  return { pathname: "/tasks/[taskId]", params: { taskId } };
+}
+
+export function getAdviceEntryRoute(entryId: string): Href {
+  return { pathname: "/advice/[entryId]", params: { entryId } };
+}
