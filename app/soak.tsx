@@ -28,7 +28,7 @@ import { goBack } from "@/utils/navigation";
 function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOverview }) {
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
-  const { runAction, confirmSuccess, isPending } = useAction();
+  const { runAction, showSuccessFeedback, isPending } = useAction();
   const { query, records, loadMore } = usePagedHistory("soakSessions", humidor.id);
   const earlierSoaks = records.filter((soak) => soak.stoppedAt !== null);
   const [lastFullSoak, setLastFullSoak] = useState<SoakSession | null>(null);
@@ -37,16 +37,16 @@ function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOver
   async function startTimer() {
     await dispatch(startSoak(humidor.id));
     setLastFullSoak(null);
-    confirmSuccess();
+    showSuccessFeedback();
   }
 
   async function stopTimer() {
     const soak = await dispatch(stopSoak(humidor.id));
     if (soak && isFullSoak(soak)) {
       setLastFullSoak(soak);
-      confirmSuccess();
+      showSuccessFeedback();
     } else {
-      confirmSuccess("Stopped early. A soak under 10 minutes does not count as a refill.");
+      showSuccessFeedback("Stopped early. A soak under 10 minutes does not count as a refill.");
     }
   }
 
@@ -56,7 +56,9 @@ function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOver
       icon={openSoak ? "stop" : "play"}
       variant={finishedSoak ? "surface" : "filled"}
       disabled={isPending}
-      onPress={() => runAction(openSoak ? stopTimer : startTimer)}
+      onPress={() =>
+        openSoak ? runAction("stop the timer", stopTimer) : runAction("start the timer", startTimer)
+      }
     />
   );
   const finishedFooter = (

@@ -35,3 +35,9 @@ body {
 [role="img"] div {
   touch-action: pan-y !important;
 }
+
+/* A phone draws no focus ring around a text input. */
+input,
+textarea {
+  outline: none;
+}

@@ -6,7 +6,9 @@ import { expect, test } from "./support/test";
 
 const FAILING_IMPACTS = ["serious", "critical"];
 const MIN_TARGET_SIZE = 48;
-const CONTROL_SELECTOR = "a, button, input, textarea, [role=button], [role=radio], [role=switch]";
+// The platform draws a switch, and sets its touch target.
+const CONTROL_SELECTOR =
+  "a, button, input:not([role=switch]), textarea, [role=button], [role=radio]";
 
 async function listAxeViolations(page) {
   // The default mode opens a second page to merge the results of iframes, and the app has none.

@@ -1,37 +1,32 @@
 import { useRef, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { reportFailure, showToast, type ToastProps } from "@/utils/toast";
+import { useTapGuard } from "@/context/TapGuardContext";
+import { hideToast, reportFailure, showToast } from "@/utils/toast";
 
-/** A write can finish between the two taps of a double tap, so the lock outlasts it. */
-export const DOUBLE_TAP_INTERVAL_MS = 300;
-
-/** Runs one user action at a time, and shows a toast when it fails. */
+/** Runs a user's action, tracks whether it is pending, and reports its outcome. */
 export function useAction() {
   const { haptics } = useServices();
-  const isLockedRef = useRef(false);
+  const tapGuard = useTapGuard();
+  const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
-  function setLocked(isLocked: boolean) {
-    isLockedRef.current = isLocked;
-    setIsPending(isLocked);
+  /** `actionName` completes "Could not …". A call during a running action is ignored. */
+  async function runAction(actionName: string, action: () => Promise<unknown>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsPending(true);
+    hideToast("error");
+    await action().catch((error) => reportFailure(actionName, error));
+    tapGuard.restartInterval();
+    isRunningRef.current = false;
+    setIsPending(false);
   }
 
-  async function runAction(action: () => Promise<unknown>, errorMessage?: string): Promise<void> {
-    if (isLockedRef.current) return;
-    setLocked(true);
-    try {
-      await action();
-    } catch (error) {
-      reportFailure(error, errorMessage);
-    }
-    setTimeout(() => setLocked(false), DOUBLE_TAP_INTERVAL_MS);
-  }
-
-  function confirmSuccess(message?: string, toastProps?: ToastProps): void {
+  function showSuccessFeedback(message?: string, onUndo?: () => Promise<unknown>): void {
     haptics.playFeedback("confirmation");
-    if (message) showToast("success", message, toastProps);
+    if (message) showToast("success", message, onUndo);
   }
 
-  return { runAction, confirmSuccess, isPending };
+  return { runAction, showSuccessFeedback, isPending };
 }

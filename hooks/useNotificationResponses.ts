@@ -34,7 +34,10 @@ export function useNotificationResponses(): void {
     } else if (target.type === "task") {
       const task = selectTask(store.getState(), target.taskId);
       if (!task) return;
-      if (action === "done") completeWithUndo(task, target.cycleStartedAt).catch(reportFailure);
+      if (action === "done")
+        completeWithUndo(task, target.cycleStartedAt).catch((error) =>
+          reportFailure("mark the task as done", error),
+        );
       else openTaskWork(task);
     } else {
       const { type, humidorId } = target;

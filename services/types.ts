@@ -82,6 +82,7 @@ export interface LocalePreferences {
   uses24HourClock: boolean;
   isDayBeforeMonth: boolean;
   decimalSeparator: "." | ",";
+  digitGroupingSeparator: string;
 }
 
 export interface Clock {
@@ -89,13 +90,15 @@ export interface Clock {
 }
 
 export interface DateTimeInputProps {
-  mode: "datetime" | "time";
+  mode: "datetime" | "date" | "time";
   /** The accessible name. */
   label: string;
   /** The accessible value. */
   valueText: string;
   value: Date;
+  minimumDate?: Date;
   maximumDate?: Date;
+  /** Called once, when the choice is confirmed. */
   onChange: (value: Date) => void;
   /** The field's appearance. Pressing it opens the picker. */
   children: ReactNode;

@@ -5,6 +5,7 @@ const fixedColors = {
   wood: "#D9822B",
   water: "#3D9BF0",
   onDark: "#FFFFFF",
+  onLight: "#15283A",
   onDarkHighlight: "rgba(255, 255, 255, 0.14)",
   onDarkGrain: "rgba(255, 255, 255, 0.07)",
   onDarkShade: "rgba(0, 0, 0, 0.16)",

@@ -61,19 +61,38 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
     return `${day ?? `on ${formatDate(date, now)}`} at ${formatTime(date)}`;
   }
 
+  /** "Fri, Jan 15". */
+  function formatWeekdayDate(instant: Instant, now: Date): string {
+    return `${format(instant, "EEE")}, ${formatDate(instant, now)}`;
+  }
+
   /** "2 days overdue", "Today", "Tomorrow", "Fri, Jan 15". */
   function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
     const dayCount = countDaysBetween(today, dueDate);
     if (dayCount < 0) return `${formatCount(-dayCount, "day")} overdue`;
     if (dayCount === 0) return "Today";
     if (dayCount === 1) return "Tomorrow";
-    const date = parseISO(dueDate);
-    return `${format(date, "EEE")}, ${formatDate(date, parseISO(today))}`;
+    return formatWeekdayDate(parseISO(dueDate), parseISO(today));
+  }
+
+  /** "1,200", with the region's separator. */
+  function formatInteger(value: number): string {
+    return String(value).replace(/\B(?=(\d{3})+$)/g, locale.digitGroupingSeparator);
+  }
+
+  /** "1,200 readings". */
+  function formatLargeCount(count: number, noun: string): string {
+    return formatCount(count, noun).replace(String(count), formatInteger(count));
+  }
+
+  /** "68.4", with the region's separator. */
+  function formatDecimal(value: number, decimalCount?: number): string {
+    return formatNumber(value, decimalCount).replace(".", locale.decimalSeparator);
   }
 
   /** "20.5", in the chosen unit. */
   function formatTemperatureValue(tempC: number): string {
-    return formatNumber(convertFromCelsius(tempC, unit), 1);
+    return formatDecimal(convertFromCelsius(tempC, unit), 1);
   }
 
   /** "20.5 °C", or null without a temperature. */
@@ -83,7 +102,7 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
 
   /** "4 °C", "3.6 °F". */
   function formatTemperatureRise(riseC: number): string {
-    return `${roundToDecimals(convertCelsiusDifference(riseC, unit), 1)} °${unit}`;
+    return `${formatDecimal(roundToDecimals(convertCelsiusDifference(riseC, unit), 1))} °${unit}`;
   }
 
   return {
@@ -94,7 +113,11 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
     formatDateTime,
     formatAge,
     formatUpcomingTime,
+    formatWeekdayDate,
     formatDueDate,
+    formatInteger,
+    formatLargeCount,
+    formatDecimal,
     formatTemperatureValue,
     formatTemperature,
     formatTemperatureRise,

@@ -1,10 +1,9 @@
 import { formatNumber } from "@/domain/numbers";
 import type { TargetRange } from "@/domain/records";
 
-/** "1 reading", "1,200 readings". `noun` must have a regular plural. */
+/** "1 day", "14 days". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ",");
-  return `${digits} ${noun}${count === 1 ? "" : "s"}`;
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 /** "+5", "−5", "±0". */

@@ -1,32 +1,39 @@
-import { AccessibilityInfo, Keyboard } from "react-native";
-import Toast from "react-native-toast-message";
+import { AccessibilityInfo } from "react-native";
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
+export interface ToastMessage {
+  type: "success" | "warning" | "error";
+  text: string;
+  onUndo?: () => Promise<unknown>;
+}
 
-export interface ToastProps {
-  action?: { label: string; onPress: () => void };
+/** Each slot holds one toast, so that an error never displaces an Undo. */
+export type ToastSlots = Record<"error" | "result", ToastMessage | null>;
+
+type ToastListener = (changes: Partial<ToastSlots>) => void;
+
+const listeners = new Set<ToastListener>();
+
+export function addToastListener(listener: ToastListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
 
 export function showToast(
-  type: "success" | "warning" | "error",
-  message: string,
-  props: ToastProps = {},
+  type: ToastMessage["type"],
+  text: string,
+  onUndo?: () => Promise<unknown>,
 ): void {
-  Toast.show({
-    type,
-    text1: message,
-    props,
-    position: Keyboard.isVisible() ? "top" : "bottom",
-    visibilityTime: type === "success" && !props.action ? SHORT_DURATION_MS : LONG_DURATION_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
+  const slot = type === "error" ? "error" : "result";
+  listeners.forEach((listener) => listener({ [slot]: { type, text, onUndo } }));
+  AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function reportFailure(
-  error: unknown,
-  message = "Could not save. Nothing was changed. Please try again.",
-): void {
-  console.warn("Action failed", error);
-  showToast("error", message);
+export function hideToast(slot: keyof ToastSlots): void {
+  listeners.forEach((listener) => listener({ [slot]: null }));
+}
+
+/** `actionName` completes "Could not …", as in "delete the humidor". */
+export function reportFailure(actionName: string, error: unknown): void {
+  console.warn(`Action failed: actionName=${actionName}`, error);
+  showToast("error", `Could not ${actionName}. Nothing was changed. Please try again.`);
 }

@@ -5,15 +5,15 @@ import { Disclaimer } from "@/components/advice/Disclaimer";
 import { SearchField } from "@/components/advice/SearchField";
 import { SearchResults } from "@/components/advice/SearchResults";
 import { MainHeader } from "@/components/shell/MainHeader";
-import { Screen } from "@/components/ui/Screen";
+import { KeyboardScreen } from "@/components/ui/Screen";
 
 export default function AdviceRoute() {
   const [query, setQuery] = useState("");
   return (
-    <Screen header={<MainHeader />}>
+    <KeyboardScreen header={<MainHeader />}>
       <SearchField query={query} onChange={setQuery} />
       {query.trim() === "" ? <AdviceIndex /> : <SearchResults query={query} />}
       <Disclaimer />
-    </Screen>
+    </KeyboardScreen>
   );
 }

@@ -1,58 +1,60 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { DeleteReadingSheet } from "@/components/readings/DeleteReadingSheet";
 import { HumidityEntry } from "@/components/readings/HumidityEntry";
 import { ReadingConditions } from "@/components/readings/ReadingConditions";
+import { useDeleteReading } from "@/components/readings/useDeleteReading";
 import { useReadingForm } from "@/components/readings/useReadingForm";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
 import { DeleteButton } from "@/components/ui/DeleteButton";
 import { QueryStatus } from "@/components/ui/QueryStatus";
 import { RecordGate } from "@/components/ui/RecordGate";
-import { Screen } from "@/components/ui/Screen";
+import { KeyboardScreen, Screen } from "@/components/ui/Screen";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
-import type { ReadingInput } from "@/domain/forms/readingForm";
+import { useFormatters } from "@/context/FormattersContext";
 import type { Humidor, Reading } from "@/domain/records";
-import { useAction } from "@/hooks/useAction";
 import { useQuery } from "@/hooks/useQuery";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectOverview } from "@/store/humidors/selectors";
 import { loadReading, updateReading } from "@/store/readings/thunks";
 import { goBack } from "@/utils/navigation";
+import { showToast } from "@/utils/toast";
 
 function EditReadingScreen({ reading, humidor }: { reading: Reading; humidor: Humidor }) {
   const dispatch = useAppDispatch();
-  const { runAction, confirmSuccess, isPending } = useAction();
-  const { control, handleSubmit, getFieldState, isSaved, markSaved } = useReadingForm(reading);
-
-  async function saveReading({ rawRh, tempC, takenAt }: ReadingInput) {
-    await dispatch(
-      updateReading(reading, {
-        rawRh,
-        // The field shows a rounded value, which must not replace the stored one.
-        tempC: getFieldState("tempC").isDirty ? tempC : reading.tempC,
-        takenAt: takenAt?.toISOString() ?? reading.takenAt,
-      }),
-    );
-    confirmSuccess("Reading updated");
-    markSaved();
-    goBack();
-  }
-  const submitForm = handleSubmit((input) => runAction(() => saveReading(input)));
+  const confirmDeletion = useDeleteReading();
+  const { formatTemperatureValue } = useFormatters();
+  const { control, submitForm, getFieldState, isSaved } = useReadingForm({
+    defaultValues: {
+      rawRh: String(reading.rawRh),
+      tempC: reading.tempC === null ? "" : formatTemperatureValue(reading.tempC),
+      takenAt: new Date(reading.takenAt),
+    },
+    saveInput: ({ rawRh, tempC, takenAt }): Promise<void> =>
+      dispatch(
+        updateReading(reading, {
+          rawRh,
+          // The field shows a rounded value, which must not replace the stored one.
+          tempC: getFieldState("tempC").isDirty ? tempC : reading.tempC,
+          takenAt: takenAt?.toISOString() ?? reading.takenAt,
+        }),
+      ),
+    onSaved() {
+      showToast("success", "Reading updated");
+      goBack();
+    },
+  });
 
   return (
-    <Screen
+    <KeyboardScreen
       header={<BackHeader title="Edit reading" subtitle={humidor.name} />}
-      footer={<Button label="Save" disabled={isPending} onPress={submitForm} />}
+      footer={<Button label="Save" onPress={submitForm} />}
     >
       <HumidityEntry control={control} offset={reading.offsetApplied} range={humidor} />
       <ReadingConditions control={control} />
-      <DeleteButton
-        label="Delete reading"
-        renderConfirmation={(onClose) => <DeleteReadingSheet reading={reading} onClose={onClose} />}
-      />
+      <DeleteButton label="Delete reading" onPress={() => confirmDeletion(reading)} />
       <UnsavedChangesGuard control={control} isSaved={isSaved} />
-    </Screen>
+    </KeyboardScreen>
   );
 }
 

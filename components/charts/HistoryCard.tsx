@@ -97,11 +97,7 @@ export function HistoryCard({ humidor, history, now }: HistoryCardProps) {
           <AppText aria-hidden variant="small" color="textMuted" style={layout.fill}>
             Show temperature (°{temperatureUnit})
           </AppText>
-          <Toggle
-            label="Show temperature"
-            isOn={isTemperatureOn}
-            onPress={() => setIsTemperatureOn(!isTemperatureOn)}
-          />
+          <Toggle label="Show temperature" isOn={isTemperatureOn} onChange={setIsTemperatureOn} />
         </View>
       )}
     </Card>

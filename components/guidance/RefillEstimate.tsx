@@ -18,13 +18,13 @@ export function RefillEstimate({
   refillDays: number;
 }) {
   const dispatch = useAppDispatch();
-  const { runAction, confirmSuccess } = useAction();
+  const { runAction, showSuccessFeedback } = useAction();
   const task = useAppSelector((state) => selectBuiltInTask(state, humidorId, "humidifier"));
   const suggestedDays = suggestRefillInterval(refillDays, task.intervalDays);
 
   async function applyInterval(intervalDays: number) {
     await dispatch(updateTask(task, { intervalDays, enabled: true }));
-    confirmSuccess(`The refill reminder now comes every ${formatInterval(intervalDays)}.`);
+    showSuccessFeedback(`The refill reminder now comes every ${formatInterval(intervalDays)}.`);
   }
 
   return (
@@ -44,7 +44,7 @@ export function RefillEstimate({
           icon="alarm"
           variant="tonal"
           shape="pill"
-          onPress={() => runAction(() => applyInterval(suggestedDays))}
+          onPress={() => runAction("change the reminder", () => applyInterval(suggestedDays))}
           style={styles.button}
         />
       )}

@@ -77,7 +77,11 @@ export function SetupChecklist({ overview }: { overview: HumidorOverview }) {
           accessibilityHint="Hides the setup checklist"
           variant="text"
           shape="pill"
-          onPress={() => dispatch(dismissSetup(humidorId)).catch(reportFailure)}
+          onPress={() =>
+            dispatch(dismissSetup(humidorId)).catch((error) =>
+              reportFailure("hide the checklist", error),
+            )
+          }
         />
       </View>
       {items.map(({ name, isDone }) => {

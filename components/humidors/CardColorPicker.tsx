@@ -32,6 +32,7 @@ export function CardColorPicker({ value, onChange }: CardColorPickerProps) {
           <Touchable
             key={color}
             role="radio"
+            isRepeatable
             aria-checked={isSelected}
             label={COLOR_LABELS[color]}
             onPress={() => onChange(color)}

@@ -43,7 +43,7 @@ export const HumidorCard = memo(function HumidorCard({ overview }: { overview: H
             <AppText variant="title" color="onDark" style={styles.name}>
               {humidor.name}
             </AppText>
-            {latest && <StatusBadge {...latest.status} />}
+            {latest && <StatusBadge {...latest.status} isOnWood />}
           </View>
           <View style={layout.spreadRow}>
             <LatestReading summary={latest} />

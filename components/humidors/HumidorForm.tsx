@@ -5,18 +5,17 @@ import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { DeleteButton } from "@/components/ui/DeleteButton";
 import { FieldRow } from "@/components/ui/FieldRow";
-import { Screen } from "@/components/ui/Screen";
+import { KeyboardScreen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { NumberField, TextField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
-import { humidorFormSchema, type HumidorInput } from "@/domain/forms/humidorForm";
+import { humidorFormSchema } from "@/domain/forms/humidorForm";
 import { CARD_COLORS, type Humidor, type HumidorOverview } from "@/domain/records";
-import { useAction } from "@/hooks/useAction";
+import { useConfirm } from "@/hooks/useConfirm";
+import { useSaveForm } from "@/hooks/useSaveForm";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { selectHumidors } from "@/store/humidors/selectors";
 import { addHumidor, deleteHumidor, updateHumidor } from "@/store/humidors/thunks";
 import { goBack } from "@/utils/navigation";
@@ -32,20 +31,19 @@ const HYGROMETER_OPTIONS = [
 
 function DeleteHumidorButton({ humidor }: { humidor: Humidor }) {
   const dispatch = useAppDispatch();
-  return (
-    <DeleteButton
-      label="Delete humidor"
-      renderConfirmation={(onClose) => (
-        <ConfirmSheet
-          title={`Delete “${humidor.name}”?`}
-          body="Its readings, calibrations, seasoning, soaks, reminders and care history go with it. This cannot be undone."
-          successMessage="Humidor deleted"
-          onConfirm={() => dispatch(deleteHumidor(humidor.id))}
-          onClose={onClose}
-        />
-      )}
-    />
-  );
+  const requestConfirmation = useConfirm();
+
+  function confirmDeletion() {
+    requestConfirmation({
+      title: `Delete “${humidor.name}”?`,
+      body: "Its readings, calibrations, seasoning, soaks, reminders and care history go with it. This cannot be undone.",
+      actionName: "delete the humidor",
+      successMessage: "Humidor deleted",
+      onConfirm: () => dispatch(deleteHumidor(humidor.id)),
+    });
+  }
+
+  return <DeleteButton label="Delete humidor" onPress={confirmDeletion} />;
 }
 
 /** Edits the humidor of `overview`, or adds one without it. */
@@ -53,37 +51,33 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
   const humidor = overview?.humidor;
   const dispatch = useAppDispatch();
   const humidorCount = useAppSelector(selectHumidors).length;
-  const { runAction, confirmSuccess, isPending } = useAction();
+
   const { targetMin, targetMax } = humidor ?? DEFAULT_RANGE;
-  const { control, handleSubmit, isSaved, markSaved } = useValidatedForm(humidorFormSchema, {
-    name: humidor?.name ?? "",
-    targetMin: String(targetMin),
-    targetMax: String(targetMax),
-    hygrometerType: humidor?.hygrometerType ?? "analog",
-    cardColor: humidor?.cardColor ?? CARD_COLORS[humidorCount % CARD_COLORS.length],
-    note: humidor?.note ?? "",
+  const { control, submitForm, isSaved } = useSaveForm({
+    schema: humidorFormSchema,
+    defaultValues: {
+      name: humidor?.name ?? "",
+      targetMin: String(targetMin),
+      targetMax: String(targetMax),
+      hygrometerType: humidor?.hygrometerType ?? "analog",
+      cardColor: humidor?.cardColor ?? CARD_COLORS[humidorCount % CARD_COLORS.length],
+      note: humidor?.note ?? "",
+    },
+    actionName: "save the humidor",
+    async saveInput(input) {
+      if (!humidor) return dispatch(addHumidor(input));
+      await dispatch(updateHumidor(humidor.id, input));
+      return humidor.id;
+    },
+    onSaved: (humidorId) => (humidor ? goBack() : router.replace(getHumidorRoute(humidorId))),
   });
 
-  async function saveHumidor(input: HumidorInput) {
-    if (humidor) {
-      await dispatch(updateHumidor(humidor.id, input));
-      markSaved();
-      goBack();
-    } else {
-      const humidorId = await dispatch(addHumidor(input));
-      markSaved();
-      router.replace(getHumidorRoute(humidorId));
-    }
-    confirmSuccess();
-  }
-  const submitForm = handleSubmit((input) => runAction(() => saveHumidor(input)));
-
   return (
-    <Screen
+    <KeyboardScreen
       header={
         <BackHeader title={humidor ? "Edit humidor" : "Add humidor"} subtitle={humidor?.name} />
       }
-      footer={<Button label="Save" disabled={isPending} onPress={submitForm} />}
+      footer={<Button label="Save" onPress={submitForm} />}
     >
       <Card>
         <TextField
@@ -140,6 +134,6 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
       </Card>
       {humidor && <DeleteHumidorButton humidor={humidor} />}
       <UnsavedChangesGuard control={control} isSaved={isSaved} />
-    </Screen>
+    </KeyboardScreen>
   );
 }

@@ -31,7 +31,7 @@ export function HumidorHero({ overview }: { overview: HumidorOverview }) {
         <LatestReading summary={latest} />
         {latest && (
           <View style={isNarrow ? [layout.spreadRow, styles.statusRow] : styles.statusColumn}>
-            <StatusBadge {...latest.status} />
+            <StatusBadge {...latest.status} isOnWood />
             <AppText variant="caption" color="onDark">
               {latest.age}
             </AppText>

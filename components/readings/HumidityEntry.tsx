@@ -26,6 +26,7 @@ interface HumidityEntryProps {
   control: ReadingControl;
   offset: number;
   range: TargetRange;
+  isNew?: boolean;
 }
 
 function CorrectionPreview({
@@ -56,7 +57,7 @@ function CorrectionPreview({
 }
 
 /** The humidity field with its live preview. Typing renders only this card. */
-export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
+export function HumidityEntry({ control, offset, range, isNew }: HumidityEntryProps) {
   const colors = useColors();
   const {
     field: { value, onChange, onBlur, ref: registerInput },
@@ -77,6 +78,8 @@ export function HumidityEntry({ control, offset, range }: HumidityEntryProps) {
           keyboardType="decimal-pad"
           // On iOS, "done" adds a bar to the keypad that would cover the temperature field.
           returnKeyType="default"
+          // Unlike a `focus()` call, this waits until Android has attached the screen.
+          autoFocus={isNew}
           selectTextOnFocus
           value={value}
           onChangeText={onChange}

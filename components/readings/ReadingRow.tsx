@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -18,7 +18,7 @@ import { TONES } from "@/styles/palettes";
 import { joinDetails } from "@/utils/plainText";
 import { getEditReadingRoute } from "@/utils/routes";
 
-import { DeleteReadingSheet } from "./DeleteReadingSheet";
+import { useDeleteReading } from "./useDeleteReading";
 
 const SHORT_LABELS = { below: "Low", inRange: "In range", above: "High" };
 
@@ -30,7 +30,7 @@ interface ReadingRowProps {
 
 export const ReadingRow = memo(function ReadingRow({ reading, range, now }: ReadingRowProps) {
   const { formatDateTime, formatTemperature } = useFormatters();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmDeletion = useDeleteReading();
   const isNarrow = useIsNarrow();
   const rangeStatus = getRangeStatus(reading.correctedRh, range);
   const status = RANGE_STATUSES[rangeStatus];
@@ -44,7 +44,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
   const editReading = () => router.navigate(getEditReadingRoute(reading.id));
 
   return (
-    <StripedCard stripeColor={color} onEdit={editReading} onDelete={() => setIsConfirming(true)}>
+    <StripedCard stripeColor={color} onEdit={editReading} onDelete={() => confirmDeletion(reading)}>
       <Touchable
         label={joinDetails("Edit reading", `${reading.correctedRh}%`, status.label, time)}
         accessibilityHint={details}
@@ -66,9 +66,6 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
         </View>
         {!isNarrow && <Icon name="pencil" size={18} color="primary" />}
       </Touchable>
-      {isConfirming && (
-        <DeleteReadingSheet reading={reading} onClose={() => setIsConfirming(false)} />
-      )}
     </StripedCard>
   );
 });

@@ -1,27 +1,20 @@
-import { useEffect } from "react";
-
 import { useFormatters } from "@/context/FormattersContext";
 import { useServices } from "@/context/ServicesContext";
-import { createReadingFormSchema } from "@/domain/forms/readingForm";
-import type { Reading } from "@/domain/records";
-import { useValidatedForm } from "@/hooks/useValidatedForm";
+import {
+  createReadingFormSchema,
+  type ReadingFields,
+  type ReadingInput,
+} from "@/domain/forms/readingForm";
+import { useSaveForm } from "@/hooks/useSaveForm";
 
-/** The form state for editing `reading`, or for a new reading without it. */
-export function useReadingForm(reading?: Reading) {
+interface ReadingFormOptions<Result> {
+  defaultValues: ReadingFields;
+  saveInput: (input: ReadingInput) => Promise<Result>;
+  onSaved: (result: Result) => void;
+}
+
+export function useReadingForm<Result>(options: ReadingFormOptions<Result>) {
   const { clock } = useServices();
-  const { temperatureUnit, formatTemperatureValue } = useFormatters();
-  const schema = createReadingFormSchema(temperatureUnit, () => clock.getNow());
-  const form = useValidatedForm(schema, {
-    rawRh: reading ? String(reading.rawRh) : "",
-    tempC: reading && reading.tempC !== null ? formatTemperatureValue(reading.tempC) : "",
-    takenAt: reading ? new Date(reading.takenAt) : null,
-  });
-
-  // On iOS, `autoFocus` ignores `selectTextOnFocus`.
-  const { setFocus } = form;
-  useEffect(() => {
-    setFocus("rawRh");
-  }, [setFocus]);
-
-  return form;
+  const schema = createReadingFormSchema(useFormatters().temperatureUnit, () => clock.getNow());
+  return useSaveForm({ ...options, schema, actionName: "save the reading" });
 }

@@ -1,9 +1,7 @@
-import { useState } from "react";
-
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useAction } from "@/hooks/useAction";
+import { useConfirm } from "@/hooks/useConfirm";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteAllData, exportAllData, exportReadingsCsv } from "@/store/data/thunks";
 import { goHome } from "@/utils/navigation";
@@ -19,13 +17,11 @@ export function DataCard() {
   const storedContents = useStoredContents();
   const { runAction, isPending } = useAction();
   const { progress, trackProgress } = useProgress();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const requestConfirmation = useConfirm();
 
   function runExport(createExport: typeof exportAllData) {
-    return runAction(
-      () =>
-        trackProgress("Exporting your data…", (onProgress) => dispatch(createExport(onProgress))),
-      "Could not export your data. Please try again.",
+    return runAction("export your data", () =>
+      trackProgress("Exporting your data…", (onProgress) => dispatch(createExport(onProgress))),
     );
   }
 
@@ -40,6 +36,18 @@ export function DataCard() {
         "Your data is deleted, but traces of it could not be cleared. Delete all data again.",
       );
     }
+  }
+
+  function confirmDeletion() {
+    requestConfirmation({
+      title: "Delete all data?",
+      body: "Every humidor, reading, reminder and setting is removed from this phone. This cannot be undone, so export first if you may want them back.",
+      confirmLabel: "Delete everything",
+      requiresHold: true,
+      progressLabel: "Deleting your data…",
+      actionName: "delete your data",
+      onConfirm: deleteData,
+    });
   }
 
   return (
@@ -68,19 +76,10 @@ export function DataCard() {
           tone="danger"
           title="Delete all data"
           titleColor="danger"
-          onPress={() => setIsConfirmingDelete(true)}
+          onPress={confirmDeletion}
         />
       </RowGroup>
       {progress && <ProgressSheet {...progress} />}
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          title="Delete all data?"
-          body="Every humidor, reading, reminder and setting is removed from this phone. This cannot be undone, so export first if you may want them back."
-          confirmLabel="Delete everything"
-          onConfirm={deleteData}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </>
   );
 }

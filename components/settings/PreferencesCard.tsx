@@ -41,7 +41,7 @@ export function PreferencesCard() {
   const unit = useAppSelector(selectTemperatureUnit);
   const mode = useAppSelector(selectThemeMode);
   const saveSettings = (changes: Partial<Settings>) =>
-    dispatch(updateSettings(changes)).catch(reportFailure);
+    dispatch(updateSettings(changes)).catch((error) => reportFailure("change the setting", error));
 
   return (
     <Card>

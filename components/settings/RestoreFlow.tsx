@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { useFormatters } from "@/context/FormattersContext";
 import { type ExportFile, InvalidExportError } from "@/domain/exports/exportFile";
 import { useAction } from "@/hooks/useAction";
 import { useAppDispatch } from "@/hooks/useStore";
@@ -20,6 +21,7 @@ interface RestoreFlowProps {
 /** Picks and validates an export, asks, then replaces all data with it. */
 export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
   const dispatch = useAppDispatch();
+  const formatters = useFormatters();
   const picking = useAction();
   const restoring = useAction();
   const { progress, trackProgress } = useProgress();
@@ -40,8 +42,8 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
     await trackProgress("Restoring your data…", (onProgress) =>
       dispatch(restoreData(data, onProgress)),
     );
-    restoring.confirmSuccess(
-      `Restored ${describeContents(data.humidors.length, data.readings.length)}`,
+    restoring.showSuccessFeedback(
+      `Restored ${describeContents(formatters, data.humidors.length, data.readings.length)}`,
     );
   }
 
@@ -49,16 +51,13 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
     <>
       {renderTrigger({
         disabled: picking.isPending,
-        onPress: () =>
-          picking.runAction(pickFile, "Could not read that file. Nothing was changed."),
+        onPress: () => picking.runAction("read that file", pickFile),
       })}
       {progress && <ProgressSheet {...progress} />}
       {file && (
         <RestoreSheet
           file={file}
-          onConfirm={() =>
-            restoring.runAction(() => restoreFile(file), "Could not restore. Nothing was changed.")
-          }
+          onConfirm={() => restoring.runAction("restore your data", () => restoreFile(file))}
           onClose={() => setFile(null)}
         />
       )}

@@ -14,8 +14,8 @@ interface RestoreSheetProps {
 }
 
 export function RestoreSheet({ file, onConfirm, onClose }: RestoreSheetProps) {
-  const { formatDate } = useFormatters();
-  const exportDate = formatDate(file.exportedAt, useCurrentTime());
+  const formatters = useFormatters();
+  const exportDate = formatters.formatDate(file.exportedAt, useCurrentTime());
   const storedContents = useStoredContents();
   const names = file.humidors.map((humidor) => humidor.name).join(", ");
   return (
@@ -23,7 +23,7 @@ export function RestoreSheet({ file, onConfirm, onClose }: RestoreSheetProps) {
       <Notice
         tone="primary"
         icon="document"
-        title={describeContents(file.humidors.length, file.readings.length)}
+        title={describeContents(formatters, file.humidors.length, file.readings.length)}
         body={names ? `Exported on ${exportDate}: ${names}.` : `Exported on ${exportDate}.`}
       />
       {storedContents && (

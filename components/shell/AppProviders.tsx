@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Portal } from "react-native-paper";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
-import { OverlayHost } from "@/components/ui/OverlayHost";
+import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
+import { TapGuardProvider } from "@/components/ui/TapGuardProvider";
 import { ServicesContext } from "@/context/ServicesContext";
 import type { Services } from "@/services/types";
 import { createStore } from "@/store/createStore";
@@ -12,31 +13,27 @@ import { createStore } from "@/store/createStore";
 import { FormattersProvider } from "./FormattersProvider";
 import { StartupGate } from "./StartupGate";
 import { ThemeProvider } from "./ThemeProvider";
-import { ToastHost } from "./ToastHost";
-import { TouchBlockProvider } from "./TouchBlockProvider";
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [store] = useState(() => createStore(services));
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <StoreProvider store={store}>
-            <FormattersProvider>
-              <ThemeProvider>
-                {/* Sheets render in this host, and so below the toasts. */}
-                <Portal.Host>
-                  <OverlayHost>
-                    <TouchBlockProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreProvider store={store}>
+              <FormattersProvider>
+                <ThemeProvider>
+                  <TapGuardProvider>
+                    <ConfirmProvider>
                       <StartupGate>{children}</StartupGate>
-                    </TouchBlockProvider>
-                  </OverlayHost>
-                </Portal.Host>
-                <ToastHost />
-              </ThemeProvider>
-            </FormattersProvider>
-          </StoreProvider>
-        </ServicesContext>
+                    </ConfirmProvider>
+                  </TapGuardProvider>
+                </ThemeProvider>
+              </FormattersProvider>
+            </StoreProvider>
+          </ServicesContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,18 +1,12 @@
-import { Ionicons } from "@react-native-vector-icons/ionicons";
 import { StatusBar } from "expo-status-bar";
-import { type ComponentProps, type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { useServices } from "@/context/ServicesContext";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectThemeMode } from "@/store/settings/slice";
-import type { IconName } from "@/styles/icons";
 import { darkTheme, lightTheme } from "@/styles/theme";
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
-  icon: ({ name, size, color }) => <Ionicons name={name as IconName} size={size} color={color} />,
-};
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { display } = useServices();
@@ -25,7 +19,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   }, [display, mode, theme]);
 
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+    <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? "light" : "dark"} />
       {children}
     </PaperProvider>

@@ -1,4 +1,4 @@
-import { Notice } from "@/components/ui/Notice";
+import { Banner } from "@/components/ui/Banner";
 import { useServices } from "@/context/ServicesContext";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsPermissionRefused } from "@/store/notifications/selectors";
@@ -10,13 +10,14 @@ export function ExactAlarmNotice() {
   const isPermissionRefused = useAppSelector(selectIsPermissionRefused);
   if (!openExactAlarmSettings || isPermissionRefused) return null;
   return (
-    <Notice
+    <Banner
       tone="neutral"
       icon="alarm"
       title="For alerts right on time"
-      body="Android may delay them unless you have allowed Humidor Care under"
-      linkLabel="Alarms & reminders"
-      onPress={() => openSettingsPage(openExactAlarmSettings)}
+      body="Android may delay them unless you have allowed Humidor Care to set alarms."
+      actions={[
+        { label: "Alarms & reminders", onPress: () => openSettingsPage(openExactAlarmSettings) },
+      ]}
     />
   );
 }

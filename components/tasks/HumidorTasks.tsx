@@ -15,12 +15,12 @@ import { TaskCard } from "./TaskCard";
 export function HumidorTasks({ humidor }: { humidor: Humidor }) {
   const dispatch = useAppDispatch();
   const today = useToday();
-  const { runAction, confirmSuccess } = useAction();
+  const { runAction, showSuccessFeedback } = useAction();
   const tasks = useAppSelector(selectTasks).filter((task) => task.humidorId === humidor.id);
 
   async function enableAll() {
     await dispatch(enableAllTasks(humidor.id));
-    confirmSuccess();
+    showSuccessFeedback();
   }
 
   const enableAllButton = tasks.some((task) => !task.enabled) && (
@@ -30,7 +30,7 @@ export function HumidorTasks({ humidor }: { humidor: Humidor }) {
       icon="notifications"
       variant="surface"
       shape="pill"
-      onPress={() => runAction(enableAll)}
+      onPress={() => runAction("turn on the reminders", enableAll)}
     />
   );
 

@@ -1,4 +1,4 @@
-import { Notice } from "@/components/ui/Notice";
+import { Banner } from "@/components/ui/Banner";
 import { useServices } from "@/context/ServicesContext";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsPermissionRefused } from "@/store/notifications/selectors";
@@ -10,13 +10,14 @@ export function PermissionNotice({ body }: { body: string }) {
   const isPermissionRefused = useAppSelector(selectIsPermissionRefused);
   if (!isPermissionRefused) return null;
   return (
-    <Notice
+    <Banner
       tone="warning"
       icon="notifications-off"
       title="Notifications are off"
       body={body}
-      linkLabel="Open settings"
-      onPress={() => openSettingsPage(systemSettings.openAppSettings)}
+      actions={[
+        { label: "Open settings", onPress: () => openSettingsPage(systemSettings.openAppSettings) },
+      ]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
-import { memo, useState } from "react";
+import { memo } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
@@ -19,8 +19,8 @@ import { type Formatters, parseTimeOfDay } from "@/utils/localeFormatters";
 import { formatCount, formatInterval, joinDetails } from "@/utils/plainText";
 import { getEditTaskRoute } from "@/utils/routes";
 
-import { DeleteTaskSheet } from "./DeleteTaskSheet";
 import { DoneButton } from "./DoneButton";
+import { useDeleteTask } from "./useDeleteTask";
 
 function describeShift(task: ReminderTask, { formatDay }: Formatters): string | null {
   const shiftDays = getShiftDays(task);
@@ -38,9 +38,9 @@ export const TaskCard = memo(function TaskCard({
 }) {
   const dispatch = useAppDispatch();
   const formatters = useFormatters();
-  const { runAction, isPending } = useAction();
+  const { runAction } = useAction();
   const completion = useCompleteTask();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmDeletion = useDeleteTask();
 
   const isOverdue = isTaskOverdue(task, today);
   const tone = isOverdue ? "danger" : "primary";
@@ -55,7 +55,7 @@ export const TaskCard = memo(function TaskCard({
     <StripedCard
       stripeColor={task.enabled ? tone : "outline"}
       onEdit={editTask}
-      onDelete={task.kind === "custom" ? () => setIsConfirming(true) : undefined}
+      onDelete={task.kind === "custom" ? () => confirmDeletion(task) : undefined}
     >
       <ListRow
         icon={TASK_ICONS[task.kind]}
@@ -69,8 +69,7 @@ export const TaskCard = memo(function TaskCard({
             <Toggle
               label={task.title}
               isOn={task.enabled}
-              disabled={isPending}
-              onPress={() => runAction(toggleTask)}
+              onChange={() => runAction("change the reminder", toggleTask)}
             />
             {task.enabled && <DoneButton task={task} completion={completion} size="small" />}
           </>
@@ -83,7 +82,6 @@ export const TaskCard = memo(function TaskCard({
           {shift && ` · ${shift}`}
         </AppText>
       </ListRow>
-      {isConfirming && <DeleteTaskSheet task={task} onClose={() => setIsConfirming(false)} />}
     </StripedCard>
   );
 });

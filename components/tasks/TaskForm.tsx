@@ -9,24 +9,24 @@ import { DeleteButton } from "@/components/ui/DeleteButton";
 import { HumidorChips } from "@/components/ui/HumidorChips";
 import { ListRow } from "@/components/ui/ListRow";
 import { PickerField } from "@/components/ui/PickerField";
-import { Screen } from "@/components/ui/Screen";
+import { KeyboardScreen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { NumberField, TextField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
-import { taskFormSchema, type TaskInput } from "@/domain/forms/taskForm";
+import { taskFormSchema } from "@/domain/forms/taskForm";
 import type { HumidorOverview, ReminderTask } from "@/domain/records";
 import { DEFAULT_TIME_OF_DAY } from "@/domain/reminders/tasks";
-import { useAction } from "@/hooks/useAction";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useSaveForm } from "@/hooks/useSaveForm";
 import { useAppDispatch } from "@/hooks/useStore";
-import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { addTask, updateTask } from "@/store/tasks/thunks";
 import { parseTimeOfDay } from "@/utils/localeFormatters";
 import { goBack } from "@/utils/navigation";
+import { showToast } from "@/utils/toast";
 
-import { DeleteTaskSheet } from "./DeleteTaskSheet";
+import { useDeleteTask } from "./useDeleteTask";
 
 const DEFAULT_INTERVAL_DAYS = 30;
 const INTERVAL_PRESETS = [7, 14, 30, 90].map((days) => ({
@@ -57,29 +57,31 @@ interface TaskFormProps {
 export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
   const dispatch = useAppDispatch();
   const { formatTime } = useFormatters();
-  const { runAction, confirmSuccess, isPending } = useAction();
-  const { control, handleSubmit, setValue, isSaved, markSaved } = useValidatedForm(taskFormSchema, {
-    humidorId: humidor.id,
-    title: task?.title ?? "",
-    intervalDays: String(task?.intervalDays ?? DEFAULT_INTERVAL_DAYS),
-    timeOfDay: task?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
+  const confirmDeletion = useDeleteTask();
+  const { control, submitForm, setValue, isSaved } = useSaveForm({
+    schema: taskFormSchema,
+    defaultValues: {
+      humidorId: humidor.id,
+      title: task?.title ?? "",
+      intervalDays: String(task?.intervalDays ?? DEFAULT_INTERVAL_DAYS),
+      timeOfDay: task?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
+    },
+    actionName: "save the task",
+    saveInput: ({ humidorId, ...changes }) =>
+      dispatch(task ? updateTask(task, changes) : addTask({ humidorId, ...changes })),
+    onSaved() {
+      showToast("success", task ? "Task updated" : "Task added");
+      goBack();
+    },
   });
   const intervalText = useWatch({ control, name: "intervalDays" });
 
-  async function saveTask({ humidorId, ...changes }: TaskInput) {
-    await dispatch(task ? updateTask(task, changes) : addTask({ humidorId, ...changes }));
-    confirmSuccess(task ? "Task updated" : "Task added");
-    markSaved();
-    goBack();
-  }
-  const submitForm = handleSubmit((input) => runAction(() => saveTask(input)));
-
   return (
-    <Screen
+    <KeyboardScreen
       header={
         <BackHeader title={task ? "Edit task" : "Add task"} subtitle={task && humidor.name} />
       }
-      footer={<Button label="Save" disabled={isPending} onPress={submitForm} />}
+      footer={<Button label="Save" onPress={submitForm} />}
     >
       {!task && (
         <Controller
@@ -136,12 +138,9 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
         </AppText>
       </Card>
       {task?.kind === "custom" && (
-        <DeleteButton
-          label="Delete task"
-          renderConfirmation={(onClose) => <DeleteTaskSheet task={task} onClose={onClose} />}
-        />
+        <DeleteButton label="Delete task" onPress={() => confirmDeletion(task)} />
       )}
       <UnsavedChangesGuard control={control} isSaved={isSaved} />
-    </Screen>
+    </KeyboardScreen>
   );
 }

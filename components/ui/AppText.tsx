@@ -1,8 +1,10 @@
+import { Children, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
 import type { ColorName } from "@/styles/palettes";
 import { getMaxFontScale, type TextVariant, textVariants } from "@/styles/typography";
+import { isolateRightToLeftRuns } from "@/utils/textDirection";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -10,11 +12,16 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+function isolateChild(child: ReactNode): ReactNode {
+  return typeof child === "string" ? isolateRightToLeftRuns(child) : child;
+}
+
 export function AppText({
   variant = "body",
   color = "text",
   isCentered,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const colors = useColors();
@@ -28,7 +35,9 @@ export function AppText({
         style,
       ]}
       {...props}
-    />
+    >
+      {Children.map(children, isolateChild)}
+    </Text>
   );
 }
 

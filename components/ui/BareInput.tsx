@@ -1,6 +1,7 @@
 import { type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
+import { useTapGuard } from "@/context/TapGuardContext";
 import { useColors } from "@/hooks/useColors";
 import { getMaxFontScale, type TextVariant, textVariants } from "@/styles/typography";
 
@@ -13,9 +14,11 @@ export interface BareInputProps extends TextInputProps {
 export function BareInput({
   variant = "body",
   selectTextOnFocus,
+  onChangeText,
   style,
   ...props
 }: BareInputProps) {
+  const tapGuard = useTapGuard();
   const colors = useColors();
   // The selection is deferred, so in an empty field it could select the first typed digit.
   const [wasPrefilled] = useState(props.value !== "");
@@ -24,6 +27,10 @@ export function BareInput({
   return (
     <TextInput
       returnKeyType={props.multiline ? "default" : "done"}
+      onChangeText={(text) => {
+        tapGuard.clearLastTap();
+        onChangeText?.(text);
+      }}
       selectTextOnFocus={selectTextOnFocus && wasPrefilled}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
@@ -35,6 +42,5 @@ export function BareInput({
 }
 
 const styles = StyleSheet.create({
-  // The frame around the input shows its focus.
-  input: { padding: 0, minWidth: 0, outlineStyle: "solid", outlineWidth: 0 },
+  input: { padding: 0, minWidth: 0 },
 });

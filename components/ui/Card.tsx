@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { Surface } from "react-native-paper";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Card as PaperCard } from "react-native-paper";
 
 import { useColors } from "@/hooks/useColors";
 import { CARD_SHADOW, radius, spacing } from "@/styles/metrics";
@@ -12,11 +12,20 @@ interface CardProps {
   children: ReactNode;
 }
 
+/** Absorbs the props that Paper injects into each direct child. */
+function CardContent({ children }: { children: ReactNode }) {
+  return children;
+}
+
 export function Card({ isFlush, contentStyle, children }: CardProps) {
   return (
-    <Surface elevation={0} style={[styles.card, { backgroundColor: useColors().surface }]}>
-      <View style={[isFlush ? styles.flush : styles.padded, contentStyle]}>{children}</View>
-    </Surface>
+    <PaperCard
+      mode="contained"
+      style={[styles.card, { backgroundColor: useColors().surface }]}
+      contentStyle={[isFlush ? styles.flush : styles.padded, contentStyle]}
+    >
+      <CardContent>{children}</CardContent>
+    </PaperCard>
   );
 }
 

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-nati
 import { Chip } from "react-native-paper";
 
 import { useColors } from "@/hooks/useColors";
+import { useGuardedPress } from "@/hooks/useGuardedPress";
 import { radius, spacing, TOUCH_TARGET } from "@/styles/metrics";
 import { getMaxFontScale, textVariants } from "@/styles/typography";
 
@@ -16,6 +17,7 @@ function renderCheckmark() {
 /** One choice from a row of chips that scrolls to the edges of the screen. */
 export function ChoiceChips({ label, options, value, onChange }: ChoiceProps<string>) {
   const colors = useColors();
+  const guardPress = useGuardedPress({ isRepeatable: true });
   const scrollRef = useRef<ScrollView>(null);
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent) {
@@ -44,7 +46,7 @@ export function ChoiceChips({ label, options, value, onChange }: ChoiceProps<str
                 icon={isSelected ? renderCheckmark : undefined}
                 accessibilityLabel={option.label}
                 maxFontSizeMultiplier={getMaxFontScale("smallStrong")}
-                onPress={() => onChange(option.value)}
+                onPress={guardPress(() => onChange(option.value))}
                 style={[
                   styles.chip,
                   { backgroundColor: isSelected ? colors.primary : colors.surface },

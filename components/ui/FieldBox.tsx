@@ -8,6 +8,8 @@ import { AppText } from "./AppText";
 
 interface FieldBoxProps {
   label: string;
+  /** For the `aria-labelledby` of the input. */
+  labelId?: string;
   isFocused?: boolean;
   isInvalid?: boolean;
   accessory?: ReactNode;
@@ -15,7 +17,14 @@ interface FieldBoxProps {
 }
 
 /** The outline and label that text fields and picker fields share. */
-export function FieldBox({ label, isFocused, isInvalid, accessory, children }: FieldBoxProps) {
+export function FieldBox({
+  label,
+  labelId,
+  isFocused,
+  isInvalid,
+  accessory,
+  children,
+}: FieldBoxProps) {
   const colors = useColors();
   const outline =
     isFocused || isInvalid
@@ -24,7 +33,7 @@ export function FieldBox({ label, isFocused, isInvalid, accessory, children }: F
   return (
     <View style={[styles.box, outline]}>
       <View style={[styles.content, !accessory && styles.withoutAccessory]}>
-        <AppText aria-hidden variant="caption" color="textMuted">
+        <AppText nativeID={labelId} variant="caption" color="textMuted">
           {label}
         </AppText>
         {children}

@@ -1,12 +1,12 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useConfirm } from "@/hooks/useConfirm";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import type { ColorName } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
-import { ConfirmSheet } from "./ConfirmSheet";
 import { IconButton } from "./IconButton";
 import { type Status, StatusBadge } from "./StatusBadge";
 import { StripedCard } from "./StripedCard";
@@ -18,7 +18,7 @@ interface HistoryRowProps {
   subtitle: string;
   badge?: Status;
   /** `subject` names the record, and `consequence` says what goes with it. */
-  deletion?: { subject: string; consequence: string; onConfirm: () => Promise<void> };
+  deletion: { subject: string; consequence: string; onConfirm: () => Promise<void> };
 }
 
 /** An earlier soak, calibration or care entry. */
@@ -30,12 +30,21 @@ export function HistoryRow({
   badge,
   deletion,
 }: HistoryRowProps) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const openConfirmation = () => setIsConfirming(true);
+  const requestConfirmation = useConfirm();
+
+  function openConfirmation() {
+    requestConfirmation({
+      title: `Delete this ${deletion.subject}?`,
+      body: deletion.consequence,
+      actionName: `delete the ${deletion.subject}`,
+      onConfirm: deletion.onConfirm,
+    });
+  }
+
   return (
-    <StripedCard stripeColor={stripeColor} onDelete={deletion && openConfirmation}>
+    <StripedCard stripeColor={stripeColor} onDelete={openConfirmation}>
       <View style={styles.row}>
-        <View style={[layout.spreadRow, styles.content, !deletion && styles.withoutButton]}>
+        <View style={[layout.spreadRow, styles.content]}>
           <View accessible style={[layout.row, layout.shrink]}>
             {leading}
             <View style={layout.shrink}>
@@ -47,25 +56,15 @@ export function HistoryRow({
           </View>
           {badge && <StatusBadge {...badge} />}
         </View>
-        {deletion && (
-          <IconButton
-            icon="trash-outline"
-            size={19}
-            color="textMuted"
-            label={`Delete ${deletion.subject}`}
-            accessibilityHint={`${title}, ${subtitle}`}
-            onPress={openConfirmation}
-          />
-        )}
-      </View>
-      {deletion && isConfirming && (
-        <ConfirmSheet
-          title={`Delete this ${deletion.subject}?`}
-          body={deletion.consequence}
-          onConfirm={deletion.onConfirm}
-          onClose={() => setIsConfirming(false)}
+        <IconButton
+          icon="trash-outline"
+          size={19}
+          color="textMuted"
+          label={`Delete ${deletion.subject}`}
+          accessibilityHint={`${title}, ${subtitle}`}
+          onPress={openConfirmation}
         />
-      )}
+      </View>
     </StripedCard>
   );
 }
@@ -73,5 +72,4 @@ export function HistoryRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   content: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
-  withoutButton: { paddingRight: spacing.md },
 });

@@ -14,14 +14,14 @@ interface HumidorGateProps {
   defaultHumidorId?: string;
 }
 
-/** Renders `screen` for the humidor that the route names. */
+/** Renders `screen` for the humidor that the route names. Another humidor remounts it. */
 export function HumidorGate({ screen: HumidorScreen, defaultHumidorId }: HumidorGateProps) {
   const [initialDefaultId] = useState(defaultHumidorId);
   const { humidorId = initialDefaultId } = useLocalSearchParams<{ humidorId?: string }>();
   const overview = useAppSelector((state) => selectOverview(state, humidorId));
   return (
     <RecordGate record={overview} subject="Humidor" onDeleted={dismissToHome}>
-      {(record) => <HumidorScreen overview={record} />}
+      {(record) => <HumidorScreen key={humidorId} overview={record} />}
     </RecordGate>
   );
 }

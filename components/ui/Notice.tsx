@@ -18,12 +18,11 @@ export interface NoticeContent {
 }
 
 interface NoticeProps extends NoticeContent {
-  /** Makes the whole notice a button. It shows `linkLabel` if given, and a chevron otherwise. */
+  /** Makes the whole notice a button.  */
   onPress?: () => void;
-  linkLabel?: string;
 }
 
-export function Notice({ tone, icon, title, body, onPress, linkLabel }: NoticeProps) {
+export function Notice({ tone, icon, title, body, onPress }: NoticeProps) {
   const { color, container } = TONES[tone];
   const style = [styles.notice, { backgroundColor: useColors()[container] }];
   const content = (
@@ -34,28 +33,16 @@ export function Notice({ tone, icon, title, body, onPress, linkLabel }: NoticePr
           <AppText variant="bodyStrong" color={color}>
             {title}
           </AppText>
-          <AppText variant="small">
-            {body}
-            {linkLabel && " "}
-            {linkLabel && (
-              <AppText variant="smallStrong" color="primary">
-                {linkLabel}
-              </AppText>
-            )}
-          </AppText>
+          <AppText variant="small">{body}</AppText>
         </View>
-        {onPress && !linkLabel && <Icon name="chevron-forward" size={18} color={color} />}
+        {onPress && <Icon name="chevron-forward" size={18} color={color} />}
       </View>
     </>
   );
 
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable
-      label={`${title}. ${body} ${linkLabel ?? ""}`.trim()}
-      onPress={onPress}
-      style={style}
-    >
+    <Touchable label={`${title}. ${body}`} onPress={onPress} style={style}>
       {content}
     </Touchable>
   );

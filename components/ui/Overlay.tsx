@@ -1,15 +1,11 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
+import { NavigationContext } from "expo-router/react-navigation";
+import { type ReactNode, use, useDeferredValue, useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, ScrollView } from "react-native-gesture-handler";
-import { Portal } from "react-native-paper";
+import { Modal, Portal } from "react-native-paper";
 import Animated, {
-  FadeIn,
   FadeOut,
-  SlideInDown,
-  SlideInRight,
-  SlideOutDown,
-  SlideOutRight,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -18,26 +14,33 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
-import { radius, spacing, TRANSITION_MS } from "@/styles/metrics";
+import { useGuardedPress } from "@/hooks/useGuardedPress";
+import { layout } from "@/styles/layout";
+import { MAX_CONTENT_WIDTH, radius, spacing, TRANSITION_MS } from "@/styles/metrics";
 
-import { useOverlayRegistration } from "./OverlayHost";
+import { type OverlayEdge, useOverlayRegistration, useToastHeight } from "./OverlayHost";
 
 /** Larger than a scroll view's threshold, so that content which overflows scrolls instead. */
 const DRAG_ACTIVATION_DISTANCE = 16;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
+/** A constant, because an entering animation would end at the content's first height. */
+const ENTRY_DISTANCE = 320;
 
 interface OverlayProps {
   /** A sheet from the bottom, or a panel from the right. */
-  edge: "bottom" | "right";
+  edge: OverlayEdge;
   label: string;
   /** Called for the backdrop, a drag and Android's back button. Without it the overlay stays. */
   onDismiss?: () => void;
   children: ReactNode;
 }
 
-function useDragToDismiss(isSheet: boolean, onDismiss?: () => void) {
-  const offset = useSharedValue(0);
+/** Slides the overlay in, and out with a drag. */
+function useSlideGesture(isSheet: boolean, onDismiss?: () => void) {
+  const offset = useSharedValue(ENTRY_DISTANCE);
+  useEffect(() => offset.set(withTiming(0, { duration: TRANSITION_MS })), [offset]);
+
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .enabled(onDismiss !== undefined)
@@ -51,103 +54,97 @@ function useDragToDismiss(isSheet: boolean, onDismiss?: () => void) {
   if (isSheet) gesture.activeOffsetY(DRAG_ACTIVATION_DISTANCE);
   else gesture.activeOffsetX(DRAG_ACTIVATION_DISTANCE);
 
-  const dragStyle = useAnimatedStyle(() => ({
+  const slideStyle = useAnimatedStyle(() => ({
     transform: [isSheet ? { translateY: offset.get() } : { translateX: offset.get() }],
   }));
-  return { gesture, dragStyle };
+  return { gesture, slideStyle };
 }
 
-function OverlayContent({ edge, label, onDismiss, children }: OverlayProps) {
+function OverlaySurface({ edge, label, onDismiss, children }: OverlayProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const toastHeight = useToastHeight();
   const isSheet = edge === "bottom";
-  const { gesture, dragStyle } = useDragToDismiss(isSheet, onDismiss);
+  const maxHeight = useSafeAreaFrame().height - insets.top - toastHeight - spacing.xl;
+  const { gesture, slideStyle } = useSlideGesture(isSheet, onDismiss);
   const surfaceStyle = isSheet
-    ? [styles.sheet, { backgroundColor: colors.surface }]
-    : [styles.panel, { backgroundColor: colors.background, paddingTop: insets.top }];
+    ? [styles.sheet, { maxHeight, backgroundColor: colors.surface }]
+    : [
+        layout.fill,
+        {
+          backgroundColor: colors.background,
+          paddingTop: insets.top,
+          paddingBottom: toastHeight && insets.bottom + toastHeight,
+        },
+      ];
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={label}
-      onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
-      <Animated.View
-        entering={FadeIn.duration(TRANSITION_MS)}
-        exiting={FadeOut.duration(TRANSITION_MS)}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+    <GestureDetector gesture={gesture}>
+      <Animated.View role="dialog" aria-modal aria-label={label} style={[surfaceStyle, slideStyle]}>
+        {isSheet && (
+          <View style={[styles.handle, onDismiss && { backgroundColor: colors.divider }]} />
+        )}
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {children}
+        </ScrollView>
       </Animated.View>
-      <Animated.View
-        entering={(isSheet ? SlideInDown : SlideInRight).duration(TRANSITION_MS)}
-        exiting={(isSheet ? SlideOutDown : SlideOutRight).duration(TRANSITION_MS)}
-        style={
-          isSheet ? [styles.sheetFrame, { marginTop: insets.top + spacing.xl }] : styles.panelFrame
-        }
-      >
-        <GestureDetector gesture={gesture}>
-          <Animated.View style={[surfaceStyle, dragStyle]}>
-            {isSheet && (
-              <View style={[styles.handle, onDismiss && { backgroundColor: colors.divider }]} />
-            )}
-            <ScrollView
-              alwaysBounceVertical={false}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.lg },
-              ]}
-            >
-              {children}
-            </ScrollView>
-          </Animated.View>
-        </GestureDetector>
-      </Animated.View>
-    </View>
+    </GestureDetector>
   );
 }
 
-function OverlayPortal(props: OverlayProps) {
-  useAnnouncement(props.label);
-  useOverlayRegistration();
-  const handleBackPress = useEffectEvent(() => {
-    props.onDismiss?.();
-    return true;
-  });
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+function OverlayModal(props: OverlayProps) {
+  const { edge, label, onDismiss } = props;
+  const guardPress = useGuardedPress();
+  // Explicit sizes, because on iOS Paper splits flex styles between two views.
+  const sheetWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
+  // Paper fades the modal in only when `visible` changes.
+  const isVisible = useDeferredValue(true, false);
+  const isSheet = edge === "bottom";
+  useOverlayRegistration(edge);
+  useAnnouncement(label);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <OverlayContent {...props} />
+      <Animated.View exiting={FadeOut.duration(TRANSITION_MS)} style={styles.container}>
+        <Modal
+          visible={isVisible}
+          dismissable={onDismiss !== undefined}
+          onDismiss={onDismiss && guardPress(onDismiss)}
+          overlayAccessibilityLabel={isSheet ? "Close sheet" : "Close panel"}
+          style={[styles.wrapper, !isSheet && styles.panelWrapper]}
+          contentContainerStyle={isSheet ? { width: sheetWidth } : styles.panel}
+        >
+          <OverlaySurface {...props} />
+        </Modal>
+      </Animated.View>
     </Portal>
   );
 }
 
-/**
- * A modal layer, shown while it is mounted and its screen is in front. It is a portal, because a
- * native modal covers toasts.
- */
+function ScreenOverlay(props: OverlayProps) {
+  return useIsFocused() ? <OverlayModal {...props} /> : null;
+}
+
+/** A modal layer, shown while it is mounted and its screen, if it has one, is focused. */
 export function Overlay(props: OverlayProps) {
-  return useIsFocused() ? <OverlayPortal {...props} /> : null;
+  return use(NavigationContext) ? <ScreenOverlay {...props} /> : <OverlayModal {...props} />;
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: "flex-end", overflow: "hidden" },
-  sheetFrame: { flexShrink: 1 },
+  container: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+  wrapper: { alignItems: "center", justifyContent: "flex-end", marginTop: 0, marginBottom: 0 },
   sheet: {
     flexShrink: 1,
     paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radius.pill,
     borderTopRightRadius: radius.pill,
   },
-  panelFrame: { flex: 1, alignSelf: "flex-end", width: "90%", maxWidth: 420 },
-  panel: { flex: 1 },
+  panelWrapper: { left: "auto", width: "90%", maxWidth: 420 },
+  panel: { width: "100%", height: "100%" },
   handle: {
     alignSelf: "center",
     width: 40,

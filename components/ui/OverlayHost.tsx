@@ -1,29 +1,47 @@
-import { createContext, type ReactNode, use, useEffect, useReducer } from "react";
+import { createContext, type ReactNode, use, useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
+import { Portal } from "react-native-paper";
 
 import { layout } from "@/styles/layout";
 
-const OverlayCountContext = createContext<((change: number) => void) | null>(null);
+import { ToastHost } from "./ToastHost";
 
-/** Hides `children` from screen readers while an overlay covers them. */
+export type OverlayEdge = "bottom" | "right";
+
+const RegistrationContext = createContext<((edge: OverlayEdge) => () => void) | null>(null);
+const ToastHeightContext = createContext(0);
+
+/** Stacks the screens, the overlays and the toasts, and keeps the toasts off the overlays. */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const [overlayCount, changeCount] = useReducer(
-    (count: number, change: number) => count + change,
-    0,
-  );
+  const [overlays, setOverlays] = useState<{ edge: OverlayEdge }[]>([]);
+  const [toastHeight, setToastHeight] = useState(0);
+
+  const registerOverlay = useCallback((edge: OverlayEdge) => {
+    const overlay = { edge };
+    setOverlays((current) => [...current, overlay]);
+    return () => setOverlays((current) => current.filter((other) => other !== overlay));
+  }, []);
+
   return (
-    <OverlayCountContext value={changeCount}>
-      <View aria-hidden={overlayCount > 0} collapsable={false} style={layout.fill}>
-        {children}
-      </View>
-    </OverlayCountContext>
+    <RegistrationContext value={registerOverlay}>
+      <ToastHeightContext value={toastHeight}>
+        <Portal.Host>
+          <View aria-hidden={overlays.length > 0} collapsable={false} style={layout.fill}>
+            {children}
+          </View>
+        </Portal.Host>
+      </ToastHeightContext>
+      <ToastHost isSheetOpen={overlays.at(-1)?.edge === "bottom"} onHeightChange={setToastHeight} />
+    </RegistrationContext>
   );
 }
 
-export function useOverlayRegistration(): void {
-  const changeCount = use(OverlayCountContext);
-  useEffect(() => {
-    changeCount?.(1);
-    return () => changeCount?.(-1);
-  }, [changeCount]);
+export function useOverlayRegistration(edge: OverlayEdge): void {
+  const registerOverlay = use(RegistrationContext);
+  useEffect(() => registerOverlay?.(edge), [registerOverlay, edge]);
+}
+
+/** Returns the height that an overlay must leave free for toasts. */
+export function useToastHeight(): number {
+  return use(ToastHeightContext);
 }

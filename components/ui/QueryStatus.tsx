@@ -4,20 +4,19 @@ import { useColors } from "@/hooks/useColors";
 import type { QueryResult } from "@/hooks/useQuery";
 import { spacing } from "@/styles/metrics";
 
-import { Notice } from "./Notice";
+import { Banner } from "./Banner";
 
 /** Shows the loading or the error state of `query`, and nothing once it has data. */
 export function QueryStatus({ query, subject }: { query: QueryResult<unknown>; subject: string }) {
   const colors = useColors();
   if (query.hasFailed) {
     return (
-      <Notice
+      <Banner
         tone="danger"
         icon="alert-circle"
         title={`Could not load ${subject}`}
         body="Nothing is lost."
-        linkLabel="Try again"
-        onPress={query.retryQuery}
+        actions={[{ label: "Try again", onPress: query.retryQuery }]}
       />
     );
   }

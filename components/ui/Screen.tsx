@@ -1,42 +1,34 @@
-import type { ReactNode } from "react";
-import {
-  FlatList,
-  type FlatListProps,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { type ReactNode, useState } from "react";
+import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/hooks/useColors";
-import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
 interface FrameProps {
   header?: ReactNode;
-  /** Stays above the keyboard and the home indicator. */
+  /** Stays above the home indicator. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-function Frame({ header, footer, children }: FrameProps) {
+function Frame({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home indicator, so the bottom inset is not needed above it.
-      keyboardVerticalOffset={-insets.bottom}
-      style={[layout.fill, padding, { backgroundColor: useColors().background }]}
-    >
-      {header}
-      {children}
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
-      )}
-    </KeyboardAvoidingView>
+    <View style={[layout.fill, padding, { backgroundColor: useColors().background }]}>
+      <View style={[layout.fill, layout.column]}>{children}</View>
+    </View>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const backgroundColor = useColors().background;
+  return (
+    children && <View style={[styles.footer, { paddingBottom, backgroundColor }]}>{children}</View>
   );
 }
 
@@ -56,18 +48,39 @@ interface ScreenProps extends FrameProps {
   contentKey?: string;
 }
 
-/** The frame of every screen. It owns the safe areas, the keyboard and scrolling. */
+/** The frame of every screen. It owns the safe areas, the content width and scrolling. */
 export function Screen({ header, footer, children, contentKey }: ScreenProps) {
-  const inputScrollProps = useFocusedInputScroll();
   return (
-    <Frame header={header} footer={footer}>
-      <ScrollView
-        key={contentKey}
-        {...useScrollProps(!!footer)}
-        {...(footer ? inputScrollProps : null)}
-      >
+    <Frame>
+      {header}
+      <ScrollView key={contentKey} {...useScrollProps(!!footer)}>
         {children}
       </ScrollView>
+      <Footer>{footer}</Footer>
+    </Frame>
+  );
+}
+
+/** A `Screen` with text fields. The footer and the focused field stay above the keyboard. */
+export function KeyboardScreen({ header, footer, children }: FrameProps) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Frame>
+      {header}
+      <KeyboardAwareScrollView
+        {...useScrollProps(!!footer)}
+        bottomOffset={Math.max(0, footerHeight - bottom) + spacing.xxl}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        // The keyboard covers the home indicator, so the bottom inset is not needed above it.
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <Footer>{footer}</Footer>
+      </KeyboardStickyView>
     </Frame>
   );
 }
@@ -86,7 +99,8 @@ export function ListScreen<Item>({
   ...listProps
 }: ListScreenProps<Item>) {
   return (
-    <Frame header={header} footer={footer}>
+    <Frame>
+      {header}
       <FlatList
         {...useScrollProps(!!footer)}
         {...listProps}
@@ -95,6 +109,7 @@ export function ListScreen<Item>({
         removeClippedSubviews={false}
         ListHeaderComponent={<View style={layout.stack}>{children}</View>}
       />
+      <Footer>{footer}</Footer>
     </Frame>
   );
 }

@@ -28,6 +28,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
           <Touchable
             key={option.label}
             role="radio"
+            isRepeatable
             aria-checked={isSelected}
             label={option.label}
             onPress={() => onChange(option.value)}

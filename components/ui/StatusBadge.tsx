@@ -1,13 +1,15 @@
 import { StyleSheet, View } from "react-native";
+import { Chip } from "react-native-paper";
 
 import { useColors } from "@/hooks/useColors";
 import type { IconName } from "@/styles/icons";
-import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
 import { type Tone, TONES } from "@/styles/palettes";
+import { getMaxFontScale, textVariants } from "@/styles/typography";
 
-import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+
+const WOOD_TONE = { color: "onLight", container: "onDark" } as const;
 
 export interface Status {
   tone: Tone;
@@ -15,27 +17,33 @@ export interface Status {
   label: string;
 }
 
-export function StatusBadge({ tone, icon, label }: Status) {
-  const { color, container } = TONES[tone];
+/** `isOnWood` selects the colours that read on a wood panel in both themes. */
+export function StatusBadge({ tone, icon, label, isOnWood }: Status & { isOnWood?: boolean }) {
+  const colors = useColors();
+  const { color, container } = isOnWood ? WOOD_TONE : TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[container] }]}>
-      <Icon name={icon} size={15} color={color} />
-      <AppText variant="captionStrong" color={color} style={layout.shrink}>
+    <View accessible style={styles.frame}>
+      <Chip
+        compact
+        accessibilityRole="none"
+        icon={() => <Icon name={icon} size={15} color={color} />}
+        maxFontSizeMultiplier={getMaxFontScale("captionStrong")}
+        style={[styles.chip, { backgroundColor: colors[container] }]}
+        textStyle={[styles.label, { color: colors[color] }]}
+      >
         {label}
-      </AppText>
+      </Chip>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: "row",
-    alignItems: "center",
-    maxWidth: "100%",
-    gap: spacing.xs,
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
-    borderRadius: radius.pill,
+  frame: { maxWidth: "100%", pointerEvents: "none" },
+  chip: { borderRadius: radius.pill },
+  label: {
+    ...textVariants.captionStrong,
+    marginVertical: 3,
+    marginLeft: spacing.xs,
+    marginRight: 10,
   },
 });

@@ -14,10 +14,11 @@ import { Touchable } from "./Touchable";
 
 /** Opens the system picker: dialogs on Android, a wheel in a sheet on iOS. */
 export function SystemDateTimeInput(props: DateTimeInputProps) {
-  const { mode, label, valueText, value, maximumDate, onChange, children } = props;
+  const { mode, label, valueText, value, minimumDate, maximumDate, onChange, children } = props;
   const { getLocalePreferences } = useServices();
   const theme = useTheme();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The value of the iOS wheel, or null while its sheet is closed.
+  const [draft, setDraft] = useState<Date | null>(null);
 
   function openAndroidTimeDialog(date: Date) {
     DateTimePickerAndroid.open({
@@ -33,14 +34,16 @@ export function SystemDateTimeInput(props: DateTimeInputProps) {
     DateTimePickerAndroid.open({
       mode: "date",
       value,
+      minimumDate,
       maximumDate,
-      onValueChange: (_event, date) => openAndroidTimeDialog(date),
+      onValueChange: (_event, date) =>
+        mode === "date" ? onChange(date) : openAndroidTimeDialog(date),
     });
   }
 
   function openPicker() {
     Keyboard.dismiss();
-    if (Platform.OS === "ios") setIsSheetOpen(true);
+    if (Platform.OS === "ios") setDraft(value);
     else if (mode === "time") openAndroidTimeDialog(value);
     else openAndroidDateDialog();
   }
@@ -50,21 +53,28 @@ export function SystemDateTimeInput(props: DateTimeInputProps) {
       <Touchable label={label} aria-valuetext={valueText} onPress={openPicker} style={styles.field}>
         {children}
       </Touchable>
-      {isSheetOpen && (
-        <Overlay edge="bottom" label={label} onDismiss={() => setIsSheetOpen(false)}>
+      {draft && (
+        <Overlay edge="bottom" label={label} onDismiss={() => setDraft(null)}>
           <AppText variant="title" role="heading" isCentered>
             {label}
           </AppText>
           <DateTimePicker
             display="spinner"
             mode={mode}
-            value={value}
+            value={draft}
+            minimumDate={minimumDate}
             maximumDate={maximumDate}
             themeVariant={theme.dark ? "dark" : "light"}
-            onValueChange={(_event, date) => onChange(date)}
+            onValueChange={(_event, date) => setDraft(date)}
             style={styles.wheel}
           />
-          <Button label="OK" onPress={() => setIsSheetOpen(false)} />
+          <Button
+            label="OK"
+            onPress={() => {
+              setDraft(null);
+              onChange(draft);
+            }}
+          />
         </Overlay>
       )}
     </>

@@ -1,4 +1,4 @@
-import { type ReactNode, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, useId, useImperativeHandle, useRef, useState } from "react";
 import {
   type Control,
   type FieldPath,
@@ -41,6 +41,7 @@ export function TextField<Fields extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name, rules: { deps: isSubmitted ? dependentField : undefined } });
   const [isFocused, setIsFocused] = useState(false);
+  const labelId = useId();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(registerInput, () => inputRef.current);
 
@@ -52,7 +53,13 @@ export function TextField<Fields extends FieldValues, Output>({
   return (
     <View style={styles.field}>
       <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
-        <FieldBox label={label} isFocused={isFocused} isInvalid={!!error} accessory={accessory}>
+        <FieldBox
+          label={label}
+          labelId={labelId}
+          isFocused={isFocused}
+          isInvalid={!!error}
+          accessory={accessory}
+        >
           <View>
             {!!unit && value !== "" && (
               <View aria-hidden style={[StyleSheet.absoluteFill, styles.unitRow]}>
@@ -68,6 +75,10 @@ export function TextField<Fields extends FieldValues, Output>({
               {...inputProps}
               ref={inputRef}
               aria-label={label}
+              // TalkBack ignores `aria-label` once a field has a value or a placeholder.
+              aria-labelledby={labelId}
+              // Without a label, iOS shows the bar above a number pad late.
+              inputAccessoryViewButtonLabel="Done"
               value={value}
               onChangeText={onChange}
               onFocus={() => setIsFocused(true)}

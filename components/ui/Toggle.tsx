@@ -1,42 +1,33 @@
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { startTransition, useOptimistic } from "react";
+import { Switch } from "react-native-paper";
 
-import { useColors } from "@/hooks/useColors";
-import { radius, spacing, TRANSITION_MS } from "@/styles/metrics";
+import { spacing } from "@/styles/metrics";
 
-import { Touchable, type TouchableProps } from "./Touchable";
-
-const TRACK_WIDTH = 48;
-const THUMB_SIZE = 22;
-const TRACK_PADDING = 3;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
-
-interface ToggleProps extends Omit<TouchableProps, "children" | "style"> {
+interface ToggleProps {
+  /** The accessible name. */
+  label: string;
   isOn: boolean;
+  /** The switch shows the new value until the returned promise settles, and `isOn` after that. */
+  onChange: (isOn: boolean) => Promise<unknown> | void;
 }
 
-/** A switch with a 48-point target. It moves only when `isOn` changes, so never before a save. */
-export function Toggle({ isOn, ...props }: ToggleProps) {
-  const colors = useColors();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
-  }));
+/** The platform's switch. */
+export function Toggle({ label, isOn, onChange }: ToggleProps) {
+  const [shownValue, setShownValue] = useOptimistic(isOn);
+
+  function handleChange(value: boolean) {
+    startTransition(async () => {
+      setShownValue(value);
+      await onChange(value);
+    });
+  }
+
   return (
-    <Touchable {...props} role="switch" aria-checked={isOn} style={styles.target}>
-      <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }]}>
-        <Animated.View style={[styles.thumb, { backgroundColor: colors.onFilled }, thumbStyle]} />
-      </View>
-    </Touchable>
+    <Switch
+      aria-label={label}
+      value={shownValue}
+      onValueChange={handleChange}
+      hitSlop={spacing.md}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    alignItems: "center",
-    justifyContent: "center",
-    padding: spacing.xs,
-    borderRadius: radius.pill,
-  },
-  track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: radius.pill },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2 },
-});

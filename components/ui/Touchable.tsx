@@ -3,6 +3,7 @@ import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } f
 import { TouchableRipple } from "react-native-paper";
 
 import { useColors } from "@/hooks/useColors";
+import { useGuardedPress } from "@/hooks/useGuardedPress";
 import { TOUCH_TARGET } from "@/styles/metrics";
 
 export interface TouchableProps extends AccessibilityProps {
@@ -10,6 +11,8 @@ export interface TouchableProps extends AccessibilityProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  /** For a control that moves nothing, and may be tapped again at once. */
+  isRepeatable?: boolean;
   cancelable?: boolean;
   tabIndex?: 0 | -1;
   style?: StyleProp<ViewStyle>;
@@ -17,14 +20,22 @@ export interface TouchableProps extends AccessibilityProps {
 }
 
 /** The base of every control: a labelled touch target with the platform's pressed state. */
-export function Touchable({ label, onPress, style, children, ...props }: TouchableProps) {
+export function Touchable({
+  label,
+  onPress,
+  isRepeatable,
+  style,
+  children,
+  ...props
+}: TouchableProps) {
+  const guardPress = useGuardedPress({ isRepeatable });
   return (
     <TouchableRipple
       borderless
       role="button"
       aria-label={label}
       rippleColor={useColors().pressed}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress)}
       style={[styles.target, style]}
       {...props}
     >

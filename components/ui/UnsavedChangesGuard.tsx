@@ -1,9 +1,8 @@
 import { router, useNavigation, useRoute } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import { useState } from "react";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type Control, type FieldValues, useFormState } from "react-hook-form";
 
-import { ConfirmSheet } from "./ConfirmSheet";
+import { useConfirm } from "@/hooks/useConfirm";
 
 interface UnsavedChangesGuardProps<Fields extends FieldValues, Output> {
   control: Control<Fields, unknown, Output>;
@@ -19,7 +18,7 @@ export function UnsavedChangesGuard<Fields extends FieldValues, Output>({
   const navigation = useNavigation();
   const route = useRoute();
   const { isDirty } = useFormState({ control });
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const requestConfirmation = useConfirm();
 
   /** A notification can open screens above the form, and one of those can try to close it. */
   function closeCoveringScreens() {
@@ -33,20 +32,17 @@ export function UnsavedChangesGuard<Fields extends FieldValues, Output>({
       navigation.dispatch(data.action);
     } else {
       closeCoveringScreens();
-      setBlockedAction(data.action);
+      requestConfirmation({
+        icon: "create",
+        title: "Discard your changes?",
+        body: "What you entered has not been saved.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+        actionName: "close the form",
+        onConfirm: () => navigation.dispatch(data.action),
+      });
     }
   });
 
-  if (!blockedAction) return null;
-  return (
-    <ConfirmSheet
-      icon="create"
-      title="Discard your changes?"
-      body="What you entered has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
+  return null;
 }

@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 const INPUT_FORMATS = {
   datetime: { type: "datetime-local", pattern: "yyyy-MM-dd'T'HH:mm" },
+  date: { type: "date", pattern: "yyyy-MM-dd" },
   time: { type: "time", pattern: "HH:mm" },
 };
 

@@ -10,7 +10,7 @@ test("restores equal data after export and delete all", async ({ app, page }) =>
   const originalExport = await app.downloadExport("Export all data");
 
   await app.pressButton("Delete all data");
-  await app.pressButton("Delete everything");
+  await app.holdButton("Delete everything");
   await expect(app.getButton("Add your first humidor")).toBeVisible();
   await page.reload();
   await expect(app.getButton("Add your first humidor")).toBeVisible();

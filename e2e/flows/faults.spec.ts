@@ -6,7 +6,7 @@ test("keeps the entered humidity when the write fails", async ({ app }) => {
 
   await app.submitForm({ Humidity: "66" });
 
-  await expect(app.getText("Could not save.")).toBeVisible();
+  await expect(app.getText("Could not save")).toBeVisible();
   await expect(app.getField("Humidity")).toHaveValue("66");
 });
 

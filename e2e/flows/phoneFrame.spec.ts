@@ -59,7 +59,7 @@ test("keeps a toast inside the frame", async ({ app }) => {
 
   await app.submitForm({ Humidity: "69" });
 
-  await expectInsideFrame(app.getText("Could not save."));
+  await expectInsideFrame(app.getText("Could not save"));
 });
 
 test("keeps the chart and its time axis inside the frame", async ({ app }) => {

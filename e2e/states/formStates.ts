@@ -93,7 +93,7 @@ const READING_FORM_STATES: ScreenState[] = [
     url: "/readings/new?fault=write",
     data: NEW_HUMIDOR_SEED,
     runSteps: (app) => app.submitForm({ Humidity: "66" }),
-    expectedText: "Could not save.",
+    expectedText: "Could not save",
   },
   {
     name: "reading-saved",

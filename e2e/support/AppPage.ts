@@ -6,6 +6,8 @@ import { readFile } from "node:fs/promises";
 import { buildAppData, type PartialAppData } from "@/test/support/builders";
 import { DEFAULT_NOW } from "@/test/support/fakeClock";
 
+const HOLD_DURATION_MS = 2600;
+
 /** The preview, operated through accessible names and visible text. */
 export class AppPage {
   constructor(readonly page: Page) {}
@@ -71,6 +73,10 @@ export class AppPage {
 
   async pressButton(name: string | RegExp, container?: Locator) {
     await this.getButton(name, container).click();
+  }
+
+  async holdButton(name: string) {
+    await this.getButton(name).click({ delay: HOLD_DURATION_MS });
   }
 
   async selectOption(name: string) {

@@ -5,7 +5,7 @@ import type { LocalePreferences } from "../types";
 const MONTH_BEFORE_DAY_PATTERN = /12\D+31/;
 
 export function getLocalePreferences(): LocalePreferences {
-  const [{ temperatureUnit, decimalSeparator }] = getLocales();
+  const [{ temperatureUnit, decimalSeparator, digitGroupingSeparator }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
   // 31 December at 23:00: day, month and hour are distinguishable in any numeric format.
   const sampleDate = new Date(2000, 11, 31, 23);
@@ -16,5 +16,6 @@ export function getLocalePreferences(): LocalePreferences {
     // expo-localization does not report the date order.
     isDayBeforeMonth: !MONTH_BEFORE_DAY_PATTERN.test(sampleDate.toLocaleDateString()),
     decimalSeparator: decimalSeparator === "," ? "," : ".",
+    digitGroupingSeparator: digitGroupingSeparator ?? "",
   };
 }

@@ -13,6 +13,7 @@ import { DEFAULT_NOW } from "@/test/support/fakeClock";
 import {
   doubleTapButton,
   getButton,
+  holdButton,
   openMenuItem,
   pressButton,
   pressRadio,
@@ -150,7 +151,7 @@ it("shows the empty Home after deleting all data", async () => {
   await renderApp({ route, ...storedData });
 
   await pressButton("Delete all data");
-  await pressButton("Delete everything");
+  await holdButton("Delete everything");
 
   expect(getButton("Add your first humidor")).toBeOnTheScreen();
 });

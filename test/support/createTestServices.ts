@@ -19,6 +19,7 @@ export const TEST_LOCALE: LocalePreferences = {
   uses24HourClock: true,
   isDayBeforeMonth: false,
   decimalSeparator: ".",
+  digitGroupingSeparator: ",",
 };
 
 /** A test picks a date with `fireEvent(screen.getByLabelText(label), "change", date)`. */

@@ -3,7 +3,7 @@ import type { Duration } from "date-fns";
 import { add } from "date-fns/add";
 import { milliseconds } from "date-fns/milliseconds";
 
-import { DOUBLE_TAP_INTERVAL_MS } from "@/hooks/useAction";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/utils/tapGuard";
 
 type Matcher = string | RegExp;
 
@@ -67,8 +67,15 @@ export function pressRadio(name: Matcher): Promise<void> {
   return pressElement(screen.getByRole("radio", { name }));
 }
 
-export function pressSwitch(name: Matcher): Promise<void> {
-  return pressElement(screen.getByRole("switch", { name }));
+export async function pressSwitch(name: Matcher): Promise<void> {
+  const element = screen.getByRole("switch", { name });
+  await fireEventAsync(element, "valueChange", !element.props.value);
+  await advanceTimers({ seconds: 1 });
+}
+
+export async function holdButton(name: Matcher): Promise<void> {
+  await fireEventAsync(getButton(name), "longPress");
+  await advanceTimers({ seconds: 1 });
 }
 
 /** Presses the action behind the first row that has one named `label`. */

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 
 import { HistoryCard } from "@/components/charts/HistoryCard";
 import { RecommendedActionNotice } from "@/components/guidance/RecommendedAction";
@@ -74,7 +74,5 @@ function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
 }
 
 export default function HumidorDetailRoute() {
-  // `dismissTo` can reuse this screen for another humidor, whose history must load afresh.
-  const { humidorId } = useLocalSearchParams<{ humidorId: string }>();
-  return <HumidorGate key={humidorId} screen={HumidorDetailScreen} />;
+  return <HumidorGate screen={HumidorDetailScreen} />;
 }

@@ -1,12 +1,9 @@
-import { useState } from "react";
-
 import { SeasoningIntro } from "@/components/seasoning/SeasoningIntro";
 import { SeasoningSteps } from "@/components/seasoning/SeasoningSteps";
 import { SeasoningSummary } from "@/components/seasoning/SeasoningSummary";
 import { ActionBar } from "@/components/ui/ActionBar";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { Screen } from "@/components/ui/Screen";
 import type { HumidorOverview } from "@/domain/records";
@@ -16,6 +13,7 @@ import {
   type SeasoningEvent,
 } from "@/domain/seasoning/transitions";
 import { useAction } from "@/hooks/useAction";
+import { useConfirm } from "@/hooks/useConfirm";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppDispatch } from "@/hooks/useStore";
 import { updateSeasoning } from "@/store/seasoning/thunks";
@@ -24,26 +22,47 @@ function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
   const { humidor, seasoning } = overview;
   const { state, currentStep } = seasoning;
   const dispatch = useAppDispatch();
-  const { runAction, confirmSuccess, isPending } = useAction();
-  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
-  const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const { runAction, showSuccessFeedback, isPending } = useAction();
+  const requestConfirmation = useConfirm();
   const now = useCurrentTime();
 
   function sendEvent(event: SeasoningEvent) {
-    return runAction(async () => {
+    return runAction("update the seasoning", async () => {
       await dispatch(updateSeasoning(humidor.id, event));
       if (event === "completeStep") {
-        confirmSuccess(`Step ${currentStep} done`, {
-          action: { label: "Undo", onPress: () => sendEvent("undoStep") },
-        });
+        showSuccessFeedback(`Step ${currentStep} done`, () =>
+          dispatch(updateSeasoning(humidor.id, "undoStep")),
+        );
       } else {
-        confirmSuccess();
+        showSuccessFeedback();
       }
     });
   }
 
   function getEventProps(event: SeasoningEvent) {
     return { disabled: isPending, onPress: () => sendEvent(event) };
+  }
+
+  function confirmUndo() {
+    requestConfirmation({
+      icon: "arrow-undo",
+      title: `Go back to step ${currentStep - 1}?`,
+      body: `Step ${currentStep} starts afresh when you reach it again. All your readings stay in the history.`,
+      confirmLabel: "Go back",
+      actionName: "go back a step",
+      onConfirm: () => dispatch(updateSeasoning(humidor.id, "undoStep")),
+    });
+  }
+
+  function confirmRestart() {
+    requestConfirmation({
+      icon: "refresh",
+      title: "Start over at step 1?",
+      body: "A new curve replaces this summary. All your readings stay in the history.",
+      confirmLabel: "Start seasoning",
+      actionName: "start the seasoning",
+      onConfirm: () => dispatch(updateSeasoning(humidor.id, "start")),
+    });
   }
 
   const footers = {
@@ -67,7 +86,7 @@ function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
         icon="refresh"
         variant="surface"
         disabled={isPending}
-        onPress={() => setIsConfirmingRestart(true)}
+        onPress={confirmRestart}
       />
     ),
   };
@@ -90,27 +109,7 @@ function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
           variant="text"
           shape="pill"
           disabled={isPending}
-          onPress={() => (state === "done" ? sendEvent("undoStep") : setIsConfirmingUndo(true))}
-        />
-      )}
-      {isConfirmingUndo && (
-        <ConfirmSheet
-          icon="arrow-undo"
-          title={`Go back to step ${currentStep - 1}?`}
-          body={`Step ${currentStep} starts afresh when you reach it again. All your readings stay in the history.`}
-          confirmLabel="Go back"
-          onConfirm={() => dispatch(updateSeasoning(humidor.id, "undoStep"))}
-          onClose={() => setIsConfirmingUndo(false)}
-        />
-      )}
-      {isConfirmingRestart && (
-        <ConfirmSheet
-          icon="refresh"
-          title="Start over at step 1?"
-          body="A new curve replaces this summary. All your readings stay in the history."
-          confirmLabel="Start seasoning"
-          onConfirm={() => dispatch(updateSeasoning(humidor.id, "start"))}
-          onClose={() => setIsConfirmingRestart(false)}
+          onPress={() => (state === "done" ? sendEvent("undoStep") : confirmUndo())}
         />
       )}
     </Screen>

@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from "react";
+
+import {
+  type Confirmation,
+  type ConfirmationRequest,
+  ConfirmContext,
+} from "@/context/ConfirmContext";
+import { useAction } from "@/hooks/useAction";
+
+import { AppText } from "./AppText";
+import { BusyIndicator } from "./BusyIndicator";
+import { Button } from "./Button";
+import { HoldButton } from "./HoldButton";
+import { OverlayHost } from "./OverlayHost";
+import { Sheet } from "./Sheet";
+
+function ConfirmSheet({ request, onClose }: { request: Confirmation; onClose: () => void }) {
+  const { title, body, icon = "trash", confirmLabel = "Delete", cancelLabel = "Cancel" } = request;
+  const { runAction, showSuccessFeedback, isPending } = useAction();
+  const ConfirmButton = request.requiresHold ? HoldButton : Button;
+
+  async function confirmRequest() {
+    await request.onConfirm();
+    showSuccessFeedback(request.successMessage);
+    onClose();
+  }
+
+  return (
+    <Sheet icon={icon} tone="danger" title={title} onDismiss={isPending ? undefined : onClose}>
+      <AppText color="textMuted">{body}</AppText>
+      {isPending && request.progressLabel ? (
+        <BusyIndicator label={request.progressLabel} />
+      ) : (
+        <>
+          <ConfirmButton
+            label={confirmLabel}
+            tone="danger"
+            onPress={() => runAction(request.actionName, confirmRequest)}
+          />
+          <Button label={cancelLabel} variant="text" disabled={isPending} onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+/** Renders the sheet that `useConfirm` requests. It encloses the host, so sheets can ask too. */
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+  return (
+    <ConfirmContext value={setRequest}>
+      <OverlayHost>
+        {children}
+        {request && <ConfirmSheet request={request} onClose={() => setRequest(null)} />}
+      </OverlayHost>
+    </ConfirmContext>
+  );
+}
