@@ -8,6 +8,7 @@ export const HUMIDITY_LIMITS: Limits = { min: 0, max: 100 };
 export const TARGET_LIMITS: Limits = { min: 50, max: 80 };
 export const OFFSET_LIMITS: Limits = { min: -10, max: 10 };
 export const CELSIUS_LIMITS: Limits = { min: -10, max: 50 };
+export const MAX_TEMP_LIMITS: Limits = { min: 15, max: 35 };
 export const INTERVAL_LIMITS: Limits = { min: 1, max: 365 };
 
 export const EARLIEST_READING_YEAR = 2000;

@@ -8,6 +8,7 @@ import {
   type Limits,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_TEMP_LIMITS,
   OFFSET_LIMITS,
   removeUnstorableCharacters,
   TARGET_LIMITS,
@@ -15,6 +16,8 @@ import {
 
 export const CARD_COLORS = ["cedar", "mahogany", "walnut", "slate"] as const;
 export const HYGROMETER_TYPES = ["analog", "digital"] as const;
+export const BOX_TYPES = ["wood", "airtight", "electric"] as const;
+export const HUMIDIFIER_TYPES = ["soaked", "packs", "beads", "electronic"] as const;
 export const BUILT_IN_TASK_KINDS = [
   "reading",
   "humidifier",
@@ -55,6 +58,7 @@ export const timestampSchema = z
 const humidity = createIntegerSchema(HUMIDITY_LIMITS);
 const offset = createIntegerSchema(OFFSET_LIMITS);
 const name = createTextSchema(MAX_NAME_LENGTH);
+const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 const step = z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4), z.literal(5)]);
 
 export const humidorSchema = z.object({
@@ -72,6 +76,11 @@ export const humidorSchema = z.object({
   /** True after "No test / reset": the app stops recommending a salt test. */
   calibrationSkipped: z.boolean(),
   setupDismissed: z.boolean(),
+  boxType: z.enum(BOX_TYPES),
+  humidifierType: z.enum(HUMIDIFIER_TYPES),
+  maxTempC: z.number().min(MAX_TEMP_LIMITS.min).max(MAX_TEMP_LIMITS.max),
+  /** When the hygrometer was last replaced or adjusted. */
+  hygrometerChangedAt: timestampSchema.nullable(),
 });
 
 export const readingSchema = z.object({
@@ -106,6 +115,13 @@ export const seasoningSchema = z.object({
   /** `stepStartedAt` of each step before `currentStep`, restored when a step is taken back. */
   earlierStepStarts: z.array(timestampSchema),
   finishedAt: timestampSchema.nullable(),
+  /** "dish" has the five steps. "packs" stays at step 1, whose start a pause postpones. */
+  method: z.enum(["dish", "packs"]),
+  pausedAt: timestampSchema.nullable(),
+  /** The time of the guide's daily reminder, or null without one. */
+  reminderTime: timeOfDay.nullable(),
+  /** True when an earlier seasoning of this humidor was finished. */
+  isRepeat: z.boolean(),
 });
 
 export const soakSessionSchema = z.object({
@@ -122,7 +138,7 @@ export const reminderTaskSchema = z.object({
   kind: z.enum(TASK_KINDS),
   title: name,
   intervalDays: createIntegerSchema(INTERVAL_LIMITS),
-  timeOfDay: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  timeOfDay,
   enabled: z.boolean(),
   lastDoneAt: timestampSchema.nullable(),
   nextDueDate: z.string().date().regex(DUE_DATE_YEAR_PATTERN),
@@ -142,6 +158,10 @@ export const settingsSchema = z.object({
   tempUnit: z.enum(["C", "F"]),
   notificationsAsked: z.boolean(),
   themeMode: z.enum(["system", "light", "dark"]),
+  lastExportedAt: timestampSchema.nullable(),
+  exportOfferDismissedAt: timestampSchema.nullable(),
+  /** True once the soak timer has offered Android's "Alarms & reminders" page. */
+  exactAlarmsOffered: z.boolean(),
 });
 
 export type Humidor = z.infer<typeof humidorSchema>;
@@ -157,9 +177,15 @@ export const DEFAULT_SETTINGS: Settings = {
   tempUnit: "C",
   notificationsAsked: false,
   themeMode: "system",
+  lastExportedAt: null,
+  exportOfferDismissedAt: null,
+  exactAlarmsOffered: false,
 };
 
 export type CardColor = Humidor["cardColor"];
+export type BoxType = Humidor["boxType"];
+export type HumidifierType = Humidor["humidifierType"];
+export type SeasoningMethod = Seasoning["method"];
 export type TargetRange = Pick<Humidor, "targetMin" | "targetMax">;
 export type SeasoningStep = Seasoning["currentStep"];
 export type TaskKind = ReminderTask["kind"];

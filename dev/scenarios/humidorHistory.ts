@@ -1,15 +1,17 @@
 import { SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { toLocalDate } from "@/domain/dates";
-import type {
-  AppData,
-  Calibration,
-  Humidor,
-  Reading,
-  ReminderTask,
-  Seasoning,
-  SoakSession,
-  TaskCompletion,
-  TaskKind,
+import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
+import {
+  type AppData,
+  type Calibration,
+  DEFAULT_SETTINGS,
+  type Humidor,
+  type Reading,
+  type ReminderTask,
+  type Seasoning,
+  type SoakSession,
+  type TaskCompletion,
+  type TaskKind,
 } from "@/domain/records";
 import {
   createBuiltInTasks,
@@ -66,6 +68,9 @@ function deriveHumidor({ profile, createdAt, saltTests }: HumidorHistory): Humid
     saltTestStartedAt: null,
     calibrationSkipped: false,
     setupDismissed: false,
+    ...DEFAULT_EQUIPMENT,
+    maxTempC: DEFAULT_MAX_TEMP_C,
+    hygrometerChangedAt: null,
     ...profile,
   };
 }
@@ -179,7 +184,7 @@ function deriveCompletions(history: HumidorHistory): TaskCompletion[] {
 export function deriveAppData(histories: HumidorHistory[], now: Date): AppData {
   const tasks = histories.flatMap(deriveTasks);
   return {
-    settings: { tempUnit: "C", notificationsAsked: true, themeMode: "system" },
+    settings: { ...DEFAULT_SETTINGS, notificationsAsked: true },
     humidors: histories.map(deriveHumidor),
     readings: histories.flatMap(deriveReadings),
     calibrations: histories.flatMap(deriveCalibrations),

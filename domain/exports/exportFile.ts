@@ -16,8 +16,9 @@ import {
 
 import { describeRecord, findConsistencyProblem } from "./dataConsistency";
 import { FIELD_LABELS } from "./fieldLabels";
+import { upgradeVersion1 } from "./upgradeExport";
 
-const EXPORT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 2;
 export const MAX_EXPORT_MEGABYTES = 50;
 export const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 
@@ -78,12 +79,14 @@ function parseObject<Output>(schema: z.ZodType<Output>, value: unknown, subject:
 export function parseExport(text: string): ExportFile {
   const versioned = versionSchema.safeParse(parseJson(text));
   if (!versioned.success) throw new InvalidExportError(FOREIGN_FILE_MESSAGE);
-  const content = versioned.data;
-  if (content.formatVersion > EXPORT_FORMAT_VERSION) {
+  const { formatVersion } = versioned.data;
+  if (formatVersion > EXPORT_FORMAT_VERSION) {
     throw new InvalidExportError(
       "This export comes from a newer version of Humidor Care. Update the app, then try again.",
     );
   }
+
+  const content = formatVersion === 1 ? upgradeVersion1(versioned.data) : versioned.data;
 
   function parseTable<Output>(table: TableName, schema: z.ZodType<Output>): Output[] {
     const records = content[table];
@@ -94,7 +97,7 @@ export function parseExport(text: string): ExportFile {
   }
 
   const file: ExportFile = {
-    formatVersion: content.formatVersion,
+    formatVersion,
     ...parseObject(headerSchema, content, "It"),
     humidors: parseTable("humidors", humidorSchema),
     readings: parseTable("readings", readingSchema),

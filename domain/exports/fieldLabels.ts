@@ -18,6 +18,9 @@ export const FIELD_LABELS: Record<string, string> = {
   tempUnit: "temperature unit",
   notificationsAsked: "notification setting",
   themeMode: "appearance setting",
+  lastExportedAt: "date of the last export",
+  exportOfferDismissedAt: "export reminder date",
+  exactAlarmsOffered: "alarm setting",
 
   id: "reference number",
   humidorId: "humidor",
@@ -34,6 +37,10 @@ export const FIELD_LABELS: Record<string, string> = {
   saltTestStartedAt: "salt test timer",
   calibrationSkipped: "calibration status",
   setupDismissed: "checklist status",
+  boxType: "kind of box",
+  humidifierType: "kind of humidifier",
+  maxTempC: "temperature limit",
+  hygrometerChangedAt: "date of the hygrometer change",
 
   rawRh: "displayed humidity",
   correctedRh: "corrected humidity",
@@ -53,6 +60,10 @@ export const FIELD_LABELS: Record<string, string> = {
   earlierStepStarts: "list of earlier steps",
   startedAt: "start time",
   finishedAt: "end time",
+  method: "method",
+  pausedAt: "pause time",
+  reminderTime: "reminder time",
+  isRepeat: "repeat mark",
 
   stoppedAt: "end time",
   durationSec: "duration",

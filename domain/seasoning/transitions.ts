@@ -17,6 +17,10 @@ export function createSeasoning(humidorId: string, timestamp: string): Seasoning
     startedAt: timestamp,
     earlierStepStarts: [],
     finishedAt: null,
+    method: "dish",
+    pausedAt: null,
+    reminderTime: null,
+    isRepeat: false,
   };
 }
 

@@ -100,4 +100,24 @@ export const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX taskCompletionsByTime ON taskCompletions (humidorId, completedAt);
   `,
+  `
+  ALTER TABLE settings ADD COLUMN lastExportedAt TEXT;
+  ALTER TABLE settings ADD COLUMN exportOfferDismissedAt TEXT;
+  ALTER TABLE settings ADD COLUMN exactAlarmsOffered INTEGER NOT NULL DEFAULT 0
+    CHECK (exactAlarmsOffered IN (0, 1));
+
+  ALTER TABLE humidors ADD COLUMN boxType TEXT NOT NULL DEFAULT 'wood'
+    CHECK (boxType IN ('wood', 'airtight', 'electric'));
+  ALTER TABLE humidors ADD COLUMN humidifierType TEXT NOT NULL DEFAULT 'soaked'
+    CHECK (humidifierType IN ('soaked', 'packs', 'beads', 'electronic'));
+  ALTER TABLE humidors ADD COLUMN maxTempC REAL NOT NULL DEFAULT 24.0
+    CHECK (maxTempC BETWEEN 15 AND 35);
+  ALTER TABLE humidors ADD COLUMN hygrometerChangedAt TEXT;
+
+  ALTER TABLE seasonings ADD COLUMN method TEXT NOT NULL DEFAULT 'dish'
+    CHECK (method IN ('dish', 'packs'));
+  ALTER TABLE seasonings ADD COLUMN pausedAt TEXT;
+  ALTER TABLE seasonings ADD COLUMN reminderTime TEXT;
+  ALTER TABLE seasonings ADD COLUMN isRepeat INTEGER NOT NULL DEFAULT 0 CHECK (isRepeat IN (0, 1));
+  `,
 ];

@@ -5,6 +5,8 @@ const BOOLEAN_COLUMNS = [
   "calibrationSkipped",
   "duringSeasoning",
   "enabled",
+  "exactAlarmsOffered",
+  "isRepeat",
   "notificationsAsked",
   "setupDismissed",
 ];

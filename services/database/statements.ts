@@ -1,6 +1,7 @@
 import {
   CHILD_TABLE_NAMES,
   RECORD_SCHEMAS,
+  settingsSchema,
   type TableName,
   type TableRecords,
 } from "@/domain/records";
@@ -12,6 +13,7 @@ import { decodeRow, encodeValue } from "./rowMapping";
 /** Keeps a multi-row statement well below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 500;
 const NO_LIMIT = -1;
+const SETTINGS_COLUMNS = settingsSchema.keyof().options;
 
 function getKeyColumn(table: TableName): string {
   return table === "seasonings" ? "humidorId" : "id";
@@ -41,7 +43,7 @@ export function createReader(connection: SqlConnection): Reader {
   }
 
   return {
-    findSettings: () => selectFirst("SELECT tempUnit, notificationsAsked, themeMode FROM settings"),
+    findSettings: () => selectFirst(`SELECT ${SETTINGS_COLUMNS.join(", ")} FROM settings`),
 
     findRecord: (table, key) =>
       selectFirst(`SELECT * FROM ${table} WHERE ${getKeyColumn(table)} = ?`, [key]),
@@ -81,11 +83,11 @@ export function createTransaction(connection: SqlConnection): Transaction {
   return {
     ...createReader(connection),
 
-    async saveSettings({ tempUnit, notificationsAsked, themeMode }) {
+    async saveSettings(settings) {
       await connection.runAsync(
-        `INSERT OR REPLACE INTO settings (id, tempUnit, notificationsAsked, themeMode)
-         VALUES (1, ?, ?, ?)`,
-        [tempUnit, notificationsAsked, themeMode].map(encodeValue),
+        `INSERT OR REPLACE INTO settings (id, ${SETTINGS_COLUMNS.join(", ")})
+          VALUES (1, ${SETTINGS_COLUMNS.map(() => "?").join(", ")})`,
+        SETTINGS_COLUMNS.map((column) => encodeValue(settings[column])),
       );
     },
 

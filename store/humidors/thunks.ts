@@ -1,3 +1,4 @@
+import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
 import type { HumidorInput } from "@/domain/forms/humidorForm";
 import type { Humidor } from "@/domain/records";
 import { createBuiltInTasks } from "@/domain/reminders/tasks";
@@ -21,6 +22,9 @@ export function addHumidor(input: HumidorInput): AppThunk<string> {
           saltTestStartedAt: null,
           calibrationSkipped: false,
           setupDismissed: false,
+          ...DEFAULT_EQUIPMENT,
+          maxTempC: DEFAULT_MAX_TEMP_C,
+          hygrometerChangedAt: null,
         };
         await transaction.saveRecords("humidors", [humidor]);
         await transaction.saveRecords("seasonings", [

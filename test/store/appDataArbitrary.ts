@@ -1,6 +1,13 @@
 import * as fc from "fast-check";
 
-import { BUILT_IN_TASK_KINDS, CARD_COLORS, HYGROMETER_TYPES, TABLE_NAMES } from "@/domain/records";
+import {
+  BOX_TYPES,
+  BUILT_IN_TASK_KINDS,
+  CARD_COLORS,
+  HUMIDIFIER_TYPES,
+  HYGROMETER_TYPES,
+  TABLE_NAMES,
+} from "@/domain/records";
 import {
   buildCalibration,
   buildCompletion,
@@ -47,6 +54,10 @@ const humidorFields = {
   saltTestStartedAt: fc.option(timestamp),
   calibrationSkipped: fc.boolean(),
   setupDismissed: fc.boolean(),
+  boxType: fc.constantFrom(...BOX_TYPES),
+  humidifierType: fc.constantFrom(...HUMIDIFIER_TYPES),
+  maxTempC: fc.double({ min: 15, max: 35, noNaN: true }),
+  hygrometerChangedAt: fc.option(timestamp),
 };
 const readingFields = {
   rawRh: fc.nat(100),
@@ -113,6 +124,9 @@ const settings = fc.record({
   tempUnit: fc.constantFrom("C", "F"),
   notificationsAsked: fc.boolean(),
   themeMode: fc.constantFrom("system", "light", "dark"),
+  lastExportedAt: fc.option(timestamp),
+  exportOfferDismissedAt: fc.option(timestamp),
+  exactAlarmsOffered: fc.boolean(),
 });
 
 export const appDataArbitrary = fc

@@ -1,18 +1,20 @@
 import { addSeconds } from "date-fns/addSeconds";
 
 import { calculateOffset, correctHumidity } from "@/domain/calibration";
-import type {
-  AppData,
-  Calibration,
-  Humidor,
-  HumidorOverview,
-  Reading,
-  ReminderTask,
-  Seasoning,
-  Settings,
-  SoakSession,
-  Tables,
-  TaskCompletion,
+import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
+import {
+  type AppData,
+  type Calibration,
+  DEFAULT_SETTINGS,
+  type Humidor,
+  type HumidorOverview,
+  type Reading,
+  type ReminderTask,
+  type Seasoning,
+  type Settings,
+  type SoakSession,
+  type Tables,
+  type TaskCompletion,
 } from "@/domain/records";
 import { createBuiltInTasks, getBaseDate } from "@/domain/reminders/tasks";
 import { createSeasoning, SEASONING_STEPS } from "@/domain/seasoning/transitions";
@@ -46,6 +48,9 @@ export function buildHumidor(overrides: Partial<Humidor> = {}): Humidor {
     saltTestStartedAt: null,
     calibrationSkipped: false,
     setupDismissed: false,
+    ...DEFAULT_EQUIPMENT,
+    maxTempC: DEFAULT_MAX_TEMP_C,
+    hygrometerChangedAt: null,
     ...overrides,
   };
 }
@@ -179,9 +184,7 @@ export function buildAppData(partial: PartialAppData = {}): AppData {
     );
   return {
     settings: {
-      tempUnit: "C",
-      notificationsAsked: false,
-      themeMode: "system",
+      ...DEFAULT_SETTINGS,
       ...partial.settings,
     },
     humidors,
