@@ -44,6 +44,9 @@ export function getAddTaskRoute(humidorId?: string): Href {
   return { pathname: "/tasks/new", params: { humidorId } };
 }
 
+/** The reading forms of all humidors, one after another. */
+export const READING_SEQUENCE_ROUTE: Href = "/readings/new";
+
 export function getEditReadingRoute(readingId: string): Href {
   return { pathname: "/readings/[readingId]", params: { readingId } };
 }

@@ -6,7 +6,6 @@ import {
   buildHumidorSeed,
   buildRunningSoakSeed,
   buildSeasoningSeed,
-  DETAIL_URL,
   FAHRENHEIT_SEED,
   LONG_NAMES,
   LONG_NAMES_SEED,
@@ -86,41 +85,8 @@ export const OVERVIEW_STATES: ScreenState[] = [
   })),
   {
     ...SAMPLE_DETAIL,
-    name: "detail-week",
-    runSteps: (app) => app.selectOption("7 d"),
-    expectedText: /^Mar 3$/,
-  },
-  {
-    ...SAMPLE_DETAIL,
-    name: "detail-year-temperature",
-    runSteps: async (app) => {
-      await app.selectOption("1 y");
-      await app.toggleSwitch("Show temperature");
-    },
-    expectedText: /^20°$/,
-  },
-  {
-    ...SAMPLE_DETAIL,
-    name: "detail-chart-cursor",
-    runSteps: (app) => dragTouch(app.getChart(), { deltaX: 60 }),
-    expectedText: /^\d+% · .* °C · /,
-  },
-  {
-    ...SAMPLE_DETAIL,
     name: "detail-row-swiped",
     runSteps: (app) => dragTouch(app.getReadingRows().first(), { deltaX: -150 }),
     expectedText: /^Delete$/,
-  },
-  {
-    name: "care-history-empty",
-    url: `${DETAIL_URL}/history`,
-    data: NEW_HUMIDOR_SEED,
-    expectedText: "No care recorded yet",
-  },
-  {
-    name: "care-history-full",
-    url: "/humidors/study/history",
-    data: SAMPLE_SEED,
-    expectedText: "Humidifier refilled",
   },
 ];

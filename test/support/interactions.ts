@@ -5,6 +5,8 @@ import { milliseconds } from "date-fns/milliseconds";
 
 import { DOUBLE_TAP_INTERVAL_MS } from "@/utils/tapGuard";
 
+const TRANSITION_END_MS = 300;
+
 type Matcher = string | RegExp;
 
 const backHandlers = new Set<() => boolean>();
@@ -32,14 +34,26 @@ export function advanceTimers(duration: Duration): Promise<void> {
 
 /** Lets `duration` pass with JavaScript timers stopped, then returns to the foreground. */
 export async function returnFromBackground(duration: Duration = {}): Promise<void> {
-  jest.setSystemTime(add(new Date(), duration));
+  const returnTime = add(new Date(), duration);
+  await waitForDoubleTapInterval();
+  jest.setSystemTime(Math.max(Date.now(), returnTime.getTime()));
   await act(async () => appStateListeners.forEach((listener) => listener("active")));
 }
 
-/** Presses `element`, then waits until another press would no longer be a double tap. */
-async function pressElement(element): Promise<void> {
-  await fireEventAsync.press(element);
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+let lastPressTime = 0;
+
+async function waitForDoubleTapInterval(): Promise<void> {
+  const elapsedMs = Date.now() - lastPressTime;
+  if (elapsedMs >= 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS - elapsedMs));
+  }
+}
+
+async function pressElement(element, eventName = "press", ...eventData): Promise<void> {
+  await waitForDoubleTapInterval();
+  lastPressTime = Date.now();
+  await fireEventAsync(element, eventName, ...eventData);
+  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_END_MS));
 }
 
 export function getButton(name: Matcher) {
@@ -67,15 +81,13 @@ export function pressRadio(name: Matcher): Promise<void> {
   return pressElement(screen.getByRole("radio", { name }));
 }
 
-export async function pressSwitch(name: Matcher): Promise<void> {
+export function pressSwitch(name: Matcher): Promise<void> {
   const element = screen.getByRole("switch", { name });
-  await fireEventAsync(element, "valueChange", !element.props.value);
-  await advanceTimers({ seconds: 1 });
+  return pressElement(element, "valueChange", !element.props.value);
 }
 
-export async function holdButton(name: Matcher): Promise<void> {
-  await fireEventAsync(getButton(name), "longPress");
-  await advanceTimers({ seconds: 1 });
+export function holdButton(name: Matcher): Promise<void> {
+  return pressElement(getButton(name), "longPress");
 }
 
 /** Presses the action behind the first row that has one named `label`. */
