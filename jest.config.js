@@ -14,6 +14,8 @@ const ES_MODULE_PACKAGES = [
   "color",
   "p-limit",
   "yocto-queue",
+  "stemmer",
+  "minisearch",
 ];
 
 function createProject(platform, testDirectories) {

@@ -17,7 +17,7 @@ export interface PendingNotification {
 }
 
 export interface NotificationResponse {
-  action: "open" | "done";
+  action: "open" | "done" | "later";
   target: NotificationTarget;
 }
 
@@ -51,7 +51,9 @@ export interface TextFile {
 }
 
 export type PickedFile =
-  { status: "canceled" } | { status: "tooLarge" } | { status: "picked"; text: string };
+  | { status: "canceled" }
+  | { status: "tooLarge" }
+  | { status: "picked"; name: string; text: string };
 
 export interface FileService {
   /** Opens the share sheet. Resolves the same on success and on cancel; a failure leaves no file. */

@@ -38,7 +38,7 @@ export const previewFileService: FileService = {
     const file = await openFileChooser();
     if (!file) return { status: "canceled" };
     if (file.size > maxBytes) return { status: "tooLarge" };
-    return { status: "picked", text: await file.text() };
+    return { status: "picked", name: file.name, text: await file.text() };
   },
 
   async deleteCachedFiles() {

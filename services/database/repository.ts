@@ -21,6 +21,8 @@ export interface HistoryQuery {
   humidorId: string;
   /** Inclusive lower bound of the table's time field. */
   since?: string;
+  /** Inclusive upper bound of the table's time field. */
+  until?: string;
   /** Keeps only the newest `limit` records. */
   limit?: number;
 }

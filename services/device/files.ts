@@ -1,7 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { TextDecoder } from "node:util";
 
 import type { FileService } from "../types";
 
@@ -39,7 +38,11 @@ export const fileService: FileService = {
     try {
       if (file.size > maxBytes) return { status: "tooLarge" };
       // Unlike `file.text()` on Android, `TextDecoder` removes a byte order mark.
-      return { status: "picked", text: new TextDecoder().decode(await file.bytes()) };
+      return {
+        status: "picked",
+        name: asset.name,
+        text: new TextDecoder().decode(await file.bytes()),
+      };
     } finally {
       deleteIfExists(file);
     }

@@ -51,10 +51,11 @@ function createReader(storage: Storage): Reader {
     listRecords: async (table) =>
       Array.from(storage.tables[table].values(), (record) => ({ ...record })),
 
-    async listHistory(table, { humidorId, since = "", limit = Infinity }) {
+    async listHistory(table, { humidorId, since = "", until, limit = Infinity }) {
       const timeField = HISTORY_TIME_FIELDS[table];
       const records = (await reader.listRecords(table))
         .filter((record) => record.humidorId === humidorId && record[timeField] >= since)
+        .filter((record) => until === undefined || record[timeField] <= until)
         .sort((first, second) => Date.parse(first[timeField]) - Date.parse(second[timeField]));
       return records.slice(Math.max(0, records.length - limit));
     },
