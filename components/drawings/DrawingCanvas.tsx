@@ -4,7 +4,7 @@ import Svg, { G } from "react-native-svg";
 
 import { useColors } from "@/hooks/useColors";
 
-const OUTLINE_STROKE_WIDTH = 3;
+export const OUTLINE_STROKE_WIDTH = 3;
 export const DETAIL_STROKE_WIDTH = 2;
 
 interface DrawingCanvasProps {

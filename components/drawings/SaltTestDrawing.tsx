@@ -3,7 +3,7 @@ import { Path, Rect } from "react-native-svg";
 import { useColors } from "@/hooks/useColors";
 
 import { DETAIL_STROKE_WIDTH, DrawingCanvas } from "./DrawingCanvas";
-import { Dial, WaterDrop } from "./shapes";
+import { Dial, WaterDrop, ZipBag } from "./shapes";
 
 const STEP_DRAWINGS = {
   1: SaltCap,
@@ -42,28 +42,16 @@ function SaltCap() {
   );
 }
 
-function SealedBag() {
+export function SealedBag() {
   const colors = useColors();
   return (
-    <>
-      <Path
-        d="M12 21C9 38 7 58 7 77q0 10 10 10h62q10 0 10-10c0-19-2-39-5-56z"
-        fill={colors.surface}
-      />
-      <Rect x={10} y={10} width={76} height={11} rx={3} fill={colors.water} />
-      <Path
-        d="M17 15.5h46"
-        stroke={colors.onDark}
-        strokeWidth={DETAIL_STROKE_WIDTH}
-        strokeDasharray="3 4"
-      />
-      <Rect x={68} y={7} width={10} height={17} rx={3} fill={colors.surface} />
+    <ZipBag>
       <Path d="m19 38 7-7M19 47l13-13" stroke={colors.water} strokeWidth={DETAIL_STROKE_WIDTH} />
       <Path d="M18 70c4-2 6-8 10-8s6 6 10 8" />
       <Rect x={15} y={70} width={26} height={10} rx={2} fill={colors.wood} />
       <Path d="M22 75v5M28 75v5M34 75v5" strokeWidth={DETAIL_STROKE_WIDTH} />
       <Dial x={61} y={54} radius={20} needleDegrees={-30} />
-    </>
+    </ZipBag>
   );
 }
 

@@ -3,7 +3,7 @@ import { Circle, Ellipse, G, Path } from "react-native-svg";
 import { useColors } from "@/hooks/useColors";
 
 import { DETAIL_STROKE_WIDTH, DrawingCanvas } from "./DrawingCanvas";
-import { Dial, Humidifier, OpenBox, WaterDrop } from "./shapes";
+import { Badge, Dial, Humidifier, OpenBox, WaterDrop } from "./shapes";
 
 const STEP_DRAWINGS = {
   1: BoxWithCloth,
@@ -27,7 +27,7 @@ export function SeasoningDrawing({ step, size }: SeasoningDrawingProps) {
   );
 }
 
-function BoxWithCloth() {
+export function BoxWithCloth() {
   const colors = useColors();
   return (
     <OpenBox>
@@ -41,7 +41,7 @@ function BoxWithCloth() {
   );
 }
 
-function BoxWithDish() {
+export function BoxWithDish() {
   const colors = useColors();
   return (
     <OpenBox>
@@ -56,7 +56,7 @@ function BoxWithDish() {
   );
 }
 
-function SoakingHumidifier() {
+export function SoakingHumidifier() {
   const colors = useColors();
   return (
     <>
@@ -80,7 +80,7 @@ function SoakingHumidifier() {
   );
 }
 
-function DialInRange() {
+export function DialInRange() {
   const colors = useColors();
   return (
     <Dial x={48} y={48} radius={39} needleDegrees={30}>
@@ -91,14 +91,12 @@ function DialInRange() {
 }
 
 function SeasonedBox() {
-  const colors = useColors();
   return (
     <>
       <OpenBox>
         <Humidifier x={48} y={26.5} />
       </OpenBox>
-      <Circle cx={79} cy={77} r={13} fill={colors.water} />
-      <Path d="m73.5 77.5 4 4 7-8" stroke={colors.onDark} />
+      <Badge symbol="m-5.5.5 4 4 7-8" />
     </>
   );
 }

@@ -1,0 +1,51 @@
+import type { FirstAidTopic } from "@/domain/advice/links";
+import type { BoxType, CardColor, HumidifierType } from "@/domain/records";
+
+export type DrawingName =
+  | BoxType
+  | HumidifierType
+  | "baggedCigars"
+  | "beetle"
+  | "bin"
+  | "cloth"
+  | "crackedCigar"
+  | "dial"
+  | "dish"
+  | "lowDial"
+  | "fridge"
+  | "frozenBag"
+  | "highDial"
+  | "humidifierAndPack"
+  | "hygrometers"
+  | "magnifier"
+  | "mouldyCigar"
+  | "paperStrip"
+  | "risingHumidity"
+  | "saltTest"
+  | "soaking"
+  | "suitcase"
+  | "thermometer"
+  | "vacuum"
+  | "waterBottle";
+
+/** The content of a picture card. */
+export interface Cover {
+  title: string;
+  drawing: DrawingName;
+  color: CardColor;
+}
+
+export interface IllustratedItem {
+  drawing: DrawingName;
+  title: string;
+  body: string;
+  /** In the format of `parseAdviceLink`. */
+  href?: string;
+}
+
+export interface FirstAidGuide extends Cover {
+  id: FirstAidTopic;
+  diagnosis: string;
+  today: IllustratedItem[];
+  afterwards: IllustratedItem[];
+}
