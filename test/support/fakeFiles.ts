@@ -1,3 +1,5 @@
+import { TextDecoder } from "node:util";
+
 import type { FileService, TextFile } from "@/services/types";
 
 export interface FakeFiles extends FileService {
