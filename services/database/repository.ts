@@ -45,6 +45,8 @@ export interface Reader {
   ): Promise<TableRecords[Table][]>;
   /** Lists the `duringSeasoning` readings with `createdAt >= savedSince`, in history order. */
   listSeasoningReadings(humidorId: string, savedSince: string): Promise<Reading[]>;
+  /** Maps a task id to the time of the latest record up to `until` (inclusive) that completes it. */
+  findLatestRecordTimes(until: string): Promise<Map<string, string>>;
 }
 
 export interface Transaction extends Reader {

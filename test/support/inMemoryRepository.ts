@@ -16,6 +16,8 @@ import {
   type Transaction,
 } from "@/services/database/repository";
 
+import { findLatestRecordTime } from "./latestRecordTime";
+
 export interface InMemoryRepository extends Repository {
   /** Makes the next transaction fail at its commit. */
   rejectNextWrite(): void;
@@ -65,6 +67,16 @@ function createReader(storage: Storage): Reader {
       return readings.filter(
         (reading) => reading.duringSeasoning && reading.createdAt >= savedSince,
       );
+    },
+
+    async findLatestRecordTimes(until) {
+      const records = {
+        readings: await reader.listRecords("readings"),
+        taskCompletions: await reader.listRecords("taskCompletions"),
+      };
+      const tasks = await reader.listRecords("reminderTasks");
+      const entries = tasks.map((task) => [task.id, findLatestRecordTime(records, task, until)]);
+      return new Map(entries.filter(([, time]) => time));
     },
   };
   return reader;
