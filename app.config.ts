@@ -4,8 +4,9 @@ import { version } from "./package.json";
 
 const APPLICATION_ID = "com.humidorcare.app";
 // Expo transpiles only this file, so these values of styles/palettes.ts are repeated here.
-const BACKGROUND_COLORS = { light: "#CFE6F0", dark: "#14191E" };
 const PRIMARY_COLORS = { light: "#0A5CB8", dark: "#7DB9FF" };
+/** The icon's navy, for both themes: the system draws the splash screen before `themeMode` is read. */
+const SPLASH_BACKGROUND_COLOR = "#12222F";
 
 /** Permissions that the Expo template or a dependency declares, and that the app must not hold. */
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -20,6 +21,15 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 
 const isDevelopmentVariant = process.env.APP_VARIANT === "development";
 
+const IOS_RELEASE_SIGNING = {
+  bundleIdentifier: APPLICATION_ID,
+  entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+};
+/** For a free Apple account: no entitlement, and an identifier that no other team has registered. */
+const IOS_DEVELOPMENT_SIGNING = {
+  bundleIdentifier: process.env.IOS_DEVELOPMENT_BUNDLE_ID ?? `${APPLICATION_ID}.dev`,
+};
+
 const config: ExpoConfig = {
   name: "Humidor Care",
   slug: "humidor-care",
@@ -32,9 +42,8 @@ const config: ExpoConfig = {
   primaryColor: PRIMARY_COLORS.light,
   experiments: { typedRoutes: true },
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    ...(isDevelopmentVariant ? IOS_DEVELOPMENT_SIGNING : IOS_RELEASE_SIGNING),
     config: { usesNonExemptEncryption: false },
-    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {
     package: APPLICATION_ID,
@@ -53,9 +62,11 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this entry must precede expo-notifications.
     "./plugins/withoutPushEntitlement.ts",
     "./plugins/withoutIosBackup.ts",
-    "./plugins/withoutAndroidBackup.ts",
+    "./plugins/withAndroidTransferRules.ts",
     ["./plugins/withAndroidAccentColor.ts", PRIMARY_COLORS],
     ...(isDevelopmentVariant ? ["./plugins/withDebugInternetPermission.ts"] : []),
+    // An app built with the iOS 27 SDK is terminated at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-router", { sitemap: false }],
     // The app's text is English, so its layout stays left-to-right in every locale.
     ["expo-localization", { supportsRTL: false }],
@@ -63,12 +74,12 @@ const config: ExpoConfig = {
     [
       "expo-splash-screen",
       {
-        image: "./assets/splash-light.png",
+        image: "./assets/splash-dark.png",
         imageWidth: 160,
-        backgroundColor: BACKGROUND_COLORS.light,
-        dark: { image: "./assets/splash-dark.png", backgroundColor: BACKGROUND_COLORS.dark },
+        backgroundColor: SPLASH_BACKGROUND_COLOR,
       },
     ],
+    ["expo-status-bar", { style: "light" }],
   ],
 };
 

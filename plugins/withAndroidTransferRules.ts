@@ -9,7 +9,8 @@ import {
 import path from "node:path";
 
 const RULES_RESOURCE_NAME = "data_extraction_rules";
-/** The database is in the `file` domain; the texts of pending notifications are in `sharedpref`. */
+/** The default directory of expo-sqlite. */
+const DATABASE_DIRECTORY = { domain: "file", path: "SQLite" };
 const STORAGE_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
 
 const withRulesResource: ConfigPlugin = (config) =>
@@ -18,10 +19,11 @@ const withRulesResource: ConfigPlugin = (config) =>
     async (modConfig) => {
       const { platformProjectRoot } = modConfig.modRequest;
       const exclude = STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: "." } }));
+      const include = [{ $: DATABASE_DIRECTORY }];
       await XML.writeXMLAsync({
         path: path.join(platformProjectRoot, `app/src/main/res/xml/${RULES_RESOURCE_NAME}.xml`),
         xml: {
-          "data-extraction-rules": { "cloud-backup": { exclude }, "device-transfer": { exclude } },
+          "data-extraction-rules": { "cloud-backup": { exclude }, "device-transfer": { include } },
         },
       });
       return modConfig;
@@ -35,8 +37,11 @@ const withRulesReference: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-/** On Android 12 and later, `allowBackup: false` alone still permits device-to-device transfer. */
-const withoutAndroidBackup: ConfigPlugin = (config) =>
+/**
+ * Excludes everything from cloud backups, and limits a device-to-device transfer to the database.
+ * From Android 12 on, `allowBackup: false` does not apply to that transfer.
+ */
+const withAndroidTransferRules: ConfigPlugin = (config) =>
   withPlugins(config, [withRulesResource, withRulesReference]);
 
-export default withoutAndroidBackup;
+export default withAndroidTransferRules;
