@@ -8,13 +8,19 @@ import { convertFromCelsius } from "@/domain/temperature";
 /** Without it, Excel decodes the file in a legacy code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-/** Text that a spreadsheet may read as, in turn: a formula, a number, a date, a boolean. */
-const NON_TEXT_PATTERNS = [
-  /^[\s=+\-@#']/,
-  /^[\W\d]*\d[\W\de]*([ap]m)?$/i,
-  /^(?=.*\d)[\W\d]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\W\d]*$/i,
-  /^(true|false)$/i,
-];
+/** Digits, and the symbols that occur in a number, an amount, a date or a time. */
+const NUMERIC = String.raw`[\d\s.,:/%()+'$£¥\u20A0-\u20C0-]`;
+const MONTH =
+  "jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?";
+
+/** What a spreadsheet would convert a cell's text to. */
+const NON_TEXT_PATTERNS = Object.values({
+  formula: /^[\s=+\-@'＝＋－＠]/,
+  numberOrTime: new RegExp(`^(?=.*\\d)${NUMERIC}+([et]${NUMERIC}+)?([ap]m| [ap])?$`, "i"),
+  date: new RegExp(`^(?=.*\\d)${NUMERIC}*(${MONTH})${NUMERIC}*$`, "i"),
+  boolean: /^(true|false)$/i,
+  errorValue: /^#(n\/a|[\w/]+[!?])$/i,
+});
 
 export interface CsvOptions {
   unit: TemperatureUnit;
