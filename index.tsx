@@ -1,10 +1,10 @@
 import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
-import { openDatabaseAsync } from "expo-sqlite";
 
 import { SystemDateTimeInput } from "@/components/ui/SystemDateTimeInput";
 import { systemClock } from "@/services/clock";
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
+import { openDatabase, quarantineService } from "@/services/device/database";
 import { displayService } from "@/services/device/display";
 import { fileService } from "@/services/device/files";
 import { hapticsService } from "@/services/device/haptics";
@@ -16,7 +16,8 @@ import type { Services } from "@/services/types";
 import { App } from "./App";
 
 const services: Services = {
-  repository: createSqliteRepository(() => openDatabaseAsync("humidor-care.db")),
+  repository: createSqliteRepository(openDatabase),
+  quarantine: quarantineService,
   notifications: createNotificationService(),
   haptics: hapticsService,
   files: fileService,

@@ -20,17 +20,17 @@ const PRIVACY_STATEMENTS = [
   {
     icon: "phone-portrait-outline",
     title: "Your data stays on this phone",
-    body: "Your records are left out of the phone’s cloud backups. They leave it only in an export that you share.",
+    body: "Your records are left out of the phone’s backups, so export them now and then and keep the file somewhere else. Anyone who has the file can read it.",
   },
   {
     icon: "share-outline",
     title: "Moving to a new phone",
-    body: "An export is the way to take your data along: export all data here, and restore it there. Anyone who has the file can read it.",
+    body: "Export all data here, and restore it there. Phones with Android 12 or later can also copy your records directly, with no cloud, while you set up the new one.",
   },
   {
     icon: "trash-outline",
     title: "Yours to delete",
-    body: "“Delete all data” removes your records, and so does deleting the app. Exports you have shared stay where you put them.",
+    body: "“Delete all data” removes your records, and so does deleting the app. Exports you have saved or shared stay where you put them.",
   },
 ] as const;
 

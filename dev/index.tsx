@@ -1,5 +1,4 @@
 import "@expo/metro-runtime";
-
 import { App } from "@/App";
 import { systemClock } from "@/services/clock";
 import { getLocalePreferences } from "@/services/device/locale";
@@ -8,11 +7,13 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 
 import "./phoneFrame.css";
+import { createPreviewDisplay } from "@/dev/standIns/display";
+import { createPreviewFiles } from "@/dev/standIns/files";
+
 import { injectFault } from "./previewFaults";
 import { getPreviewOption } from "./previewOptions";
-import { createPreviewRepository } from "./previewRepository";
+import { createPreviewDatabase } from "./previewRepository";
 import { PreviewDateTimeInput } from "./standIns/DateTimeInput";
-import { previewFileService } from "./standIns/files";
 import { simulateFontScale } from "./standIns/fontScale";
 import { createPreviewNotifications } from "./standIns/notifications";
 import { cancelPressesAfterDrag } from "./standIns/pressCancellation";
@@ -31,23 +32,19 @@ if (scenario || window.previewSeed?.settings.notificationsAsked) {
   void notifications.requestPermission();
 }
 
+const { repository, quarantine } = createPreviewDatabase(scenario ?? "empty");
+
 const services: Services = {
-  repository: injectFault(createPreviewRepository(scenario), getPreviewOption("fault")),
+  repository: injectFault(repository, getPreviewOption("fault")),
+  quarantine,
   notifications,
   haptics: { playFeedback: (feedback) => console.info(`Haptic feedback: ${feedback}`) },
-  files: previewFileService,
+  files: createPreviewFiles({ isAndroid: getPreviewOption("files") === "android" }),
   systemSettings: {
     openAppSettings: async () => window.alert("On a phone, this opens the app’s system settings."),
     openExactAlarmSettings: null,
   },
-  display: {
-    hideSplashScreen: () => {},
-    applyTheme: (mode, backgroundColor) => {
-      document.documentElement.style.setProperty("--root-background", backgroundColor);
-      document.documentElement.style.colorScheme = mode === "system" ? "light dark" : mode;
-    },
-    keepAwake: () => () => {},
-  },
+  display: createPreviewDisplay(),
   clock: systemClock,
   getLocalePreferences,
   createId: randomUUID,

@@ -8,8 +8,9 @@
   overflow-wrap: anywhere;
 }
 
-body {
-  background: var(--root-background);
+/* Until the app applies its theme, this is the splash screen of app.config.ts. */
+#root {
+  background: var(--splash-image, none) center / 160px no-repeat var(--root-background, #12222f);
 }
 
 /* On a wide window, the app keeps the size of a phone. */

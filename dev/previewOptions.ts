@@ -1,4 +1,4 @@
-type PreviewOptionName = "scenario" | "permission" | "fault" | "fontScale";
+type PreviewOptionName = "scenario" | "permission" | "fault" | "fontScale" | "files";
 
 /** True for a typed address or a link, and false for a reload or history navigation. */
 function isFreshVisit(): boolean {

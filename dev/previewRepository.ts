@@ -1,8 +1,9 @@
 import type { AppData } from "@/domain/records";
-import type { Repository } from "@/services/database/repository";
+import type { SqlConnection } from "@/services/database/connection";
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
+import type { Services } from "@/services/types";
 import { replaceAppData } from "@/store/data/operations";
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { createBulkData } from "./scenarios/bulk";
 import { createSampleData } from "./scenarios/sample";
@@ -19,21 +20,47 @@ const SCENARIOS: Record<string, (now: Date) => AppData> = {
   large: (now) => createBulkData({ humidorCount: 10, readingsPerHumidor: 5000, now }),
 };
 
-/** Opens the scenario's own database, and fills it when it is new. */
-async function openScenarioDatabase(scenario: string) {
-  const connection = await openDatabaseAsync(`humidor-care-${scenario}.db`);
-  const tables = await connection.getAllAsync("SELECT name FROM sqlite_schema");
-  if (tables.length > 0) return connection;
+/** Fills a database that has no tables with the records of `scenario`. */
+async function seedDatabase(connection: SqlConnection, scenario: string): Promise<void> {
+  const tables = await connection.getAllAsync("SELECT name FROM sqlite_schema", []);
+  if (tables.length > 0) return;
 
   const data = window.previewSeed ?? SCENARIOS[scenario]?.(new Date());
-  if (data) {
-    await createSqliteRepository(async () => connection).runTransaction((transaction) =>
-      replaceAppData(transaction, data),
-    );
-  }
-  return connection;
+  if (!data) return;
+  await createSqliteRepository(async () => connection).runTransaction((transaction) =>
+    replaceAppData(transaction, data),
+  );
 }
 
-export function createPreviewRepository(scenario: string | null): Repository {
-  return createSqliteRepository(() => openScenarioDatabase(scenario ?? "empty"));
+/**
+ * Gives each scenario its own database. The browser's SQLite cannot move a file and holds only six,
+ * so a quarantine switches to the next file name and retains one earlier file.
+ */
+export function createPreviewDatabase(
+  scenario: string,
+): Pick<Services, "repository" | "quarantine"> {
+  const storageKey = `preview.databaseIndex.${scenario}`;
+  let fileIndex = Number(localStorage.getItem(storageKey));
+  const getFileName = (index: number) => `humidor-care-${scenario}${index || ""}.db`;
+
+  async function openConnection() {
+    const connection = await openDatabaseAsync(getFileName(fileIndex));
+    if (fileIndex === 0) await seedDatabase(connection, scenario);
+    return connection;
+  }
+
+  async function deleteQuarantinedDatabases() {
+    if (fileIndex > 0) await deleteDatabaseAsync(getFileName(fileIndex - 1));
+  }
+
+  async function quarantineDatabase() {
+    await deleteQuarantinedDatabases();
+    fileIndex += 1;
+    localStorage.setItem(storageKey, String(fileIndex));
+  }
+
+  return {
+    repository: createSqliteRepository(openConnection),
+    quarantine: { quarantineDatabase, deleteQuarantinedDatabases },
+  };
 }

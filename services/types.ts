@@ -53,15 +53,26 @@ export interface TextFile {
 export type PickedFile =
   | { status: "canceled" }
   | { status: "tooLarge" }
-  | { status: "picked"; name: string; text: string };
+  | { status: "picked"; name: string; bytes: Uint8Array };
 
 export interface FileService {
   /** Opens the share sheet. Resolves the same on success and on cancel; a failure leaves no file. */
   shareTextFile(file: TextFile): Promise<void>;
-  /** Opens the file picker. `text` is decoded as UTF-8, without a byte order mark. */
-  pickTextFile(maxBytes: number): Promise<PickedFile>;
+  /**
+   * Writes `file` to a directory that the user picks. Null where the share sheet always offers that.
+   */
+  saveTextFile: ((file: TextFile) => Promise<"saved" | "canceled">) | null;
+  /** Opens the file picker. A file larger than `maxBytes` is not read. */
+  pickFile(maxBytes: number): Promise<PickedFile>;
   /** Deletes cached exports and cached copies of picked files. */
   deleteCachedFiles(): Promise<void>;
+}
+
+/** Storage for database files that could not be opened. */
+export interface QuarantineService {
+  /** Moves the closed database's files, so that the next connection creates an empty database. */
+  quarantineDatabase(): Promise<void>;
+  deleteQuarantinedDatabases(): Promise<void>;
 }
 
 export interface SystemSettingsService {
@@ -106,9 +117,13 @@ export interface DateTimeInputProps {
   children: ReactNode;
 }
 
-/** Everything that touches the device. Each entry point hands in its own implementation. */
+/**
+ * The dependencies that each entry point implements differently. Device APIs that also work in the
+ * preview, such as `AppState`, the keyboard and the system bars, are imported directly.
+ */
 export interface Services {
   repository: Repository;
+  quarantine: QuarantineService;
   notifications: NotificationService;
   haptics: HapticsService;
   files: FileService;

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { DataCard } from "@/components/settings/DataCard";
+import { LastExportNotice } from "@/components/settings/LastExportNotice";
 import { PreferencesCard } from "@/components/settings/PreferencesCard";
 import { MainHeader } from "@/components/shell/MainHeader";
 import { Card } from "@/components/ui/Card";
@@ -15,6 +16,7 @@ export default function SettingsRoute() {
       <SectionHeading title="Settings" />
       <PreferencesCard />
       <SectionHeading title="Your data" />
+      <LastExportNotice />
       <DataCard />
       <Card isFlush>
         <ListRow

@@ -1,29 +1,19 @@
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { useAction } from "@/hooks/useAction";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useAppDispatch } from "@/hooks/useStore";
-import { deleteAllData, exportAllData, exportReadingsCsv } from "@/store/data/thunks";
+import { deleteAllData } from "@/store/data/thunks";
 import { goHome } from "@/utils/navigation";
 import { showToast } from "@/utils/toast";
 
 import { useStoredContents } from "./dataSummary";
-import { ProgressSheet } from "./ProgressSheet";
+import { ExportFlow } from "./ExportFlow";
 import { RestoreFlow } from "./RestoreFlow";
-import { useProgress } from "./useProgress";
 
 export function DataCard() {
   const dispatch = useAppDispatch();
   const storedContents = useStoredContents();
-  const { runAction, isPending } = useAction();
-  const { progress, trackProgress } = useProgress();
   const requestConfirmation = useConfirm();
-
-  function runExport(createExport: typeof exportAllData) {
-    return runAction("export your data", () =>
-      trackProgress("Exporting your data…", (onProgress) => dispatch(createExport(onProgress))),
-    );
-  }
 
   async function deleteData() {
     const { isPurged } = await dispatch(deleteAllData());
@@ -51,35 +41,36 @@ export function DataCard() {
   }
 
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon="share-outline"
-          title="Export all data"
-          subtitle={storedContents ?? "No humidors yet"}
-          disabled={isPending}
-          onPress={() => runExport(exportAllData)}
-        />
-        <RestoreFlow
-          renderTrigger={(triggerProps) => (
-            <ListRow icon="download-outline" title="Restore from an export" {...triggerProps} />
-          )}
-        />
-        <ListRow
-          icon="grid-outline"
-          title="Export readings as CSV"
-          disabled={isPending}
-          onPress={() => runExport(exportReadingsCsv)}
-        />
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          title="Delete all data"
-          titleColor="danger"
-          onPress={confirmDeletion}
-        />
-      </RowGroup>
-      {progress && <ProgressSheet {...progress} />}
-    </>
+    <RowGroup>
+      <ExportFlow
+        format="json"
+        renderTrigger={(triggerProps) => (
+          <ListRow
+            icon="share-outline"
+            title="Export all data"
+            subtitle={storedContents ?? "No humidors yet"}
+            {...triggerProps}
+          />
+        )}
+      />
+      <RestoreFlow
+        renderTrigger={(triggerProps) => (
+          <ListRow icon="download-outline" title="Restore from an export" {...triggerProps} />
+        )}
+      />
+      <ExportFlow
+        format="csv"
+        renderTrigger={(triggerProps) => (
+          <ListRow icon="grid-outline" title="Export readings as CSV" {...triggerProps} />
+        )}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title="Delete all data"
+        titleColor="danger"
+        onPress={confirmDeletion}
+      />
+    </RowGroup>
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFormatters } from "@/context/FormattersContext";
-import { type ExportFile, InvalidExportError } from "@/domain/exports/exportFile";
+import { type ExportFile, getRestoredData, InvalidExportError } from "@/domain/exports/exportFile";
 import { useAction } from "@/hooks/useAction";
 import { useAppDispatch } from "@/hooks/useStore";
 import { pickExportFile, restoreData } from "@/store/data/thunks";
@@ -26,21 +26,21 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
   const restoring = useAction();
   const { progress, trackProgress } = useProgress();
   const [file, setFile] = useState<ExportFile | null>(null);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function pickFile() {
     try {
       setFile(await trackProgress("Opening your export…", () => dispatch(pickExportFile())));
     } catch (error) {
       if (!(error instanceof InvalidExportError)) throw error;
-      setRefusal(error.userMessage);
+      setErrorMessage(error.userMessage);
     }
   }
 
   async function restoreFile(data: ExportFile) {
     setFile(null);
     await trackProgress("Restoring your data…", (onProgress) =>
-      dispatch(restoreData(data, onProgress)),
+      dispatch(restoreData(getRestoredData(data), onProgress)),
     );
     restoring.showSuccessFeedback(
       `Restored ${describeContents(formatters, data.humidors.length, data.readings.length)}`,
@@ -61,15 +61,15 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
           onClose={() => setFile(null)}
         />
       )}
-      {refusal && (
+      {errorMessage && (
         <Sheet
           icon="document"
           tone="danger"
           title="This file cannot be restored"
-          onDismiss={() => setRefusal(null)}
+          onDismiss={() => setErrorMessage(null)}
         >
-          <AppText color="textMuted">{refusal} Nothing was changed.</AppText>
-          <Button label="OK" onPress={() => setRefusal(null)} />
+          <AppText color="textMuted">{errorMessage} Nothing was changed.</AppText>
+          <Button label="OK" onPress={() => setErrorMessage(null)} />
         </Sheet>
       )}
     </>

@@ -1,4 +1,4 @@
-import type { FileService } from "@/services/types";
+import type { FileService, TextFile } from "@/services/types";
 
 const MIME_TYPES = { json: "application/json", csv: "text/csv" };
 
@@ -22,26 +22,36 @@ function openFileChooser(): Promise<File | undefined> {
   });
 }
 
-/** Replaces the share sheet with a download, and the file picker with the browser's. */
-export const previewFileService: FileService = {
-  async shareTextFile({ name, format, content }) {
-    const objectUrl = URL.createObjectURL(new Blob([content], { type: MIME_TYPES[format] }));
-    objectUrls.push(objectUrl);
+function downloadFile({ name, format, content }: TextFile): void {
+  const objectUrl = URL.createObjectURL(new Blob([content], { type: MIME_TYPES[format] }));
+  objectUrls.push(objectUrl);
 
-    const link = document.createElement("a");
-    link.href = objectUrl;
-    link.download = name;
-    link.click();
-  },
+  const link = document.createElement("a");
+  link.href = objectUrl;
+  link.download = name;
+  link.click();
+}
 
-  async pickTextFile(maxBytes) {
-    const file = await openFileChooser();
-    if (!file) return { status: "canceled" };
-    if (file.size > maxBytes) return { status: "tooLarge" };
-    return { status: "picked", name: file.name, text: await file.text() };
-  },
+async function saveTextFile(file: TextFile): Promise<"saved"> {
+  downloadFile(file);
+  return "saved";
+}
 
-  async deleteCachedFiles() {
-    for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
-  },
-};
+/** Replaces sharing and saving with a download, and the file picker with the browser's. */
+export function createPreviewFiles({ isAndroid }: { isAndroid: boolean }): FileService {
+  return {
+    shareTextFile: async (file) => downloadFile(file),
+    saveTextFile: isAndroid ? saveTextFile : null,
+
+    async pickFile(maxBytes) {
+      const file = await openFileChooser();
+      if (!file) return { status: "canceled" };
+      if (file.size > maxBytes) return { status: "tooLarge" };
+      return { status: "picked", name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    },
+
+    async deleteCachedFiles() {
+      for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
+    },
+  };
+}

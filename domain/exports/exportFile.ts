@@ -1,3 +1,4 @@
+import { TextDecoder } from "node:util";
 import { z } from "zod/v3";
 
 import {
@@ -16,13 +17,23 @@ import {
 
 import { describeRecord, findConsistencyProblem } from "./dataConsistency";
 import { FIELD_LABELS } from "./fieldLabels";
+import { findExceededJsonLimit } from "./jsonLimits";
 import { upgradeVersion1 } from "./upgradeExport";
 
 const EXPORT_FORMAT_VERSION = 2;
-export const MAX_EXPORT_MEGABYTES = 50;
+const MAX_EXPORT_MEGABYTES = 50;
 export const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
+/** An export is 4 levels deep, and has under 3 million values at `MAX_EXPORT_BYTES`. */
+const JSON_LIMITS = { maxDepth: 16, maxValueCount: 4_000_000 };
 
-const FOREIGN_FILE_MESSAGE =
+export const SIZE_LIMIT_MESSAGE = `This file is larger than ${MAX_EXPORT_MEGABYTES} MB, the most that can be restored.`;
+const JSON_LIMIT_MESSAGES = {
+  maxDepth: "This is not a Humidor Care export: its content is nested too deeply.",
+  maxValueCount: "This is not a Humidor Care export: it has too many entries.",
+};
+const ENCODING_MESSAGE =
+  "This file does not have an export’s text encoding (UTF-8). Another program may have saved it again. Choose the original file made with “Export all data”.";
+const UNRECOGNIZED_FORMAT_MESSAGE =
   "This is not a Humidor Care export. Choose a file made with “Export all data”.";
 
 export interface ExportFile extends AppData {
@@ -49,18 +60,29 @@ export function serializeExport(data: AppData, now: Date): string {
   return JSON.stringify(file);
 }
 
-function createDamageError(cause: string): InvalidExportError {
+function createCorruptExportError(cause: string): InvalidExportError {
   return new InvalidExportError(`This export is damaged. ${cause}`);
+}
+
+/** Decodes `bytes` without a byte order mark. Throws `InvalidExportError` for invalid UTF-8. */
+export function decodeExport(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new InvalidExportError(ENCODING_MESSAGE);
+  }
 }
 
 function parseJson(text: string): unknown {
   if (text.trim() === "") throw new InvalidExportError("This file is empty.");
+  const exceededLimit = findExceededJsonLimit(text, JSON_LIMITS);
+  if (exceededLimit) throw new InvalidExportError(JSON_LIMIT_MESSAGES[exceededLimit]);
   try {
     return JSON.parse(text);
   } catch {
     throw text.trimStart().startsWith("{")
-      ? createDamageError("It is incomplete, or was changed after it was made.")
-      : new InvalidExportError(FOREIGN_FILE_MESSAGE);
+      ? createCorruptExportError("It is incomplete, or was changed after it was made.")
+      : new InvalidExportError(UNRECOGNIZED_FORMAT_MESSAGE);
   }
 }
 
@@ -68,7 +90,7 @@ function parseObject<Output>(schema: z.ZodType<Output>, value: unknown, subject:
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const field = result.error.issues[0]?.path.findLast((key) => typeof key === "string");
-  throw createDamageError(
+  throw createCorruptExportError(
     field
       ? `${subject} has a missing or invalid ${FIELD_LABELS[field]}.`
       : `${subject} cannot be read.`,
@@ -78,7 +100,7 @@ function parseObject<Output>(schema: z.ZodType<Output>, value: unknown, subject:
 /** Validates the whole of `text`. Throws `InvalidExportError` at the first problem. */
 export function parseExport(text: string): ExportFile {
   const versioned = versionSchema.safeParse(parseJson(text));
-  if (!versioned.success) throw new InvalidExportError(FOREIGN_FILE_MESSAGE);
+  if (!versioned.success) throw new InvalidExportError(UNRECOGNIZED_FORMAT_MESSAGE);
   const { formatVersion } = versioned.data;
   if (formatVersion > EXPORT_FORMAT_VERSION) {
     throw new InvalidExportError(
@@ -90,7 +112,8 @@ export function parseExport(text: string): ExportFile {
 
   function parseTable<Output>(table: TableName, schema: z.ZodType<Output>): Output[] {
     const records = content[table];
-    if (!Array.isArray(records)) throw createDamageError(`Its ${FIELD_LABELS[table]} is missing.`);
+    if (!Array.isArray(records))
+      throw createCorruptExportError(`Its ${FIELD_LABELS[table]} is missing.`);
     return records.map((record, index) =>
       parseObject(schema, record, describeRecord(table, index)),
     );
@@ -108,6 +131,19 @@ export function parseExport(text: string): ExportFile {
     taskCompletions: parseTable("taskCompletions", taskCompletionSchema),
   };
   const problem = findConsistencyProblem(file);
-  if (problem) throw createDamageError(problem);
+  if (problem) throw createCorruptExportError(problem);
   return file;
+}
+
+/** Throws the `InvalidExportError` that a restore of `text` would throw. */
+export function assertRestorable(text: string): void {
+  if (new TextEncoder().encode(text).length > MAX_EXPORT_BYTES) {
+    throw new InvalidExportError(SIZE_LIMIT_MESSAGE);
+  }
+  parseExport(text);
+}
+
+/** Returns the data to store for `file`, whose latest export is `file` itself. */
+export function getRestoredData(file: ExportFile): AppData {
+  return { ...file, settings: { ...file.settings, lastExportedAt: file.exportedAt } };
 }

@@ -1,6 +1,13 @@
 import { MIGRATIONS } from "./migrations";
 import { NewerDatabaseError } from "./repository";
 
+/**
+ * With `secure_delete` and a rollback journal, a commit itself overwrites the deleted content. A
+ * write-ahead log would retain it until the next truncating checkpoint.
+ */
+const CONNECTION_PRAGMAS =
+  "PRAGMA journal_mode = DELETE; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON";
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the repository uses. */
@@ -39,7 +46,7 @@ export async function prepareConnection(connection: SqlConnection): Promise<void
     throw new NewerDatabaseError(storedVersion, MIGRATIONS.length);
   }
 
-  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+  await connection.execAsync(CONNECTION_PRAGMAS);
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < storedVersion) continue;
     await runInTransaction(connection, () =>

@@ -67,7 +67,9 @@ export interface Repository {
   runQuery<Result>(query: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** Commits when `operation` resolves and rolls back when it rejects. */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Removes the content of deleted records from the database files. */
+  /** Closes the database and runs `operation`. The next query or transaction opens it again. */
+  runWhileClosed(operation: () => Promise<void>): Promise<void>;
+  /** Rebuilds the file without its free pages, in which version 1 left deleted content. */
   purgeDeletedContent(): Promise<void>;
 }
 

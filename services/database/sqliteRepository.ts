@@ -23,6 +23,12 @@ export function createSqliteRepository(openConnection: () => Promise<SqlConnecti
     }
   }
 
+  async function closeConnection(): Promise<void> {
+    const connection = preparedConnection;
+    preparedConnection = null;
+    await connection?.closeAsync();
+  }
+
   function enqueueOperation<Result>(operation: (connection: SqlConnection) => Promise<Result>) {
     return runExclusively(async () => {
       preparedConnection ??= await openPreparedConnection();
@@ -31,10 +37,7 @@ export function createSqliteRepository(openConnection: () => Promise<SqlConnecti
         return await operation(connection);
       } catch (error) {
         // A failed ROLLBACK leaves the transaction open. Closing the connection discards it.
-        if (await connection.isInTransactionAsync()) {
-          preparedConnection = null;
-          await connection.closeAsync();
-        }
+        if (await connection.isInTransactionAsync()) await closeConnection();
         throw error;
       }
     });
@@ -48,9 +51,12 @@ export function createSqliteRepository(openConnection: () => Promise<SqlConnecti
         runInTransaction(connection, () => operation(createTransaction(connection))),
       ),
 
-    purgeDeletedContent: () =>
-      enqueueOperation((connection) =>
-        connection.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)"),
-      ),
+    runWhileClosed: (operation) =>
+      runExclusively(async () => {
+        await closeConnection();
+        await operation();
+      }),
+
+    purgeDeletedContent: () => enqueueOperation((connection) => connection.execAsync("VACUUM")),
   };
 }

@@ -1,5 +1,5 @@
 import { type AppData, type Humidor, type Reading, TABLE_NAMES } from "@/domain/records";
-import type { Reader, Transaction } from "@/services/database/repository";
+import type { HistoryQuery, Reader, Transaction } from "@/services/database/repository";
 import type { LocalePreferences } from "@/services/types";
 
 import { loadSettings } from "../snapshot";
@@ -37,6 +37,20 @@ export async function loadAppData(
     reminderTasks: await reader.listRecords("reminderTasks"),
     taskCompletions: await reader.listRecords("taskCompletions"),
   };
+}
+
+export async function hasRecordsInPeriod(
+  reader: Reader,
+  humidors: Humidor[],
+  period: Pick<HistoryQuery, "since" | "until">,
+): Promise<boolean> {
+  for (const table of ["readings", "taskCompletions"] as const) {
+    for (const { id } of humidors) {
+      const records = await reader.listHistory(table, { humidorId: id, ...period, limit: 1 });
+      if (records.length > 0) return true;
+    }
+  }
+  return false;
 }
 
 export async function replaceAppData(

@@ -10,7 +10,6 @@ export const startupSlice = createSlice({
   name: "startup",
   initialState,
   reducers: {
-    startupBegan: () => initialState,
     startupFailed: (_state, action: PayloadAction<StartupFailure>) => ({ status: action.payload }),
   },
   extraReducers: (builder) => {
@@ -21,5 +20,5 @@ export const startupSlice = createSlice({
   selectors: { selectStartupStatus: (state) => state.status },
 });
 
-export const { startupBegan, startupFailed } = startupSlice.actions;
+export const { startupFailed } = startupSlice.actions;
 export const { selectStartupStatus } = startupSlice.selectors;

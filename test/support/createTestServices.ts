@@ -90,6 +90,7 @@ export function createTestServices<Overrides extends Partial<Services>>(override
   const clock = createFakeClock();
   return {
     repository: createInMemoryRepository(),
+    quarantine: { async quarantineDatabase() {}, async deleteQuarantinedDatabases() {} },
     notifications: createFakeNotifications(overrides?.clock ?? clock),
     haptics: createFakeHaptics(),
     files: createFakeFiles(),

@@ -1,5 +1,3 @@
-import { TextDecoder } from "node:util";
-
 import type { FileService, TextFile } from "@/services/types";
 
 export interface FakeFiles extends FileService {
@@ -29,10 +27,12 @@ export function createFakeFiles(): FakeFiles {
       cachedFiles.push(file);
     },
 
-    async pickTextFile(maxBytes) {
+    saveTextFile: null,
+
+    async pickFile(maxBytes) {
       if (pickedBytes === null) return { status: "canceled" };
       if (pickedBytes.byteLength > maxBytes) return { status: "tooLarge" };
-      return { status: "picked", name: pickedName, text: new TextDecoder().decode(pickedBytes) };
+      return { status: "picked", name: pickedName, bytes: pickedBytes };
     },
 
     async deleteCachedFiles() {

@@ -139,6 +139,8 @@ export function createInMemoryRepository(): InMemoryRepository {
         return result;
       }),
 
+    runWhileClosed: (operation) => runExclusively(operation),
+
     async purgeDeletedContent() {},
 
     rejectNextWrite() {

@@ -1,0 +1,4 @@
+declare module "*.png" {
+  const image: { uri: string };
+  export default image;
+}
