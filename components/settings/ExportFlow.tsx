@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ProgressSheet } from "@/components/ui/ProgressSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { useServices } from "@/context/ServicesContext";
 import type { TextFile } from "@/services/types";
 import type { ExportOptions } from "@/store/data/thunks";
 
-import { ProgressSheet } from "./ProgressSheet";
 import { useExport } from "./useExport";
 
 interface ExportFlowProps {

@@ -2,17 +2,17 @@ import { type ReactNode, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ProgressSheet } from "@/components/ui/ProgressSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFormatters } from "@/context/FormattersContext";
 import { type ExportFile, getRestoredData, InvalidExportError } from "@/domain/exports/exportFile";
 import { useAction } from "@/hooks/useAction";
+import { useProgress } from "@/hooks/useProgress";
 import { useAppDispatch } from "@/hooks/useStore";
 import { pickExportFile, restoreData } from "@/store/data/thunks";
 
 import { describeContents } from "./dataSummary";
-import { ProgressSheet } from "./ProgressSheet";
 import { RestoreSheet } from "./RestoreSheet";
-import { useProgress } from "./useProgress";
 
 interface RestoreFlowProps {
   renderTrigger: (props: { disabled: boolean; onPress: () => void }) => ReactNode;

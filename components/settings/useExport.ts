@@ -2,6 +2,7 @@ import { useServices } from "@/context/ServicesContext";
 import { InvalidExportError } from "@/domain/exports/exportFile";
 import { useAction } from "@/hooks/useAction";
 import { useConfirm } from "@/hooks/useConfirm";
+import { useProgress } from "@/hooks/useProgress";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import type { TextFile } from "@/services/types";
 import {
@@ -12,8 +13,6 @@ import {
 } from "@/store/data/thunks";
 import { updateSettings } from "@/store/settings/thunks";
 import { reportFailure } from "@/utils/toast";
-
-import { useProgress } from "./useProgress";
 
 const EXPORT_THUNKS = { json: exportAllData, csv: exportReadingsCsv };
 

@@ -1,4 +1,3 @@
-import { TextDecoder } from "node:util";
 import { z } from "zod/v3";
 
 import {
@@ -67,7 +66,7 @@ function createCorruptExportError(cause: string): InvalidExportError {
 /** Decodes `bytes` without a byte order mark. Throws `InvalidExportError` for invalid UTF-8. */
 export function decodeExport(bytes: Uint8Array): string {
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return new globalThis.TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
     throw new InvalidExportError(ENCODING_MESSAGE);
   }

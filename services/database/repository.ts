@@ -59,6 +59,8 @@ export interface Transaction extends Reader {
   ): Promise<void>;
   /** Deleting a humidor also deletes every record that belongs to it. */
   deleteRecord(table: TableName, key: string): Promise<void>;
+  /** Ignores `keys` that have no record. */
+  deleteRecords(table: ChildTableName, keys: string[]): Promise<void>;
   deleteAllRecords(): Promise<void>;
 }
 

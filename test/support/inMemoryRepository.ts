@@ -110,6 +110,10 @@ function createTransaction(storage: Storage): Transaction {
       }
     },
 
+    async deleteRecords(table, keys) {
+      for (const key of keys) storage.tables[table].delete(key);
+    },
+
     async deleteAllRecords() {
       storage.settings = null;
       storage.tables = createTables();

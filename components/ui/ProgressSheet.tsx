@@ -1,12 +1,12 @@
 import { ActivityIndicator, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { Overlay } from "@/components/ui/Overlay";
-import { Progress } from "@/components/ui/Progress";
 import { useColors } from "@/hooks/useColors";
+import type { ProgressState } from "@/hooks/useProgress";
 import { layout } from "@/styles/layout";
 
-import type { ProgressState } from "./useProgress";
+import { AppText } from "./AppText";
+import { Overlay } from "./Overlay";
+import { Progress } from "./Progress";
 
 export function ProgressSheet({ title, fraction }: ProgressState) {
   const colors = useColors();
