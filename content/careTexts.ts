@@ -1,11 +1,25 @@
-import type { TaskCompletion } from "@/domain/records";
+import type { HumidifierType, TaskCompletion } from "@/domain/records";
 
-const BUILT_IN_TITLES = {
-  humidifier: "Humidifier refilled",
-  cleaning: "Humidor cleaned",
-  hygrometerCheck: "Hygrometer checked",
+const REFILL_TITLES: Record<HumidifierType, string> = {
+  soaked: "Humidifier refilled",
+  packs: "Packs checked",
+  beads: "Beads or gel topped up",
+  electronic: "Reservoir refilled",
 };
 
-export function describeCompletion({ kind, title }: TaskCompletion): string {
-  return kind === "custom" ? title : BUILT_IN_TITLES[kind];
+export function describeCompletion({
+  kind,
+  title,
+  humidifierType,
+}: Pick<TaskCompletion, "kind" | "title" | "humidifierType">): string {
+  switch (kind) {
+    case "humidifier":
+      return REFILL_TITLES[humidifierType];
+    case "cleaning":
+      return "Humidor cleaned";
+    case "hygrometerCheck":
+      return "Hygrometer tested";
+    case "custom":
+      return title;
+  }
 }

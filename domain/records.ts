@@ -1,18 +1,24 @@
 import { z } from "zod/v3";
 
 import {
+  createIntegerSchema,
+  createTextSchema,
+  dateSchema,
+  timeOfDaySchema,
+  timestampSchema,
+} from "./fieldSchemas";
+import {
   CELSIUS_LIMITS,
-  countCharacters,
   HUMIDITY_LIMITS,
   INTERVAL_LIMITS,
-  type Limits,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_TEMP_LIMITS,
   OFFSET_LIMITS,
-  removeUnstorableCharacters,
   TARGET_LIMITS,
 } from "./limits";
+
+export { timestampSchema };
 
 export const CARD_COLORS = ["cedar", "mahogany", "walnut", "slate"] as const;
 export const HYGROMETER_TYPES = ["analog", "digital"] as const;
@@ -27,38 +33,11 @@ export const BUILT_IN_TASK_KINDS = [
 /** In staggering priority order. */
 export const TASK_KINDS = [...BUILT_IN_TASK_KINDS, "custom"] as const;
 
-function createIntegerSchema({ min, max }: Limits) {
-  return z.number().int().min(min).max(max);
-}
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .refine(
-      (text) =>
-        text.trim() !== "" &&
-        removeUnstorableCharacters(text) === text &&
-        countCharacters(text) <= maxLength,
-    );
-}
-
 /** Ids appear in route paths, so they are restricted to URL-safe characters. */
 const id = z.string().regex(/^[\w-]{1,64}$/);
-/** Timestamps end in 2899 and due dates in 2999, so a computed due date is always valid. */
-const TIMESTAMP_YEAR_PATTERN = /^(19|2[0-8])/;
-const DUE_DATE_YEAR_PATTERN = /^(19|2\d)/;
-const TIMESTAMP_LENGTH = "2000-01-01T00:00:00.000Z".length;
-/** The format of `Date.toISOString()`, in which string order equals chronological order. */
-export const timestampSchema = z
-  .string()
-  .datetime({ precision: 3 })
-  // `datetime()` alone accepts a repeated seconds group, which `Date` cannot parse.
-  .length(TIMESTAMP_LENGTH)
-  .regex(TIMESTAMP_YEAR_PATTERN);
 const humidity = createIntegerSchema(HUMIDITY_LIMITS);
 const offset = createIntegerSchema(OFFSET_LIMITS);
 const name = createTextSchema(MAX_NAME_LENGTH);
-const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 const step = z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4), z.literal(5)]);
 
 export const humidorSchema = z.object({
@@ -119,7 +98,7 @@ export const seasoningSchema = z.object({
   method: z.enum(["dish", "packs"]),
   pausedAt: timestampSchema.nullable(),
   /** The time of the guide's daily reminder, or null without one. */
-  reminderTime: timeOfDay.nullable(),
+  reminderTime: timeOfDaySchema.nullable(),
   /** True when an earlier seasoning of this humidor was finished. */
   isRepeat: z.boolean(),
 });
@@ -136,14 +115,25 @@ export const reminderTaskSchema = z.object({
   id,
   humidorId: id,
   kind: z.enum(TASK_KINDS),
+  /** Shown for a custom task only: see `getTaskTitle`. */
   title: name,
   intervalDays: createIntegerSchema(INTERVAL_LIMITS),
-  timeOfDay,
+  timeOfDay: timeOfDaySchema,
   enabled: z.boolean(),
   lastDoneAt: timestampSchema.nullable(),
-  nextDueDate: z.string().date().regex(DUE_DATE_YEAR_PATTERN),
+  nextDueDate: dateSchema,
   notificationId: createTextSchema(100).nullable(),
   createdAt: timestampSchema,
+  /** The end of the current interval. It is stored so that a time-zone change cannot move it. */
+  baseDate: dateSchema,
+  /** The lower bound of `nextDueDate`, set by postponing or enabling the task. */
+  earliestDate: dateSchema.nullable(),
+  /** A completion without a record: "Done" on a reading task, or one stored by version 1. */
+  markedDoneAt: timestampSchema.nullable(),
+  /** True for every reading task while they count as one, with "Read all together". */
+  isGrouped: z.boolean(),
+  /** The instant for which the reminder of `nextDueDate` and `timeOfDay` was scheduled. */
+  notificationAt: timestampSchema.nullable(),
 });
 
 export const taskCompletionSchema = z.object({
@@ -152,6 +142,12 @@ export const taskCompletionSchema = z.object({
   kind: z.enum(TASK_KINDS).exclude(["reading"]),
   title: name,
   completedAt: timestampSchema,
+  /** The custom task that was completed; it may since have been deleted. Null for other kinds. */
+  taskId: id.nullable(),
+  /** The soak or calibration that completed the task. */
+  sourceId: id.nullable(),
+  /** The humidor's equipment at that time. */
+  humidifierType: z.enum(HUMIDIFIER_TYPES),
 });
 
 export const settingsSchema = z.object({
@@ -162,6 +158,8 @@ export const settingsSchema = z.object({
   exportOfferDismissedAt: timestampSchema.nullable(),
   /** True once the soak timer has offered Android's "Alarms & reminders" page. */
   exactAlarmsOffered: z.boolean(),
+  /** The day of return from the latest absence. No task is due before it. */
+  awayUntil: dateSchema.nullable(),
 });
 
 export type Humidor = z.infer<typeof humidorSchema>;
@@ -180,6 +178,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastExportedAt: null,
   exportOfferDismissedAt: null,
   exactAlarmsOffered: false,
+  awayUntil: null,
 };
 
 export type CardColor = Humidor["cardColor"];

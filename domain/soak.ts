@@ -1,7 +1,9 @@
 import type { SoakSession } from "./records";
 
-export const SOAK_WARNING_SECONDS = 10 * 60;
-export const SOAK_ALARM_SECONDS = 15 * 60;
+export const SOAK_WARNING_MINUTES = 10;
+export const SOAK_ALARM_MINUTES = 15;
+export const SOAK_WARNING_SECONDS = SOAK_WARNING_MINUTES * 60;
+export const SOAK_ALARM_SECONDS = SOAK_ALARM_MINUTES * 60;
 
 export type SoakPhase = "soaking" | "warning" | "alarm";
 

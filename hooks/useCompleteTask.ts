@@ -1,5 +1,5 @@
 import type { ReminderTask } from "@/domain/records";
-import { completeTask, undoCompletion } from "@/store/tasks/thunks";
+import { completeTask, undoTaskAction } from "@/store/tasks/thunks";
 
 import { useAction } from "./useAction";
 import { useAppDispatch } from "./useStore";
@@ -10,9 +10,9 @@ export function useCompleteTask() {
   const { runAction, showSuccessFeedback, isPending } = useAction();
 
   async function completeWithUndo(task: ReminderTask, cycleStartedAt?: string): Promise<void> {
-    const undo = await dispatch(completeTask(task, cycleStartedAt));
+    const undo = await dispatch(completeTask(task, { cycleStartedAt }));
     if (!undo) return;
-    showSuccessFeedback(`Marked as done: ${task.title}`, () => dispatch(undoCompletion(undo)));
+    showSuccessFeedback(`Marked as done: ${task.title}`, () => dispatch(undoTaskAction(undo)));
   }
 
   return {

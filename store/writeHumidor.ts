@@ -5,6 +5,7 @@ import { humidorWritten } from "./actions";
 import type { AppThunk } from "./createStore";
 import { requestNotificationPermission, syncNotifications } from "./notifications/thunks";
 import { getRecord, loadOverview } from "./snapshot";
+import { refreshTasks, updateDefaultRefillInterval } from "./tasks/operations";
 
 export interface WriteContext {
   transaction: Transaction;
@@ -15,8 +16,9 @@ export interface WriteContext {
 
 /**
  * Runs `operation` in one transaction and reads the resulting state back inside it, so that the
- * store changes only after the commit and always equals a fresh load. Notifications are then
- * synchronized in the background.
+ * store changes only after the commit and always equals a fresh load. Each task's `lastDoneAt` and
+ * due date follow the records that `operation` wrote. Notifications are then synchronized in the
+ * background.
  */
 export function writeHumidor<Result>(
   humidorId: string,
@@ -25,12 +27,13 @@ export function writeHumidor<Result>(
 ): AppThunk<Result> {
   return async (dispatch, _getState, { repository, clock, createId }) => {
     const { result, overview, tasks } = await repository.runTransaction(async (transaction) => {
-      const result = await operation({ transaction, humidorId, now: clock.getNow(), createId });
+      const now = clock.getNow();
+      const result = await operation({ transaction, humidorId, now, createId });
       const humidor = await transaction.findRecord("humidors", humidorId);
       return {
         result,
         overview: humidor && (await loadOverview(transaction, humidor)),
-        tasks: await transaction.listRecords("reminderTasks"),
+        tasks: await refreshTasks(transaction, now),
       };
     });
     dispatch(humidorWritten({ humidorId, overview, tasks }));
@@ -41,10 +44,14 @@ export function writeHumidor<Result>(
   };
 }
 
+/** A refill interval that is still the default follows a change of equipment. */
 export async function patchHumidor(
-  { transaction, humidorId }: WriteContext,
+  context: WriteContext,
   changes: Partial<Omit<Humidor, "id">>,
 ): Promise<void> {
+  const { transaction, humidorId } = context;
   const humidor = await getRecord(transaction, "humidors", humidorId);
-  await transaction.saveRecords("humidors", [{ ...humidor, ...changes }]);
+  const updated = { ...humidor, ...changes };
+  await transaction.saveRecords("humidors", [updated]);
+  await updateDefaultRefillInterval(context, humidor, updated);
 }

@@ -10,7 +10,8 @@ import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
 import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { getBaseDate, getShiftDays, isTaskOverdue } from "@/domain/reminders/tasks";
+import { getShiftDays } from "@/domain/reminders/staggering";
+import { isTaskOverdue } from "@/domain/reminders/tasks";
 import { useAction } from "@/hooks/useAction";
 import { useCompleteTask } from "@/hooks/useCompleteTask";
 import { useAppDispatch } from "@/hooks/useStore";
@@ -23,9 +24,9 @@ import { DoneButton } from "./DoneButton";
 import { useDeleteTask } from "./useDeleteTask";
 
 function describeShift(task: ReminderTask, { formatDay }: Formatters): string | null {
-  const shiftDays = getShiftDays(task);
+  const shiftDays = getShiftDays(task, null);
   if (!task.enabled || shiftDays <= 0) return null;
-  const baseDay = formatDay(parseISO(getBaseDate(task)));
+  const baseDay = formatDay(parseISO(task.baseDate));
   return `moved ${formatCount(shiftDays, "day")} later, as ${baseDay} was taken by another task`;
 }
 

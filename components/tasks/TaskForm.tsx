@@ -65,6 +65,7 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
       title: task?.title ?? "",
       intervalDays: String(task?.intervalDays ?? DEFAULT_INTERVAL_DAYS),
       timeOfDay: task?.timeOfDay ?? DEFAULT_TIME_OF_DAY,
+      enabled: task?.enabled ?? true,
     },
     actionName: "save the task",
     saveInput: ({ humidorId, ...changes }) =>

@@ -1,6 +1,6 @@
 import { SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { toLocalDate } from "@/domain/dates";
-import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
+import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C, usesSoakTimer } from "@/domain/equipment";
 import {
   type AppData,
   type Calibration,
@@ -13,11 +13,12 @@ import {
   type TaskCompletion,
   type TaskKind,
 } from "@/domain/records";
+import { staggerDueDates } from "@/domain/reminders/staggering";
 import {
+  calculateBaseDate,
   createBuiltInTasks,
   createTask,
   DEFAULT_TIME_OF_DAY,
-  staggerDueDates,
 } from "@/domain/reminders/tasks";
 import {
   applySeasoningEvent,
@@ -45,6 +46,7 @@ export interface HumidorHistory {
   seasoningEvents: { event: SeasoningEvent; occurredAt: Date }[];
   measurements: Measurement[];
   saltTests: { testedAt: Date; offset: number }[];
+  /** For equipment without the soak timer, each is a refill only. */
   soaks: Soak[];
   cleaningTimes: Date[];
   customTask?: { title: string; intervalDays: number; completionTimes: Date[] };
@@ -113,7 +115,9 @@ function deriveCalibrations({ profile, saltTests }: HumidorHistory): Calibration
   }));
 }
 
-function deriveSoakSessions({ profile, soaks }: HumidorHistory): SoakSession[] {
+function deriveSoakSessions(history: HumidorHistory): SoakSession[] {
+  const { profile, soaks } = history;
+  if (!usesSoakTimer(deriveHumidor(history))) return [];
   return soaks.map((soak, index) => ({
     id: `${profile.id}-soak-${index + 1}`,
     humidorId: profile.id,
@@ -128,7 +132,7 @@ function listCompletionTimes(history: HumidorHistory, kind: TaskKind): Date[] {
     case "reading":
       return history.measurements.map(({ takenAt }) => takenAt);
     case "humidifier":
-      return history.soaks.map(getStopTime);
+      return history.soaks.map(({ startedAt }) => startedAt);
     case "cleaning":
       return history.cleaningTimes;
     case "hygrometerCheck":
@@ -159,15 +163,22 @@ function deriveTasks(history: HumidorHistory): ReminderTask[] {
       }),
     );
   }
-  return tasks.map((task) => ({
-    ...task,
-    enabled: task.kind in history.enabledIntervals,
-    intervalDays: history.enabledIntervals[task.kind] ?? task.intervalDays,
-    lastDoneAt: listCompletionTimes(history, task.kind).at(-1)?.toISOString() ?? null,
-  }));
+  return tasks
+    .map((task) => ({
+      ...task,
+      enabled: task.kind in history.enabledIntervals,
+      intervalDays: history.enabledIntervals[task.kind] ?? task.intervalDays,
+      lastDoneAt: listCompletionTimes(history, task.kind).at(-1)?.toISOString() ?? null,
+    }))
+    .map((task) => ({ ...task, baseDate: calculateBaseDate(task) }));
 }
 
 function deriveCompletions(history: HumidorHistory): TaskCompletion[] {
+  const { humidifierType } = deriveHumidor(history);
+  const sources: Partial<Record<TaskKind, { id: string }[]>> = {
+    humidifier: deriveSoakSessions(history),
+    hygrometerCheck: deriveCalibrations(history),
+  };
   return deriveTasks(history).flatMap(({ id, humidorId, kind, title }) => {
     if (kind === "reading") return [];
     return listCompletionTimes(history, kind).map((time, index) => ({
@@ -176,6 +187,9 @@ function deriveCompletions(history: HumidorHistory): TaskCompletion[] {
       kind,
       title,
       completedAt: time.toISOString(),
+      taskId: kind === "custom" ? id : null,
+      sourceId: sources[kind]?.[index]?.id ?? null,
+      humidifierType,
     }));
   });
 }
@@ -193,6 +207,7 @@ export function deriveAppData(histories: HumidorHistory[], now: Date): AppData {
     reminderTasks: staggerDueDates(tasks, {
       humidorIds: histories.map(({ profile }) => profile.id),
       today: toLocalDate(now),
+      awayUntil: null,
       rescheduledIds: tasks.map((task) => task.id),
     }),
     taskCompletions: histories.flatMap(deriveCompletions),

@@ -50,6 +50,14 @@ const RECORD_RULES: { [Table in TableName]?: RecordRule<Table> } = {
     isValid: (soak) => (soak.stoppedAt === null) === (soak.durationSec === null),
     problem: "has only one of an end time and a duration",
   },
+  reminderTasks: {
+    isValid: (task) => !task.isGrouped || (task.kind === "reading" && task.enabled),
+    problem: "is marked “Read all together”, but is not a reading reminder that is on",
+  },
+  taskCompletions: {
+    isValid: (completion) => completion.kind === "custom" || completion.taskId === null,
+    problem: "names a task of your own, but is a built-in kind of care",
+  },
 };
 
 /** Names a record for the user, counting from 1: "Reading 12". */

@@ -21,6 +21,7 @@ export const FIELD_LABELS: Record<string, string> = {
   lastExportedAt: "date of the last export",
   exportOfferDismissedAt: "export reminder date",
   exactAlarmsOffered: "alarm setting",
+  awayUntil: "day of return",
 
   id: "reference number",
   humidorId: "humidor",
@@ -76,5 +77,12 @@ export const FIELD_LABELS: Record<string, string> = {
   lastDoneAt: "completion date",
   nextDueDate: "due date",
   notificationId: "notification",
+  baseDate: "due date",
+  earliestDate: "earliest date",
+  markedDoneAt: "completion date",
+  isGrouped: "“Read all together” setting",
+  notificationAt: "notification time",
   completedAt: "date",
+  taskId: "task",
+  sourceId: "soak or salt test",
 } satisfies Record<ExportField, string>;

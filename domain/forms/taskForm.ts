@@ -10,6 +10,7 @@ export const taskFormSchema = z.object({
   title: createTextField(MAX_NAME_LENGTH).refine(Boolean, "Enter a title."),
   intervalDays: createIntegerField(INTERVAL_LIMITS),
   timeOfDay: reminderTaskSchema.shape.timeOfDay,
+  enabled: z.boolean(),
 });
 
 export type TaskInput = z.output<typeof taskFormSchema>;

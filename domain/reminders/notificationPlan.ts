@@ -1,123 +1,104 @@
-import { addSeconds } from "date-fns/addSeconds";
-import { parseISO } from "date-fns/parseISO";
+import { addMinutes } from "date-fns/addMinutes";
 
-import { getSaltTestEnd } from "@/domain/calibration";
-import { addLocalDays, combineDateAndTime, toLocalDate } from "@/domain/dates";
-import type { Humidor, HumidorOverview, ReminderTask } from "@/domain/records";
-import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
+import { toLocalDate } from "@/domain/dates";
+import { isRefillUnneeded } from "@/domain/guidance/refillNeed";
+import type { Humidor, HumidorOverview, ReminderTask, Settings } from "@/domain/records";
 
+import { isAway } from "./absence";
+import { getEarlier } from "./chronology";
 import type { PlannedNotification } from "./notifications";
-import { findFreeDate, getCycleStart, listScheduledTasks } from "./tasks";
+import { planOverdueSummaries, type UnneededPredicate } from "./overdueSummaries";
+import { getCycleStart, getDueTime, listScheduledTasks } from "./tasks";
+import { getReadingGroupTitle, getTaskTitle, UNNEEDED_REFILL_TITLE } from "./taskTitles";
+import { planTimerAlerts } from "./timerAlerts";
 
 /** The number of pending requests that iOS keeps. */
 const MAX_PENDING_NOTIFICATIONS = 64;
-const OVERDUE_SUMMARY_DELAY_DAYS = [3, 10, 24];
-
-const SOAK_ALERTS = [
-  {
-    name: "warning",
-    seconds: SOAK_WARNING_SECONDS,
-    title: "You can remove it",
-    text: "the humidifier has soaked for 10 minutes.",
-  },
-  {
-    name: "alarm",
-    seconds: SOAK_ALARM_SECONDS,
-    title: "Remove now",
-    text: "15 minutes are up. Soaking longer risks bursting the humidifier.",
-  },
-];
+const SKIPPED_REMINDER_DELAY_MINUTES = 1;
 
 export interface NotificationPlan {
-  /** What must be pending: timers first, then the soonest reminders. */
+  /** What must be pending, most important first. */
   upcoming: PlannedNotification[];
   /** Still valid, but with `fireAt` in the past. Android may deliver these up to an hour late. */
   elapsed: PlannedNotification[];
 }
 
+interface PlanInput {
+  overviews: HumidorOverview[];
+  tasks: ReminderTask[];
+  settings: Pick<Settings, "awayUntil">;
+}
+
 export function getTaskNotificationId(task: ReminderTask): string {
-  return `task-${task.id}`;
+  return task.isGrouped ? "reading-group" : `task-${task.id}`;
 }
 
-function planSoakAlerts({ humidor, openSoak }: HumidorOverview): PlannedNotification[] {
-  if (!openSoak) return [];
-  return SOAK_ALERTS.map(({ name, seconds, title, text }) => ({
-    id: `soak-${openSoak.id}-${name}`,
-    channel: "timers",
-    fireAt: addSeconds(parseISO(openSoak.startedAt), seconds).toISOString(),
-    title,
-    body: `${humidor.name}: ${text}`,
-    target: { type: "soak", humidorId: humidor.id },
-  }));
+/**
+ * Returns the task's due time, unless a time-zone change has moved that across `now`. A delivered
+ * reminder is then not repeated, and one that was skipped follows shortly.
+ */
+function getReminderTime(task: ReminderTask, now: Date): string {
+  const dueAt = getDueTime(task).toISOString();
+  const { notificationAt } = task;
+  if (!notificationAt || getEarlier(dueAt, notificationAt) > now.toISOString()) return dueAt;
+  return getEarlier(notificationAt, addMinutes(now, SKIPPED_REMINDER_DELAY_MINUTES).toISOString());
 }
 
-function planSaltTestAlerts({ humidor }: HumidorOverview): PlannedNotification[] {
-  if (!humidor.saltTestStartedAt) return [];
-  return [
-    {
-      id: `salt-test-${humidor.id}`,
-      channel: "timers",
-      fireAt: getSaltTestEnd(humidor.saltTestStartedAt).toISOString(),
-      title: "Your salt test is ready",
-      body: `${humidor.name}: read the hygrometer through the bag and enter what it shows.`,
-      target: { type: "saltTest", humidorId: humidor.id },
-    },
-  ];
-}
+function planTaskNotifications({ overviews, tasks }: PlanInput, now: Date) {
+  const humidorsById = new Map(
+    overviews.map((overview) => [
+      overview.humidor.id,
+      { overview, tasks: new Array<ReminderTask>() },
+    ]),
+  );
+  for (const task of tasks) humidorsById.get(task.humidorId)?.tasks.push(task);
 
-function planTaskReminder(task: ReminderTask, humidor: Humidor): PlannedNotification {
-  return {
-    id: getTaskNotificationId(task),
-    channel: "reminders",
-    fireAt: combineDateAndTime(task.nextDueDate, task.timeOfDay).toISOString(),
-    title: task.title,
-    body: `Due today for ${humidor.name}.`,
-    target: { type: "task", taskId: task.id, cycleStartedAt: getCycleStart(task) },
+  const isUnneeded: UnneededPredicate = (task, time) => {
+    const owner = task.kind === "humidifier" && humidorsById.get(task.humidorId);
+    return !!owner && isRefillUnneeded(owner.overview, owner.tasks, time);
   };
-}
 
-/** Plans the follow-ups that keep an ignored reminder from being the last. */
-function planOverdueSummaries(scheduledTasks: ReminderTask[], now: Date): PlannedNotification[] {
-  const earliestTask = scheduledTasks[0];
-  if (!earliestTask) return [];
+  function describeReminder(task: ReminderTask, humidor: Humidor, time: Date): ReminderContent {
+    if (task.isGrouped) {
+      return {
+        title: getReadingGroupTitle(overviews.length),
+        body: "Due today.",
+        category: "task",
+      };
+    }
+    if (isUnneeded(task, time)) {
+      const body = `${humidor.name} needs no more water for now.`;
+      return { title: UNNEEDED_REFILL_TITLE, body, category: "unneededRefill" };
+    }
+    const title = getTaskTitle(task, humidor.humidifierType);
+    return { title, body: `Due today for ${humidor.name}.`, category: "task" };
+  }
 
-  const today = toLocalDate(now);
-  const startDate = earliestTask.nextDueDate > today ? earliestTask.nextDueDate : today;
-  const takenDates = new Set(scheduledTasks.map((task) => task.nextDueDate));
-  return OVERDUE_SUMMARY_DELAY_DAYS.map((delayDays) => {
-    const date = findFreeDate(addLocalDays(startDate, delayDays), takenDates);
-    takenDates.add(date);
-    const overdueCount = scheduledTasks.filter((task) => task.nextDueDate < date).length;
+  const scheduledTasks = listScheduledTasks(tasks);
+  const reminders = scheduledTasks.flatMap<PlannedNotification>((task) => {
+    const humidor = humidorsById.get(task.humidorId)?.overview.humidor;
+    if (!humidor) return [];
+    const fireAt = getReminderTime(task, now);
     return {
-      id: `overdue-summary-${delayDays}`,
+      id: getTaskNotificationId(task),
       channel: "reminders",
-      fireAt: combineDateAndTime(date, earliestTask.timeOfDay).toISOString(),
-      title:
-        overdueCount === 1 ? "1 care task is overdue" : `${overdueCount} care tasks are overdue`,
-      body: "Open Humidor Care to see what is waiting.",
-      target: { type: "overdueSummary" },
+      fireAt,
+      ...describeReminder(task, humidor, new Date(fireAt)),
+      target: { type: "task", taskId: task.id, cycleStartedAt: getCycleStart(task) },
     };
   });
+  return { reminders, summaries: planOverdueSummaries(scheduledTasks, isUnneeded, now) };
 }
 
-/** Derives every notification from the stored records. */
-export function planNotifications(
-  overviews: HumidorOverview[],
-  tasks: ReminderTask[],
-  now: Date,
-): NotificationPlan {
-  const scheduledTasks = listScheduledTasks(tasks);
-  const timers = [...overviews.flatMap(planSoakAlerts), ...overviews.flatMap(planSaltTestAlerts)];
-  const taskReminders = overviews.flatMap(({ humidor }) =>
-    scheduledTasks
-      .filter((task) => task.humidorId === humidor.id)
-      .map((task) => planTaskReminder(task, humidor)),
-  );
-  const reminders = [...taskReminders, ...planOverdueSummaries(scheduledTasks, now)].sort(
-    (first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt),
-  );
+type ReminderContent = Pick<PlannedNotification, "title" | "body" | "category">;
 
-  const notifications = [...timers, ...reminders];
+/** Derives every notification from the stored records. */
+export function planNotifications(input: PlanInput, now: Date): NotificationPlan {
+  const { reminders, summaries } = planTaskNotifications(input, now);
+  const notifications = [...planTimerAlerts(input.overviews), ...summaries, ...reminders].filter(
+    ({ channel, fireAt }) =>
+      channel === "timers" || !isAway(input.settings.awayUntil, toLocalDate(new Date(fireAt))),
+  );
   const timestamp = now.toISOString();
   return {
     upcoming: notifications

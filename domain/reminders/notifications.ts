@@ -5,11 +5,16 @@ export const notificationTargetSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("task"), taskId: z.string(), cycleStartedAt: z.string() }),
   z.object({ type: z.literal("soak"), humidorId: z.string() }),
   z.object({ type: z.literal("saltTest"), humidorId: z.string() }),
+  z.object({ type: z.literal("seasoning"), humidorId: z.string() }),
   z.object({ type: z.literal("overdueSummary") }),
 ]);
 
-/** The record that a notification refers to. Only a task target has a "Done" action. */
+/** The record that a notification refers to. */
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+/** The action buttons of each notification category. */
+export const CATEGORY_ACTIONS = { task: ["done", "later"], unneededRefill: ["later"] } as const;
+export const ACTION_LABELS = { done: "Done", later: "Later" };
 
 export interface PlannedNotification {
   /** Derived from record ids. Scheduling an id again replaces its pending request. */
@@ -21,6 +26,7 @@ export interface PlannedNotification {
   title: string;
   body: string;
   target: NotificationTarget;
+  category?: keyof typeof CATEGORY_ACTIONS;
 }
 
 /** Returns a string that differs whenever the time, text or target of `notification` does. */

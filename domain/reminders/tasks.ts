@@ -1,16 +1,16 @@
-import { addLocalDays, countDaysBetween, type LocalDate, toLocalDate } from "@/domain/dates";
-import { BUILT_IN_TASK_KINDS, type Humidor, type ReminderTask, TASK_KINDS } from "@/domain/records";
+import { addLocalDays, combineDateAndTime, type LocalDate, toLocalDate } from "@/domain/dates";
+import { type Equipment, getDefaultRefillInterval } from "@/domain/equipment";
+import { BUILT_IN_TASK_KINDS, type Humidor, type ReminderTask } from "@/domain/records";
+
+import { mergeReadingGroup } from "./readingGroup";
+import { getBuiltInTitle } from "./taskTitles";
 
 export const DEFAULT_TIME_OF_DAY = "18:00";
 
-const BUILT_IN_TASK_DEFAULTS = {
-  reading: { title: "Take a reading", intervalDays: 7 },
-  humidifier: { title: "Refill the humidifier", intervalDays: 14 },
-  cleaning: { title: "Clean the humidor", intervalDays: 90 },
-  hygrometerCheck: { title: "Check the hygrometer", intervalDays: 180 },
-};
+const DEFAULT_INTERVAL_DAYS = { reading: 7, cleaning: 90, hygrometerCheck: 180 };
 
 export type BuiltInTaskKind = (typeof BUILT_IN_TASK_KINDS)[number];
+export type TaskSettings = Pick<ReminderTask, "title" | "intervalDays" | "timeOfDay" | "enabled">;
 
 type TaskCycle = Pick<ReminderTask, "lastDoneAt" | "createdAt" | "intervalDays">;
 
@@ -19,25 +19,40 @@ export function getCycleStart(task: TaskCycle): string {
   return task.lastDoneAt ?? task.createdAt;
 }
 
-/** Returns the due date before staggering. */
-export function getBaseDate(task: TaskCycle): LocalDate {
+/** Returns the date on which the current interval ends, in the current time zone. */
+export function calculateBaseDate(task: TaskCycle): LocalDate {
   return addLocalDays(toLocalDate(new Date(getCycleStart(task))), task.intervalDays);
 }
 
 export function createTask(
-  fields: Omit<ReminderTask, "lastDoneAt" | "nextDueDate" | "notificationId">,
+  fields: TaskSettings & Pick<ReminderTask, "id" | "humidorId" | "kind" | "createdAt">,
 ): ReminderTask {
-  const task = { ...fields, lastDoneAt: null, notificationId: null };
-  return { ...task, nextDueDate: getBaseDate(task) };
+  const baseDate = calculateBaseDate({ ...fields, lastDoneAt: null });
+  return {
+    ...fields,
+    lastDoneAt: null,
+    nextDueDate: baseDate,
+    notificationId: null,
+    baseDate,
+    earliestDate: null,
+    markedDoneAt: null,
+    isGrouped: false,
+    notificationAt: null,
+  };
+}
+
+function getDefaultInterval(kind: BuiltInTaskKind, equipment: Equipment): number {
+  return kind === "humidifier" ? getDefaultRefillInterval(equipment) : DEFAULT_INTERVAL_DAYS[kind];
 }
 
 export function createBuiltInTasks(humidor: Humidor, createId: () => string): ReminderTask[] {
   return BUILT_IN_TASK_KINDS.map((kind) =>
     createTask({
-      ...BUILT_IN_TASK_DEFAULTS[kind],
       id: createId(),
       humidorId: humidor.id,
       kind,
+      title: getBuiltInTitle(kind, humidor.humidifierType),
+      intervalDays: getDefaultInterval(kind, humidor),
       timeOfDay: DEFAULT_TIME_OF_DAY,
       enabled: false,
       createdAt: humidor.createdAt,
@@ -56,68 +71,9 @@ export function getBuiltInTask(
   return builtInTask;
 }
 
-interface StaggerOptions {
-  /** Oldest humidor first. */
-  humidorIds: string[];
-  today: LocalDate;
-  /** The tasks that were just created, enabled, completed or given another interval. */
-  rescheduledIds: string[];
-}
-
-/**
- * Returns `tasks`, in the same order, with a unique `nextDueDate` for each enabled task.
- *
- * A task whose base date has arrived keeps its stored date; otherwise a daily task would postpone
- * every other task indefinitely. The rest take the first free date from their base date on, in
- * order of kind, humidor age and task age.
- */
-export function staggerDueDates(
-  tasks: ReminderTask[],
-  { humidorIds, today, rescheduledIds }: StaggerOptions,
-): ReminderTask[] {
-  const entries = tasks
-    .filter((task) => task.enabled)
-    .sort(
-      (first, second) =>
-        TASK_KINDS.indexOf(first.kind) - TASK_KINDS.indexOf(second.kind) ||
-        humidorIds.indexOf(first.humidorId) - humidorIds.indexOf(second.humidorId) ||
-        Date.parse(first.createdAt) - Date.parse(second.createdAt),
-    )
-    .map((task) => ({ id: task.id, storedDate: task.nextDueDate, baseDate: getBaseDate(task) }));
-
-  const dueDatesById = new Map<string, LocalDate>();
-  const takenDates = new Set<LocalDate>();
-  function assignDate(id: string, date: LocalDate) {
-    dueDatesById.set(id, date);
-    takenDates.add(date);
-  }
-
-  for (const { id, storedDate, baseDate } of entries) {
-    // A time-zone change, an undo or a restore can leave a stored date too early or taken.
-    const isStoredDateValid = storedDate >= baseDate && !takenDates.has(storedDate);
-    if (baseDate <= today && isStoredDateValid && !rescheduledIds.includes(id)) {
-      assignDate(id, storedDate);
-    }
-  }
-  for (const { id, baseDate } of entries) {
-    if (!dueDatesById.has(id)) assignDate(id, findFreeDate(baseDate, takenDates));
-  }
-
-  return tasks.map((task) => ({
-    ...task,
-    nextDueDate: dueDatesById.get(task.id) ?? getBaseDate(task),
-  }));
-}
-
-export function findFreeDate(earliestDate: LocalDate, takenDates: Set<LocalDate>): LocalDate {
-  let date = earliestDate;
-  while (takenDates.has(date)) date = addLocalDays(date, 1);
-  return date;
-}
-
-/** Returns the number of days by which staggering postponed `task`. */
-export function getShiftDays(task: ReminderTask): number {
-  return countDaysBetween(getBaseDate(task), task.nextDueDate);
+/** Returns the instant of `nextDueDate` and `timeOfDay` in the current time zone. */
+export function getDueTime(task: ReminderTask): Date {
+  return combineDateAndTime(task.nextDueDate, task.timeOfDay);
 }
 
 /** True for a task that is due today or overdue. */
@@ -129,17 +85,17 @@ export function isTaskOverdue(task: ReminderTask, today: LocalDate): boolean {
   return task.enabled && task.nextDueDate < today;
 }
 
-/** Returns the enabled tasks, earliest due date first. */
+/** Returns the enabled tasks, earliest due date first. The reading group appears once. */
 export function listScheduledTasks(tasks: ReminderTask[]): ReminderTask[] {
-  return tasks
+  return mergeReadingGroup(tasks)
     .filter((task) => task.enabled)
     .sort((first, second) => (first.nextDueDate < second.nextDueDate ? -1 : 1));
 }
 
 /** True when the enabled tasks need more than the one date a day that staggering allows. */
 export function isScheduleOverloaded(tasks: ReminderTask[]): boolean {
-  const tasksPerDay = tasks.reduce(
-    (sum, task) => (task.enabled ? sum + 1 / task.intervalDays : sum),
+  const tasksPerDay = listScheduledTasks(tasks).reduce(
+    (sum, task) => sum + 1 / task.intervalDays,
     0,
   );
   // The tolerance covers floating-point error: nine times 1/9 sums to slightly more than 1.

@@ -105,6 +105,7 @@ export const MIGRATIONS = [
   ALTER TABLE settings ADD COLUMN exportOfferDismissedAt TEXT;
   ALTER TABLE settings ADD COLUMN exactAlarmsOffered INTEGER NOT NULL DEFAULT 0
     CHECK (exactAlarmsOffered IN (0, 1));
+  ALTER TABLE settings ADD COLUMN awayUntil TEXT;
 
   ALTER TABLE humidors ADD COLUMN boxType TEXT NOT NULL DEFAULT 'wood'
     CHECK (boxType IN ('wood', 'airtight', 'electric'));
@@ -119,5 +120,35 @@ export const MIGRATIONS = [
   ALTER TABLE seasonings ADD COLUMN pausedAt TEXT;
   ALTER TABLE seasonings ADD COLUMN reminderTime TEXT;
   ALTER TABLE seasonings ADD COLUMN isRepeat INTEGER NOT NULL DEFAULT 0 CHECK (isRepeat IN (0, 1));
+
+  ALTER TABLE taskCompletions ADD COLUMN taskId TEXT;
+  ALTER TABLE taskCompletions ADD COLUMN sourceId TEXT;
+  ALTER TABLE taskCompletions ADD COLUMN humidifierType TEXT NOT NULL DEFAULT 'soaked'
+    CHECK (humidifierType IN ('soaked', 'packs', 'beads', 'electronic'));
+  CREATE INDEX taskCompletionsByTask ON taskCompletions (humidorId, kind, taskId, completedAt);
+  UPDATE taskCompletions AS entry SET
+    taskId = (SELECT id FROM reminderTasks WHERE entry.kind = 'custom' AND kind = 'custom'
+      AND humidorId = entry.humidorId AND title = entry.title ORDER BY rowid),
+    sourceId = CASE kind
+      WHEN 'humidifier' THEN (SELECT id FROM soakSessions
+        WHERE humidorId = entry.humidorId AND stoppedAt = entry.completedAt)
+      WHEN 'hygrometerCheck' THEN (SELECT id FROM calibrations
+        WHERE humidorId = entry.humidorId AND testedAt = entry.completedAt)
+    END;
+
+  ALTER TABLE reminderTasks ADD COLUMN baseDate TEXT NOT NULL DEFAULT '';
+  ALTER TABLE reminderTasks ADD COLUMN earliestDate TEXT;
+  ALTER TABLE reminderTasks ADD COLUMN markedDoneAt TEXT;
+  ALTER TABLE reminderTasks ADD COLUMN isGrouped INTEGER NOT NULL DEFAULT 0
+    CHECK (isGrouped IN (0, 1));
+  ALTER TABLE reminderTasks ADD COLUMN notificationAt TEXT;
+  UPDATE reminderTasks SET baseDate = min(nextDueDate,
+    date(coalesce(lastDoneAt, createdAt), 'localtime', intervalDays || ' days'));
+  UPDATE reminderTasks AS task SET markedDoneAt = lastDoneAt
+    WHERE NOT EXISTS (SELECT 1 FROM readings WHERE task.kind = 'reading'
+      AND humidorId = task.humidorId AND takenAt = task.lastDoneAt)
+    AND NOT EXISTS (SELECT 1 FROM taskCompletions WHERE humidorId = task.humidorId
+      AND kind = task.kind AND (kind != 'custom' OR taskId = task.id)
+      AND completedAt = task.lastDoneAt);
   `,
 ];

@@ -6,6 +6,7 @@ const BOOLEAN_COLUMNS = [
   "duringSeasoning",
   "enabled",
   "exactAlarmsOffered",
+  "isGrouped",
   "isRepeat",
   "notificationsAsked",
   "setupDismissed",

@@ -13,10 +13,29 @@ import { decodeRow, encodeValue } from "./rowMapping";
 /** Keeps a multi-row statement well below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 500;
 const NO_LIMIT = -1;
+/** Sorts after every timestamp. */
+const NO_UPPER_BOUND = "9999";
 const SETTINGS_COLUMNS = settingsSchema.keyof().options;
+
+/** Each subquery is one index lookup, so the cost is independent of the history's length. */
+const SELECT_LATEST_RECORD_TIMES = `
+  SELECT id, CASE kind
+    WHEN 'reading' THEN (SELECT max(takenAt) FROM readings
+      WHERE humidorId = task.humidorId AND takenAt <= ?)
+    ELSE (SELECT max(completedAt) FROM taskCompletions
+      WHERE humidorId = task.humidorId AND kind = task.kind
+      AND taskId IS iif(task.kind = 'custom', task.id, NULL) AND completedAt <= ?)
+  END AS time
+  FROM reminderTasks AS task WHERE time IS NOT NULL`;
 
 function getKeyColumn(table: TableName): string {
   return table === "seasonings" ? "humidorId" : "id";
+}
+
+function splitIntoBatches<Row>(rows: Row[]): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
+    rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  );
 }
 
 /** An upsert, because `INSERT OR REPLACE` deletes the row and cascades to its children. */
@@ -53,6 +72,14 @@ export function createReader(connection: SqlConnection): Reader {
         humidorId,
       ]),
 
+    async findLatestRecordTimes(until) {
+      const rows = await selectAll<{ id: string; time: string }>(SELECT_LATEST_RECORD_TIMES, [
+        until,
+        until,
+      ]);
+      return new Map(rows.map(({ id, time }) => [id, time]));
+    },
+
     async countRecords(table) {
       const row = await selectFirst<{ count: number }>(`SELECT count(*) AS count FROM ${table}`);
       return row?.count ?? 0;
@@ -60,12 +87,12 @@ export function createReader(connection: SqlConnection): Reader {
 
     listRecords: (table) => selectAll(`SELECT * FROM ${table} ORDER BY rowid`),
 
-    async listHistory(table, { humidorId, since = "", limit = NO_LIMIT }) {
+    async listHistory(table, { humidorId, since = "", until = NO_UPPER_BOUND, limit = NO_LIMIT }) {
       const timeColumn = HISTORY_TIME_FIELDS[table];
       const newestFirst = await selectAll<TableRecords[typeof table]>(
-        `SELECT * FROM ${table} WHERE humidorId = ? AND ${timeColumn} >= ?
+        `SELECT * FROM ${table} WHERE humidorId = ? AND ${timeColumn} BETWEEN ? AND ?
          ORDER BY ${timeColumn} DESC, rowid DESC LIMIT ?`,
-        [humidorId, since, limit],
+        [humidorId, since, until, limit],
       );
       return newestFirst.reverse();
     },
@@ -93,8 +120,7 @@ export function createTransaction(connection: SqlConnection): Transaction {
 
     async saveRecords(table, records: Record<string, unknown>[], onBatchSaved) {
       const columns = Object.keys(RECORD_SCHEMAS[table].shape);
-      for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
-        const batch = records.slice(start, start + ROWS_PER_STATEMENT);
+      for (const batch of splitIntoBatches(records)) {
         await connection.runAsync(
           buildUpsert(table, columns, batch.length),
           batch.flatMap((record) => columns.map((column) => encodeValue(record[column]))),
@@ -105,6 +131,16 @@ export function createTransaction(connection: SqlConnection): Transaction {
 
     async deleteRecord(table, key) {
       await connection.runAsync(`DELETE FROM ${table} WHERE ${getKeyColumn(table)} = ?`, [key]);
+    },
+
+    async deleteRecords(table, keys) {
+      for (const batch of splitIntoBatches(keys)) {
+        const placeholders = batch.map(() => "?").join(", ");
+        await connection.runAsync(
+          `DELETE FROM ${table} WHERE ${getKeyColumn(table)} IN (${placeholders})`,
+          batch,
+        );
+      }
     },
 
     async deleteAllRecords() {

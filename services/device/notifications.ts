@@ -3,6 +3,8 @@ import { Platform } from "react-native";
 import { z } from "zod/v3";
 
 import {
+  ACTION_LABELS,
+  CATEGORY_ACTIONS,
   getFingerprint,
   notificationTargetSchema,
   type PlannedNotification,
@@ -10,8 +12,6 @@ import {
 
 import type { NotificationResponse, NotificationService } from "../types";
 
-const TASK_CATEGORY_ID = "task";
-const DONE_ACTION_ID = "done";
 const TIMER_VIBRATION_PATTERN_MS = [0, 400, 200, 400, 200, 400];
 
 /** The `data` of a request. It is validated because an earlier app version may have written it. */
@@ -33,7 +33,7 @@ export function createNotificationService(): NotificationService {
   async function ensureRegistration(): Promise<void> {
     if (isRegistered) return;
     if (Platform.OS === "android") await registerChannels();
-    await registerTaskCategory();
+    await registerCategories();
     isRegistered = true;
   }
 
@@ -99,22 +99,29 @@ async function registerChannels(): Promise<void> {
   });
 }
 
-async function registerTaskCategory(): Promise<void> {
-  await Notifications.setNotificationCategoryAsync(TASK_CATEGORY_ID, [
-    // Without `opensAppToForeground`, a terminated app never receives the response.
-    { identifier: DONE_ACTION_ID, buttonTitle: "Done", options: { opensAppToForeground: true } },
-  ]);
+async function registerCategories(): Promise<void> {
+  for (const [category, actions] of Object.entries(CATEGORY_ACTIONS)) {
+    await Notifications.setNotificationCategoryAsync(
+      category,
+      actions.map((action) => ({
+        identifier: action,
+        buttonTitle: ACTION_LABELS[action],
+        // Without this, a terminated app never receives the response.
+        options: { opensAppToForeground: true },
+      })),
+    );
+  }
 }
 
 function buildContent(notification: PlannedNotification): Notifications.NotificationContentInput {
-  const { title, body, target, channel } = notification;
+  const { title, body, target, channel, category } = notification;
   return {
     title,
     body,
     sound: true,
     data: { target, fingerprint: getFingerprint(notification) },
     interruptionLevel: channel === "timers" ? "timeSensitive" : "active",
-    ...(target.type === "task" && { categoryIdentifier: TASK_CATEGORY_ID }),
+    ...(category && { categoryIdentifier: category }),
   };
 }
 
@@ -149,8 +156,8 @@ function subscribeToResponses(listener: (response: NotificationResponse) => void
     const payload = parsePayload(notification.request);
     if (!payload) return;
 
-    const action = actionIdentifier === DONE_ACTION_ID ? "done" : "open";
-    if (action === "done") {
+    const action = CATEGORY_ACTIONS.task.find((id) => id === actionIdentifier) ?? "open";
+    if (action !== "open") {
       // Android keeps a notification in the tray after a press on its action button.
       Notifications.dismissNotificationAsync(notification.request.identifier).catch(console.warn);
     }

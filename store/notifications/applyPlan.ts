@@ -10,8 +10,8 @@ const MIN_LEAD_TIME_MS = 2000;
 type PlanServices = Pick<Services, "notifications" | "clock">;
 
 export interface PlanResult {
-  /** The identifier of each pending request, by the id of its planned notification. */
-  requestIds: Map<string, string>;
+  /** Each pending request, by the id of its planned notification. */
+  requests: Map<string, { id: string; fireAt: string }>;
   errors: unknown[];
 }
 
@@ -25,7 +25,7 @@ export async function applyPlan(
   plan: NotificationPlan,
   rescheduleAll: boolean,
 ): Promise<PlanResult> {
-  const result: PlanResult = { requestIds: new Map(), errors: [] };
+  const result: PlanResult = { requests: new Map(), errors: [] };
   const recordError = (error: unknown) => result.errors.push(error);
 
   const validFingerprints = new Set([...plan.upcoming, ...plan.elapsed].map(getFingerprint));
@@ -40,13 +40,14 @@ export async function applyPlan(
   }
 
   for (const notification of plan.upcoming) {
-    if (keptIds.has(notification.id)) result.requestIds.set(notification.id, notification.id);
+    const { id, fireAt } = notification;
+    if (keptIds.has(id)) result.requests.set(id, { id, fireAt });
     if (!shouldSchedule(notification)) continue;
     try {
-      result.requestIds.set(
-        notification.id,
-        await notifications.scheduleNotification(notification),
-      );
+      result.requests.set(id, {
+        id: await notifications.scheduleNotification(notification),
+        fireAt,
+      });
     } catch (error) {
       recordError(error);
     }

@@ -1,3 +1,5 @@
+import { shallowEqual } from "react-redux";
+
 import type { ReminderTask } from "@/domain/records";
 import {
   getTaskNotificationId,
@@ -8,27 +10,40 @@ import {
 import type { AppThunk } from "../createStore";
 import { updateSettings } from "../settings/thunks";
 import { selectStartupStatus } from "../startup/slice";
+import { applyClockChange } from "../tasks/applyClockChange";
 import { tasksWritten } from "../tasks/slice";
 
-import { applyPlan, dismissObsoleteNotifications } from "./applyPlan";
+import { applyPlan, dismissObsoleteNotifications, type PlanResult } from "./applyPlan";
 import { permissionChecked, syncFailed } from "./slice";
 
 const EMPTY_PLAN: NotificationPlan = { upcoming: [], elapsed: [] };
 
-/** Returns the tasks whose `notificationId` differs from `requestIds`, with the new value set. */
-function listOutdatedTasks(tasks: ReminderTask[], requestIds: Map<string, string>): ReminderTask[] {
+/** Returns the `tasks` whose pending request differs from the stored one, with the new values set. */
+function listOutdatedTasks(
+  tasks: ReminderTask[],
+  requests: PlanResult["requests"],
+): ReminderTask[] {
   return tasks.flatMap((task) => {
-    const notificationId = requestIds.get(getTaskNotificationId(task)) ?? null;
-    return notificationId === task.notificationId ? [] : [{ ...task, notificationId }];
+    const request = requests.get(getTaskNotificationId(task));
+    const notificationId = request?.id ?? null;
+    const notificationAt = request?.fireAt ?? task.notificationAt;
+    const updated = { ...task, notificationId, notificationAt };
+    return shallowEqual(task, updated) ? [] : [updated];
   });
 }
 
-function saveNotificationIds(requestIds: Map<string, string>): AppThunk {
-  return async (dispatch, getState, { repository }) => {
-    if (listOutdatedTasks(getState().tasks, requestIds).length === 0) return;
+/** Does nothing after a write has replaced `plannedTasks`, because that write queued another sync. */
+function saveRequests(plannedTasks: ReminderTask[], requests: PlanResult["requests"]): AppThunk {
+  return async (dispatch, _getState, { repository }) => {
+    const outdatedTasks = listOutdatedTasks(plannedTasks, requests);
+    if (outdatedTasks.length === 0) return;
     const tasks = await repository.runTransaction(async (transaction) => {
       const storedTasks = await transaction.listRecords("reminderTasks");
-      await transaction.saveRecords("reminderTasks", listOutdatedTasks(storedTasks, requestIds));
+      const isPlanCurrent = plannedTasks.every((task, index) =>
+        shallowEqual(task, storedTasks[index]),
+      );
+      if (!isPlanCurrent) return storedTasks;
+      await transaction.saveRecords("reminderTasks", outdatedTasks);
       return transaction.listRecords("reminderTasks");
     });
     dispatch(tasksWritten({ tasks }));
@@ -39,14 +54,17 @@ function runSync(rescheduleAll: boolean): AppThunk {
   return async (dispatch, getState, { notifications, clock }) => {
     // Until the records are loaded, the plan is empty and would cancel every pending request.
     if (selectStartupStatus(getState()) !== "ready") return;
+    if (rescheduleAll) await dispatch(applyClockChange());
 
     const { granted } = await notifications.getPermission();
     dispatch(permissionChecked(granted));
 
-    const { humidors, tasks } = getState();
-    const plan = granted ? planNotifications(humidors, tasks, clock.getNow()) : EMPTY_PLAN;
-    const { requestIds, errors } = await applyPlan({ notifications, clock }, plan, rescheduleAll);
-    await dispatch(saveNotificationIds(requestIds));
+    const { humidors: overviews, tasks, settings } = getState();
+    const plan = granted
+      ? planNotifications({ overviews, tasks, settings }, clock.getNow())
+      : EMPTY_PLAN;
+    const { requests, errors } = await applyPlan({ notifications, clock }, plan, rescheduleAll);
+    await dispatch(saveRequests(tasks, requests));
     await dismissObsoleteNotifications({ notifications, clock }, plan);
     if (errors.length > 0) throw errors[0];
   };

@@ -14,8 +14,9 @@ export const settingsSlice = createSlice({
   selectors: {
     selectTemperatureUnit: (settings) => settings.tempUnit,
     selectThemeMode: (settings) => settings.themeMode,
+    selectAwayUntil: (settings) => settings.awayUntil,
   },
 });
 
 export const { settingsWritten } = settingsSlice.actions;
-export const { selectTemperatureUnit, selectThemeMode } = settingsSlice.selectors;
+export const { selectAwayUntil, selectTemperatureUnit, selectThemeMode } = settingsSlice.selectors;

@@ -2,7 +2,7 @@ import type { SoakSession } from "@/domain/records";
 import { getElapsedSeconds, isFullSoak } from "@/domain/soak";
 
 import type { AppThunk } from "../createStore";
-import { loadBuiltInTask, recordCompletion } from "../tasks/operations";
+import { recordSoakRefill } from "../tasks/completions";
 import { type WriteContext, writeHumidor } from "../writeHumidor";
 
 async function openSoakSession({ transaction, humidorId, now, createId }: WriteContext) {
@@ -31,9 +31,15 @@ export function stopSoak(humidorId: string): AppThunk<SoakSession | null> {
       durationSec: getElapsedSeconds(openSoak.startedAt, now),
     };
     await transaction.saveRecords("soakSessions", [soak]);
-    if (isFullSoak(soak)) {
-      await recordCompletion(context, await loadBuiltInTask(context, "humidifier"), stoppedAt);
-    }
+    if (isFullSoak(soak)) await recordSoakRefill(context, soak);
     return soak;
+  });
+}
+
+/** Ends the running timer without a record. */
+export function discardSoak(humidorId: string): AppThunk {
+  return writeHumidor(humidorId, async ({ transaction }) => {
+    const openSoak = await transaction.findOpenSoak(humidorId);
+    if (openSoak) await transaction.deleteRecord("soakSessions", openSoak.id);
   });
 }

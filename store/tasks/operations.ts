@@ -1,33 +1,82 @@
-import { toLocalDate } from "@/domain/dates";
-import type { ReminderTask } from "@/domain/records";
-import { type BuiltInTaskKind, getBuiltInTask, staggerDueDates } from "@/domain/reminders/tasks";
-import type { Transaction } from "@/services/database/repository";
+import { shallowEqual } from "react-redux";
 
+import { toLocalDate } from "@/domain/dates";
+import { type Equipment, getDefaultRefillInterval } from "@/domain/equipment";
+import type { ReminderTask } from "@/domain/records";
+import { updateGroupMembership } from "@/domain/reminders/readingGroup";
+import { staggerDueDates } from "@/domain/reminders/staggering";
+import { applyLastDone, applySettings } from "@/domain/reminders/taskChanges";
+import { type BuiltInTaskKind, getBuiltInTask } from "@/domain/reminders/tasks";
+import type { Reader, Transaction } from "@/services/database/repository";
+
+import { getRecord } from "../snapshot";
 import type { WriteContext } from "../writeHumidor";
 
-/** Staggers the tasks of all humidors, and saves those whose due date changed. */
-export async function restaggerTasks(
-  transaction: Transaction,
+/** Resolves to `tasks` with each `lastDoneAt` derived from the records. */
+export async function deriveLastDone(
+  reader: Reader,
+  tasks: ReminderTask[],
   now: Date,
-  rescheduledIds: string[] = [],
-): Promise<void> {
-  const tasks = await transaction.listRecords("reminderTasks");
-  const humidorIds = (await transaction.listRecords("humidors")).map((humidor) => humidor.id);
-  const staggered = staggerDueDates(tasks, { humidorIds, today: toLocalDate(now), rescheduledIds });
-  await transaction.saveRecords(
-    "reminderTasks",
-    staggered.filter((task, index) => task.nextDueDate !== tasks[index]?.nextDueDate),
+): Promise<ReminderTask[]> {
+  const recordTimes = await reader.findLatestRecordTimes(now.toISOString());
+  return tasks.map((task) => applyLastDone(task, recordTimes.get(task.id) ?? null, now));
+}
+
+function hasSameTarget(stored: ReminderTask | undefined, task: ReminderTask): boolean {
+  return (
+    stored?.enabled === task.enabled &&
+    stored.isGrouped === task.isGrouped &&
+    stored.baseDate === task.baseDate &&
+    stored.earliestDate === task.earliestDate
   );
 }
 
-/** Saves `tasks` and gives each the first free date from its base date on. */
-export async function rescheduleTasks(
+function hasSameDueTime(stored: ReminderTask | undefined, task: ReminderTask): boolean {
+  return stored?.nextDueDate === task.nextDueDate && stored.timeOfDay === task.timeOfDay;
+}
+
+interface RefreshOptions {
+  /** New or changed tasks, which are saved too. */
+  editedTasks?: ReminderTask[];
+  /** Also assigns a new date to the tasks that would keep their stored one. */
+  rescheduleAll?: boolean;
+}
+
+/** Makes every task's `lastDoneAt` and due date follow the stored records. Resolves to all tasks. */
+export async function refreshTasks(
+  transaction: Transaction,
+  now: Date,
+  { editedTasks = [], rescheduleAll = false }: RefreshOptions = {},
+): Promise<ReminderTask[]> {
+  const storedTasks = await transaction.listRecords("reminderTasks");
+  const storedById = new Map(storedTasks.map((task) => [task.id, task]));
+  const currentById = new Map([...storedTasks, ...editedTasks].map((task) => [task.id, task]));
+  const derivedTasks = updateGroupMembership(
+    await deriveLastDone(transaction, [...currentById.values()], now),
+  );
+
+  const tasks = staggerDueDates(derivedTasks, {
+    humidorIds: (await transaction.listRecords("humidors")).map(({ id }) => id),
+    today: toLocalDate(now),
+    awayUntil: (await transaction.findSettings())?.awayUntil ?? null,
+    rescheduledIds: derivedTasks
+      .filter((task) => rescheduleAll || !hasSameTarget(storedById.get(task.id), task))
+      .map(({ id }) => id),
+  }).map((task) =>
+    hasSameDueTime(storedById.get(task.id), task) ? task : { ...task, notificationAt: null },
+  );
+  await transaction.saveRecords(
+    "reminderTasks",
+    tasks.filter((task) => !shallowEqual(storedById.get(task.id), task)),
+  );
+  return tasks;
+}
+
+export async function saveTasks(
   { transaction, now }: WriteContext,
-  tasks: ReminderTask[],
+  editedTasks: ReminderTask[],
 ): Promise<void> {
-  const taskIds = tasks.map((task) => task.id);
-  await transaction.saveRecords("reminderTasks", tasks);
-  await restaggerTasks(transaction, now, taskIds);
+  await refreshTasks(transaction, now, { editedTasks });
 }
 
 export async function loadBuiltInTask(
@@ -37,19 +86,47 @@ export async function loadBuiltInTask(
   return getBuiltInTask(await transaction.listRecords("reminderTasks"), humidorId, kind);
 }
 
-/** Resolves to the id of the care history entry, or to null for a reading task, which has none. */
+/** Resolves to the stored task `taskId`, or to every member of its group. */
+export async function loadGroupMembers(reader: Reader, taskId: string): Promise<ReminderTask[]> {
+  const task = await getRecord(reader, "reminderTasks", taskId);
+  if (!task.isGrouped) return [task];
+  return (await reader.listRecords("reminderTasks")).filter(({ isGrouped }) => isGrouped);
+}
+
+/** Leaves an interval that the owner has changed. */
+export async function updateDefaultRefillInterval(
+  context: WriteContext,
+  previous: Equipment,
+  current: Equipment,
+): Promise<void> {
+  const previousDefault = getDefaultRefillInterval(previous);
+  const intervalDays = getDefaultRefillInterval(current);
+  if (intervalDays === previousDefault) return;
+
+  const task = await loadBuiltInTask(context, "humidifier");
+  if (task.intervalDays !== previousDefault) return;
+  await saveTasks(context, [applySettings(task, { intervalDays }, context.now)]);
+}
+
+// Transitional: removed once their callers are gone.
+export const restaggerTasks = refreshTasks;
 export async function recordCompletion(
   context: WriteContext,
   task: ReminderTask,
   completedAt: string,
-): Promise<string | null> {
-  await rescheduleTasks(context, [{ ...task, lastDoneAt: completedAt }]);
+) {
   const { humidorId, kind, title } = task;
-  if (kind === "reading") return null;
-
-  const id = context.createId();
+  if (kind === "reading") return;
   await context.transaction.saveRecords("taskCompletions", [
-    { id, humidorId, kind, title, completedAt },
+    {
+      id: context.createId(),
+      humidorId,
+      kind,
+      title,
+      completedAt,
+      taskId: null,
+      sourceId: null,
+      humidifierType: "soaked",
+    },
   ]);
-  return id;
 }

@@ -1,47 +1,55 @@
+import type { LocalDate } from "@/domain/dates";
 import type { TaskInput } from "@/domain/forms/taskForm";
 import type { ReminderTask } from "@/domain/records";
-import { createTask, getCycleStart } from "@/domain/reminders/tasks";
+import { getTimeOnDate } from "@/domain/reminders/careHistory";
+import { applyNextDate, applySettings, restoreDates } from "@/domain/reminders/taskChanges";
+import { createTask, getCycleStart, type TaskSettings } from "@/domain/reminders/tasks";
 
 import type { AppThunk } from "../createStore";
 import { getRecord } from "../snapshot";
 import { writeHumidor } from "../writeHumidor";
 
-import { recordCompletion, rescheduleTasks, restaggerTasks } from "./operations";
+import { recordCare, type SavedCompletion } from "./completions";
+import { loadGroupMembers, saveTasks } from "./operations";
 
-/** What `undoCompletion` needs to reverse `completeTask`. */
-export interface CompletionUndo {
-  previousTask: ReminderTask;
-  completedAt: string;
-  completionId: string | null;
+/** What `undoTaskAction` needs to reverse `completeTask` or `postponeTask`. */
+export interface TaskUndo {
+  humidorId: string;
+  previousTasks: ReminderTask[];
+  completion: SavedCompletion | null;
 }
 
 export function addTask(input: TaskInput): AppThunk {
   return writeHumidor(
     input.humidorId,
-    (context) => {
-      const id = context.createId();
-      const createdAt = context.now.toISOString();
-      const task = createTask({ ...input, id, kind: "custom", enabled: true, createdAt });
-      return rescheduleTasks(context, [task]);
+    async (context) => {
+      const { now, createId } = context;
+      const task = createTask({
+        ...input,
+        id: createId(),
+        kind: "custom",
+        createdAt: now.toISOString(),
+      });
+      await saveTasks(context, [task]);
     },
-    { needsNotificationPermission: true },
+    { needsNotificationPermission: input.enabled },
   );
 }
 
+/** Like the other actions on a task, this applies to the whole group of a grouped reading task. */
 export function updateTask(
   { id, humidorId }: ReminderTask,
-  changes: Partial<Pick<ReminderTask, "title" | "intervalDays" | "timeOfDay" | "enabled">>,
+  changes: Partial<TaskSettings>,
 ): AppThunk {
   return writeHumidor(
     humidorId,
     async (context) => {
-      const stored = await getRecord(context.transaction, "reminderTasks", id);
-      const task = { ...stored, ...changes };
-      if (task.intervalDays !== stored.intervalDays || task.enabled !== stored.enabled) {
-        await rescheduleTasks(context, [task]);
-      } else {
-        await context.transaction.saveRecords("reminderTasks", [task]);
-      }
+      const { transaction, now } = context;
+      const tasks = await loadGroupMembers(transaction, id);
+      await saveTasks(
+        context,
+        tasks.map((task) => applySettings(task, changes, now)),
+      );
     },
     { needsNotificationPermission: changes.enabled },
   );
@@ -51,55 +59,75 @@ export function enableAllTasks(humidorId: string): AppThunk {
   return writeHumidor(
     humidorId,
     async (context) => {
-      const tasks = await context.transaction.listRecords("reminderTasks");
-      const enabledTasks = tasks
-        .filter((task) => task.humidorId === humidorId && !task.enabled)
-        .map((task) => ({ ...task, enabled: true }));
-      await rescheduleTasks(context, enabledTasks);
+      const { transaction, now } = context;
+      const enabledTasks = (await transaction.listRecords("reminderTasks"))
+        .filter((task) => task.humidorId === humidorId)
+        .map((task) => applySettings(task, { enabled: true }, now));
+      await saveTasks(context, enabledTasks);
     },
     { needsNotificationPermission: true },
   );
 }
 
 export function deleteTask({ id, humidorId, kind }: ReminderTask): AppThunk {
-  return writeHumidor(humidorId, async ({ transaction, now }) => {
+  return writeHumidor(humidorId, async ({ transaction }) => {
     if (kind !== "custom") throw new Error(`A built-in task cannot be deleted: kind=${kind}`);
     await transaction.deleteRecord("reminderTasks", id);
-    await restaggerTasks(transaction, now);
   });
+}
+
+export interface CompletionOptions {
+  /** Identifies the occurrence to complete. The default is the one that `task` is in. */
+  cycleStartedAt?: string;
+  /** The default is today. */
+  date?: LocalDate;
 }
 
 /**
- * Completes the occurrence of `task` that began at `cycleStartedAt`. Resolves to null when that
- * occurrence is already complete, as after a double tap or a repeated notification response.
+ * Resolves to null when the occurrence is already complete, as after a double tap or a repeated
+ * notification response.
  */
 export function completeTask(
   task: ReminderTask,
-  cycleStartedAt = getCycleStart(task),
-): AppThunk<CompletionUndo | null> {
+  { cycleStartedAt = getCycleStart(task), date }: CompletionOptions = {},
+): AppThunk<TaskUndo | null> {
   return writeHumidor(task.humidorId, async (context) => {
-    const previousTask = await getRecord(context.transaction, "reminderTasks", task.id);
-    const completedAt = context.now.toISOString();
-    if (getCycleStart(previousTask) !== cycleStartedAt) return null;
-    if (previousTask.lastDoneAt === completedAt) return null;
+    const { transaction, humidorId, now } = context;
+    const stored = await getRecord(transaction, "reminderTasks", task.id);
+    if (getCycleStart(stored) !== cycleStartedAt) return null;
 
-    const completionId = await recordCompletion(context, previousTask, completedAt);
-    return { previousTask, completedAt, completionId };
+    const previousTasks = await loadGroupMembers(transaction, task.id);
+    const completedAt = date ? getTimeOnDate(date, now) : now.toISOString();
+    let completion = null;
+    for (const member of previousTasks) {
+      completion = await recordCare(context, member, { completedAt, sourceId: null });
+    }
+    return { humidorId, previousTasks, completion };
   });
 }
 
-export function undoCompletion({
-  previousTask,
-  completedAt,
-  completionId,
-}: CompletionUndo): AppThunk {
-  return writeHumidor(previousTask.humidorId, async ({ transaction, now }) => {
-    if (completionId) await transaction.deleteRecord("taskCompletions", completionId);
+/** Makes `task` due on the first free date from `date` on. No care is recorded. */
+export function postponeTask({ id, humidorId }: ReminderTask, date: LocalDate): AppThunk<TaskUndo> {
+  return writeHumidor(humidorId, async (context) => {
+    const previousTasks = await loadGroupMembers(context.transaction, id);
+    await saveTasks(
+      context,
+      previousTasks.map((task) => applyNextDate(task, date)),
+    );
+    return { humidorId, previousTasks, completion: null };
+  });
+}
 
-    const task = await transaction.findRecord("reminderTasks", previousTask.id);
-    if (task?.lastDoneAt !== completedAt) return;
-    const { lastDoneAt, nextDueDate, intervalDays } = previousTask;
-    await transaction.saveRecords("reminderTasks", [{ ...task, lastDoneAt, nextDueDate }]);
-    await restaggerTasks(transaction, now, task.intervalDays === intervalDays ? [] : [task.id]);
+export function undoTaskAction({ humidorId, previousTasks, completion }: TaskUndo): AppThunk {
+  return writeHumidor(humidorId, async ({ transaction }) => {
+    if (completion && (await transaction.findRecord("taskCompletions", completion.saved.id))) {
+      await transaction.deleteRecord("taskCompletions", completion.saved.id);
+      if (completion.replaced)
+        await transaction.saveRecords("taskCompletions", [completion.replaced]);
+    }
+    for (const previous of previousTasks) {
+      const task = await transaction.findRecord("reminderTasks", previous.id);
+      if (task) await transaction.saveRecords("reminderTasks", [restoreDates(task, previous)]);
+    }
   });
 }

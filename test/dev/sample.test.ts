@@ -3,7 +3,8 @@ import { countDaysBetween, toLocalDate } from "@/domain/dates";
 import { getRecommendedAction } from "@/domain/guidance/recommendedAction";
 import { estimateRefillDays } from "@/domain/guidance/refillDuration";
 import { getSetupChecklist } from "@/domain/guidance/setupChecklist";
-import { getBuiltInTask, getShiftDays, isTaskDue } from "@/domain/reminders/tasks";
+import { getShiftDays } from "@/domain/reminders/staggering";
+import { getBuiltInTask, isTaskDue } from "@/domain/reminders/tasks";
 import { hasCautionMark } from "@/domain/soak";
 
 describe.each([

@@ -1,6 +1,5 @@
 import { parseExport, serializeExport } from "@/domain/exports/exportFile";
 import { getTaskNotificationId, planNotifications } from "@/domain/reminders/notificationPlan";
-import { getBaseDate } from "@/domain/reminders/tasks";
 import type { TestStore } from "@/test/support/startStore";
 
 function indexById(notifications) {
@@ -12,12 +11,12 @@ function expectStaggeredDueDates(app: TestStore) {
   const dueDates = tasks.map((task) => task.nextDueDate);
 
   expect(dueDates).toEqual([...new Set(dueDates)]);
-  expect(tasks.filter((task) => task.nextDueDate < getBaseDate(task))).toEqual([]);
+  expect(tasks.filter((task) => task.nextDueDate < task.baseDate)).toEqual([]);
 }
 
 function expectPlannedNotifications(app: TestStore) {
-  const { humidors, tasks, notifications } = app.getState();
-  const { upcoming } = planNotifications(humidors, tasks, app.clock.getNow());
+  const { tasks, notifications } = app.getState();
+  const { upcoming } = planNotifications(app.getSnapshot(), app.clock.getNow());
   const pendingById = indexById(app.notifications.getScheduled());
 
   expect(pendingById).toEqual(indexById(notifications.isPermissionGranted ? upcoming : []));

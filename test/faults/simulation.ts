@@ -47,7 +47,7 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
     advanceDays: () => moveClock({ days: pickInteger(1, 20) }),
     setClockBack: () => moveClock({ hours: -pickInteger(1, 72) }),
     updateSettings: () => dispatchThunk(updateSettings({ tempUnit: pickItem(["C", "F"]) })),
-    undoCompletion: () => pendingUndo && dispatchThunk(tasks.undoCompletion(pendingUndo)),
+    undoTaskAction: () => pendingUndo && dispatchThunk(tasks.undoTaskAction(pendingUndo)),
     changePermission() {
       notifications.setPermission({ granted: pickInteger(0, 3) > 0, canAskAgain: true });
       notifications.setPromptResult(pickInteger(0, 3) > 0);

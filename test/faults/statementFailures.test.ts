@@ -45,7 +45,7 @@ const WRITES = {
   enableAllTasks: tasks.enableAllTasks(HUMIDOR_ID),
   deleteTask: tasks.deleteTask(customTask),
   completeTask: tasks.completeTask(customTask),
-  undoCompletion: tasks.undoCompletion({
+  undoTaskAction: tasks.undoTaskAction({
     previousTask: { ...customTask, lastDoneAt: null },
     completedAt: customTask.lastDoneAt,
     completionId: data.taskCompletions[0].id,

@@ -35,8 +35,9 @@ const timestamp = fc.oneof(
   fc.constant(getTimestamp({ days: -1 })),
   fc
     .date({ min: new Date(2026, 0), max: DEFAULT_NOW, noInvalidDate: true })
-    .map((date) => date.toISOString()),
+    .map((time) => time.toISOString()),
 );
+const date = fc.constantFrom("2026-12-31", "2027-03-10", "2027-04-01");
 const offset = fc.integer({ min: -10, max: 10 });
 const name = createTextArbitrary(40);
 
@@ -85,6 +86,8 @@ function createTaskArbitrary(kind) {
     timeOfDay: fc.constantFrom("00:00", "09:05", "23:59"),
     enabled: fc.boolean(),
     lastDoneAt: fc.option(timestamp),
+    markedDoneAt: fc.option(timestamp),
+    earliestDate: fc.option(date),
     createdAt: timestamp,
   };
   return fc.record(fields).map(buildTask);
@@ -108,7 +111,12 @@ const humidorTables = fc.record({
     fc.tuple(...BUILT_IN_TASK_KINDS.map(createTaskArbitrary)),
     fc.array(createTaskArbitrary("custom"), { maxLength: 3 }),
   ),
-  taskCompletions: createListArbitrary(buildCompletion, { title: name, completedAt: timestamp }),
+  taskCompletions: createListArbitrary(buildCompletion, {
+    title: name,
+    completedAt: timestamp,
+    sourceId: fc.option(fc.uuid()),
+    humidifierType: fc.constantFrom(...HUMIDIFIER_TYPES),
+  }),
 });
 
 function mergeTable(table, tablesOfHumidors) {
@@ -127,6 +135,7 @@ const settings = fc.record({
   lastExportedAt: fc.option(timestamp),
   exportOfferDismissedAt: fc.option(timestamp),
   exactAlarmsOffered: fc.boolean(),
+  awayUntil: fc.option(date),
 });
 
 export const appDataArbitrary = fc

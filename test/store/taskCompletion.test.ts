@@ -1,7 +1,7 @@
 import { saveCalibration } from "@/store/calibration/thunks";
 import { addReading } from "@/store/readings/thunks";
 import { startSoak, stopSoak } from "@/store/soak/thunks";
-import { completeTask, deleteTask, undoCompletion, updateTask } from "@/store/tasks/thunks";
+import { completeTask, deleteTask, undoTaskAction, updateTask } from "@/store/tasks/thunks";
 import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
 import { buildReadingInput } from "@/test/support/formInputs";
@@ -123,14 +123,14 @@ describe("doing the work", () => {
   });
 });
 
-describe("undoCompletion", () => {
+describe("undoTaskAction", () => {
   it.each([readingTask, refillTask, customTask])(
     "restores the data of a $kind task",
     async (task) => {
       const dataBefore = await app.loadData();
       const undo = await app.dispatchThunk(completeTask(task));
 
-      await app.dispatchThunk(undoCompletion(undo));
+      await app.dispatchThunk(undoTaskAction(undo));
 
       expect(await app.loadData()).toEqual(dataBefore);
     },
@@ -140,7 +140,7 @@ describe("undoCompletion", () => {
     const scheduledBefore = app.notifications.getScheduled();
     const undo = await app.dispatchThunk(completeTask(refillTask));
 
-    await app.dispatchThunk(undoCompletion(undo));
+    await app.dispatchThunk(undoTaskAction(undo));
 
     expect(app.notifications.getScheduled()).toEqual(scheduledBefore);
   });
@@ -150,7 +150,7 @@ describe("undoCompletion", () => {
     app.clock.advanceTime({ minutes: 1 });
     await app.dispatchThunk(completeTask(app.getTask("humidifier")));
 
-    await app.dispatchThunk(undoCompletion(undo));
+    await app.dispatchThunk(undoTaskAction(undo));
 
     expect(app.getTask("humidifier").lastDoneAt).toBe(getTimestamp({ minutes: 1 }));
   });
@@ -159,7 +159,7 @@ describe("undoCompletion", () => {
     const undo = await app.dispatchThunk(completeTask(refillTask));
     await app.dispatchThunk(updateTask(refillTask, { intervalDays: 12 }));
 
-    await app.dispatchThunk(undoCompletion(undo));
+    await app.dispatchThunk(undoTaskAction(undo));
 
     expect(app.getTask("humidifier").nextDueDate).toBe("2027-03-08");
   });
@@ -168,7 +168,7 @@ describe("undoCompletion", () => {
     const undo = await app.dispatchThunk(completeTask(customTask));
     await app.dispatchThunk(deleteTask(customTask));
 
-    await app.dispatchThunk(undoCompletion(undo));
+    await app.dispatchThunk(undoTaskAction(undo));
 
     expect(app.getState().tasks.map(({ id }) => id)).not.toContain(customTask.id);
   });

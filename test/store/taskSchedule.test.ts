@@ -5,7 +5,7 @@ import {
   completeTask,
   deleteTask,
   enableAllTasks,
-  undoCompletion,
+  undoTaskAction,
   updateTask,
 } from "@/store/tasks/thunks";
 import { buildHumidor, HUMIDOR_ID } from "@/test/support/builders";
@@ -108,7 +108,7 @@ describe("a reading and a cleaning task with the same base date", () => {
     await app.dispatchThunk(completeTask(app.getTask("reading")));
     const undo = await app.dispatchThunk(completeTask(app.getTask("cleaning")));
 
-    await app.dispatchThunk(undoCompletion(undo));
+    await app.dispatchThunk(undoTaskAction(undo));
 
     expect(getSchedule()).toEqual(["2027-03-12 cleaning", "2027-03-13 reading"]);
   });

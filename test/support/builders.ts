@@ -16,10 +16,11 @@ import {
   type Tables,
   type TaskCompletion,
 } from "@/domain/records";
-import { createBuiltInTasks, getBaseDate } from "@/domain/reminders/tasks";
+import { calculateBaseDate, createBuiltInTasks } from "@/domain/reminders/tasks";
 import { createSeasoning, SEASONING_STEPS } from "@/domain/seasoning/transitions";
 
 import { getTimestamp } from "./fakeClock";
+import { findLatestRecordTime } from "./latestRecordTime";
 
 /** The default `id` of a humidor, and the default `humidorId` of every other record. */
 export const HUMIDOR_ID = "humidor-1";
@@ -113,7 +114,7 @@ export function buildSoakSession(overrides: Partial<SoakSession> = {}): SoakSess
   };
 }
 
-/** An enabled reading task. `title` and `intervalDays` follow `kind`; it is due on its base date. */
+/** An enabled reading task. `title` and `intervalDays` follow `kind`; it is due on `baseDate`. */
 export function buildTask(overrides: Partial<ReminderTask> = {}): ReminderTask {
   const { kind = "reading" } = overrides;
   const builtIn = createBuiltInTasks(buildHumidor(), () => "").find((task) => task.kind === kind);
@@ -128,9 +129,14 @@ export function buildTask(overrides: Partial<ReminderTask> = {}): ReminderTask {
     lastDoneAt: null,
     notificationId: null,
     createdAt: getTimestamp(),
+    earliestDate: null,
+    markedDoneAt: null,
+    isGrouped: false,
+    notificationAt: null,
     ...overrides,
   };
-  return { nextDueDate: getBaseDate(task), ...task };
+  const baseDate = overrides.baseDate ?? overrides.nextDueDate ?? calculateBaseDate(task);
+  return { baseDate, nextDueDate: baseDate, ...task };
 }
 
 /** `offset` follows `referenceRh` and `displayedRh`. */
@@ -155,6 +161,9 @@ export function buildCompletion(overrides: Partial<TaskCompletion> = {}): TaskCo
     kind,
     title: buildTask({ kind }).title,
     completedAt: getTimestamp(),
+    taskId: null,
+    sourceId: null,
+    humidifierType: "soaked",
     ...overrides,
   };
 }
@@ -168,6 +177,15 @@ export function buildOverview(overrides: Partial<HumidorOverview> = {}): Humidor
     recentReadings: [],
     ...overrides,
   };
+}
+
+/** Makes `lastDoneAt` agree with the records, and keeps the task's dates. */
+function alignLastDone(task: ReminderTask, partial: PartialAppData): ReminderTask {
+  const { readings = [], taskCompletions = [] } = partial;
+  const recordedAt = findLatestRecordTime({ readings, taskCompletions }, task);
+  return recordedAt && recordedAt >= (task.lastDoneAt ?? "")
+    ? { ...task, lastDoneAt: recordedAt }
+    : { ...task, markedDoneAt: task.lastDoneAt };
 }
 
 /** Adds the seasoning and the disabled built-in tasks that each humidor of `partial` lacks. */
@@ -192,7 +210,7 @@ export function buildAppData(partial: PartialAppData = {}): AppData {
     calibrations: partial.calibrations ?? [],
     seasonings: [...seasonings, ...missingSeasonings],
     soakSessions: partial.soakSessions ?? [],
-    reminderTasks: [...reminderTasks, ...missingTasks],
+    reminderTasks: [...reminderTasks, ...missingTasks].map((task) => alignLastDone(task, partial)),
     taskCompletions: partial.taskCompletions ?? [],
   };
 }

@@ -39,8 +39,14 @@ export function buildPopulatedData(): AppData {
     ],
     reminderTasks: [
       buildTask({ kind: "reading", createdAt }),
-      buildTask({ kind: "custom", intervalDays: 10, lastDoneAt: completedAt, createdAt }),
+      buildTask({
+        id: "custom-task",
+        kind: "custom",
+        intervalDays: 10,
+        lastDoneAt: completedAt,
+        createdAt,
+      }),
     ],
-    taskCompletions: [buildCompletion({ kind: "custom", completedAt })],
+    taskCompletions: [buildCompletion({ kind: "custom", taskId: "custom-task", completedAt })],
   });
 }

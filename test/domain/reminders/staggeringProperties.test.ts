@@ -2,7 +2,8 @@ import * as fc from "fast-check";
 
 import { addLocalDays } from "@/domain/dates";
 import { TASK_KINDS } from "@/domain/records";
-import { getBaseDate, isTaskDue, staggerDueDates } from "@/domain/reminders/tasks";
+import { staggerDueDates } from "@/domain/reminders/staggering";
+import { getBaseDate, isTaskDue } from "@/domain/reminders/tasks";
 import { getLocalTimestamp } from "@/test/domain/localTime";
 import { buildTask } from "@/test/support/builders";
 

@@ -1,11 +1,10 @@
+import { getShiftDays, staggerDueDates } from "@/domain/reminders/staggering";
 import {
   createBuiltInTasks,
   getBaseDate,
-  getShiftDays,
   isScheduleOverloaded,
   isTaskDue,
   listScheduledTasks,
-  staggerDueDates,
 } from "@/domain/reminders/tasks";
 import { getLocalTimestamp } from "@/test/domain/localTime";
 import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
