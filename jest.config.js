@@ -47,6 +47,6 @@ module.exports = {
   // Platform-independent tests run once, on the iOS preset.
   projects: [
     createProject("ios", ["test"]),
-    createProject("android", ["test/routes", "test/device"]),
+    createProject("android", ["test/routes", "test/device", "test/integration"]),
   ],
 };

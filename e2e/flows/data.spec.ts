@@ -20,13 +20,26 @@ test("restores equal data after export and delete all", async ({ app, page }) =>
   await expect(app.getButton(/^Study · 66%/)).toBeVisible();
   await app.openMenuItem("Settings");
 
+  const original = JSON.parse(originalExport);
   expect(JSON.parse(await app.downloadExport("Export all data"))).toEqual({
-    ...JSON.parse(originalExport),
+    ...original,
     exportedAt: expect.any(String),
+    settings: { ...original.settings, lastExportedAt: original.exportedAt },
   });
 });
 
-test("refuses a truncated export and keeps the stored data", async ({ app, page }) => {
+test("stays empty after Start afresh and a reload", async ({ app, page }) => {
+  await app.openUrl("/?fault=database", buildHumidorSeed([68]));
+  await app.pressButton("Start afresh");
+  await app.holdButton("Start with an empty app");
+  await expect(app.getButton("Add your first humidor")).toBeVisible();
+
+  await page.goto("/");
+
+  await expect(app.getButton("Add your first humidor")).toBeVisible();
+});
+
+test("rejects a truncated export and keeps the stored data", async ({ app, page }) => {
   await app.openUrl("/settings", buildHumidorSeed([68, 69]));
   const content = await app.downloadExport("Export all data");
 

@@ -7,6 +7,12 @@ export const ERROR_STATES: ScreenState[] = [
   { name: "error-humidor-not-found", url: "/humidors/unknown", expectedText: "Humidor not found" },
   { name: "error-database", url: "/?fault=database", expectedText: "could not be opened" },
   {
+    name: "error-database-reset",
+    url: "/?fault=database",
+    runSteps: (app) => app.pressButton("Start afresh"),
+    expectedText: "Start afresh?",
+  },
+  {
     name: "error-boundary",
     url: `${DETAIL_URL}/calibration`,
     // Formatting this timestamp throws during the render.

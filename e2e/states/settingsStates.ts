@@ -1,6 +1,7 @@
 import { serializeExport } from "@/domain/exports/exportFile";
 import { buildHumidorSeed, SAMPLE_SEED } from "@/e2e/support/seeds";
-import { DEFAULT_NOW } from "@/test/support/fakeClock";
+import { buildReading } from "@/test/support/builders";
+import { DEFAULT_NOW, getTimestamp } from "@/test/support/fakeClock";
 
 import type { ScreenState } from "./screenState";
 
@@ -9,6 +10,21 @@ const SAMPLE_EXPORT = serializeExport(SAMPLE_SEED, DEFAULT_NOW);
 export const SETTINGS_STATES: ScreenState[] = [
   { name: "settings-empty", url: "/settings", expectedText: "No humidors yet" },
   { name: "settings-full", url: "/settings", data: SAMPLE_SEED, expectedText: "3 humidors," },
+  {
+    name: "settings-export-offer",
+    url: "/",
+    data: {
+      ...buildHumidorSeed(),
+      readings: [-100, -1].map((days) => buildReading({ takenAt: getTimestamp({ days }) })),
+    },
+    expectedText: "Keep a copy of your records",
+  },
+  {
+    name: "settings-export-destination",
+    url: "/settings?files=android",
+    runSteps: (app) => app.pressButton(/^Export all data/),
+    expectedText: "Save to this phone",
+  },
   {
     name: "settings-delete-all",
     url: "/settings",

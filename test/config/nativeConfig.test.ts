@@ -12,6 +12,8 @@ const MAIN_MANIFEST = "android/app/src/main/AndroidManifest.xml";
 const DEBUG_MANIFEST = "android/app/src/debug/AndroidManifest.xml";
 const ANDROID_RESOURCES = "android/app/src/main/res";
 const INFO_PLIST = "ios/HumidorCare/Info.plist";
+const APP_DELEGATE = "ios/HumidorCare/AppDelegate.swift";
+const XCODE_PROJECT = "ios/HumidorCare.xcodeproj/project.pbxproj";
 const ENTITLEMENTS = "ios/HumidorCare/HumidorCare.entitlements";
 
 type Variant = "default" | "development";
@@ -19,7 +21,7 @@ type Variant = "default" | "development";
 let outputDirectory: string;
 
 /** Runs `expo prebuild` on a copy of the project, because it writes next to package.json. */
-function generateNativeProject(variant: Variant, platform: "all" | "android"): void {
+function generateNativeProject(variant: Variant): void {
   const projectDirectory = path.join(outputDirectory, variant);
   for (const input of PREBUILD_INPUTS) {
     cpSync(path.join(PROJECT_ROOT, input), path.join(projectDirectory, input), { recursive: true });
@@ -28,12 +30,13 @@ function generateNativeProject(variant: Variant, platform: "all" | "android"): v
   symlinkSync(modulesDirectory, path.join(projectDirectory, "node_modules"), "junction");
 
   const cliPath = path.join(modulesDirectory, "expo/bin/cli");
-  execFileSync(process.execPath, [cliPath, "prebuild", "--no-install", "--platform", platform], {
+  execFileSync(process.execPath, [cliPath, "prebuild", "--no-install"], {
     cwd: projectDirectory,
     stdio: "pipe",
     env: {
       ...process.env,
       APP_VARIANT: variant === "default" ? undefined : variant,
+      IOS_DEVELOPMENT_BUNDLE_ID: undefined,
       CI: "1",
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
@@ -51,8 +54,8 @@ function formatRemovedPermission(permission: string): string {
 
 beforeAll(() => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), "humidor-care-prebuild-"));
-  generateNativeProject("default", "all");
-  generateNativeProject("development", "android");
+  generateNativeProject("default");
+  generateNativeProject("development");
 });
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
@@ -93,11 +96,14 @@ describe("Android project", () => {
     expect(readGeneratedFile(MAIN_MANIFEST)).toContain(`android:${attribute}="${value}"`);
   });
 
-  it.each(["cloud-backup", "device-transfer"])("excludes the database from %s", (sectionName) => {
+  it.each([
+    ["cloud-backup", '<exclude domain="file" path="."/>'],
+    ["device-transfer", '<include domain="file" path="SQLite"/>'],
+  ])("has for %s the rule %s", (sectionName, expectedRule) => {
     const rules = readGeneratedFile(`${ANDROID_RESOURCES}/xml/data_extraction_rules.xml`);
     const section = rules.match(new RegExp(`<${sectionName}>.*</${sectionName}>`, "s"))?.[0];
 
-    expect(section).toContain('<exclude domain="file" path="."/>');
+    expect(section.match(/<\w+ domain="file".*>/g)).toEqual([expectedRule]);
   });
 
   it.each(["applicationId 'com.humidorcare.app'", `versionName "${packageJson.version}"`])(
@@ -108,13 +114,18 @@ describe("Android project", () => {
   );
 
   it.each([
-    ["values", "splashscreen_background", lightPalette.background],
+    ["values", "splashscreen_background", "#12222F"],
     ["values", "colorAccent", lightPalette.primary],
-    ["values-night", "splashscreen_background", darkPalette.background],
     ["values-night", "colorAccent", darkPalette.primary],
-  ])("matches the palette in %s/%s", (directory, name, color) => {
+  ])("sets %s/%s to %s", (directory, name, color) => {
     expect(readGeneratedFile(`${ANDROID_RESOURCES}/${directory}/colors.xml`)).toContain(
       `<color name="${name}">${color}</color>`,
+    );
+  });
+
+  it("has no separate splash colour for dark mode", () => {
+    expect(readGeneratedFile(`${ANDROID_RESOURCES}/values-night/colors.xml`)).not.toContain(
+      "splash",
     );
   });
 });
@@ -138,9 +149,16 @@ describe("iOS project", () => {
     ]);
   });
 
-  it("excludes the database directory from backups before React Native starts", () => {
-    expect(readGeneratedFile("ios/HumidorCare/AppDelegate.swift")).toMatch(
-      /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*startReactNative/s,
+  it.each([
+    [INFO_PLIST, "<string>EXExpoAppSceneDelegate</string>"],
+    [APP_DELEGATE, "ExpoAppDelegate, ExpoReactNativeFactoryProvider"],
+  ])("adopts the scene life cycle in %s", (filePath, expectedText) => {
+    expect(readGeneratedFile(filePath)).toContain(expectedText);
+  });
+
+  it("excludes the database directory from backups before a scene connects", () => {
+    expect(readGeneratedFile(APP_DELEGATE)).toMatch(
+      /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*return super\.application\(application, didFinish/s,
     );
   });
 
@@ -162,7 +180,7 @@ describe("iOS project", () => {
   });
 
   it("builds with the bundle identifier com.humidorcare.app", () => {
-    expect(readGeneratedFile("ios/HumidorCare.xcodeproj/project.pbxproj")).toMatch(
+    expect(readGeneratedFile(XCODE_PROJECT)).toMatch(
       /PRODUCT_BUNDLE_IDENTIFIER = "?com\.humidorcare\.app"?;/,
     );
   });
@@ -171,5 +189,15 @@ describe("iOS project", () => {
     expect(readGeneratedFile("ios/HumidorCare/Supporting/Expo.plist")).toMatch(
       /<key>EXUpdatesEnabled<\/key>\s*<false\/>/,
     );
+  });
+});
+
+describe("iOS project with APP_VARIANT=development", () => {
+  it("has no entitlement", () => {
+    expect(readGeneratedFile(ENTITLEMENTS, "development")).not.toContain("<key>");
+  });
+
+  it("has its own bundle identifier", () => {
+    expect(readGeneratedFile(XCODE_PROJECT, "development")).toContain("com.humidorcare.app.dev");
   });
 });

@@ -2,14 +2,15 @@
 import "expo-router/testing-library";
 
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, render, screen } from "@testing-library/react-native";
 import { set } from "date-fns/set";
+import { createElement } from "react";
 import { Platform } from "react-native";
 
+import { AppProviders } from "@/components/shell/AppProviders";
 import { SystemDateTimeInput } from "@/components/ui/SystemDateTimeInput";
-import { buildHumidor } from "@/test/support/builders";
-import { getButton, pressButton } from "@/test/support/interactions";
-import { renderApp } from "@/test/support/renderApp";
+import { createTestServices } from "@/test/support/createTestServices";
+import { advanceTimers, pressButton } from "@/test/support/interactions";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
@@ -17,39 +18,62 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-const DAY = { year: 2027, month: 2, date: 8 };
+const INITIAL_VALUE = new Date(2027, 2, 10, 12);
+const DAY = { date: 8 };
 const TIME = { hours: 7, minutes: 45 };
+/** Like the real pickers, each mode changes only its own part of `value`. */
+const CHOICES = { date: DAY, time: TIME, datetime: { ...DAY, ...TIME } };
 
 const PICKER_ACTIONS = {
-  async ios(label) {
-    await pressButton(label);
+  async ios({ isConfirmed }) {
+    await pressButton("When");
     const wheel = screen.UNSAFE_getByType(DateTimePicker);
-    await fireEventAsync(wheel, "valueChange", {}, set(wheel.props.value, { ...DAY, ...TIME }));
-    await pressButton("OK");
+    const { value, mode } = wheel.props;
+    await fireEventAsync(wheel, "valueChange", {}, set(value, CHOICES[mode]));
+    if (isConfirmed) await pressButton("OK");
+    else await fireEventAsync(wheel, "dismiss");
   },
 
-  /** Like the real dialogs, each changes only its own part of `value`. */
-  async android(label) {
-    jest
-      .mocked(DateTimePickerAndroid.open)
-      .mockImplementation(({ mode, value, onValueChange }) =>
-        onValueChange({}, set(value, mode === "date" ? DAY : TIME)),
-      );
-    await pressButton(label);
+  /** Without `isConfirmed`, the time dialog is canceled. */
+  async android({ isConfirmed }) {
+    jest.mocked(DateTimePickerAndroid.open).mockImplementation(({ mode, value, onValueChange }) => {
+      if (isConfirmed || mode === "date") onValueChange({}, set(value, CHOICES[mode]));
+    });
+    await pressButton("When");
   },
 };
 
-it.each([
-  ["When", "/readings/new", "Mar 8, 7:45"],
-  ["Time of day", "/tasks/new", "7:45"],
-])("fills %j from the system picker", async (label, route, expectedText) => {
-  await renderApp({
-    route,
-    humidors: [buildHumidor()],
-    services: { DateTimeInput: SystemDateTimeInput },
+/** Resolves to the mock of `onChange`. */
+async function renderInput(mode) {
+  jest.useFakeTimers();
+  const onChange = jest.fn();
+  const input = createElement(SystemDateTimeInput, {
+    mode,
+    label: "When",
+    value: INITIAL_VALUE,
+    onChange,
   });
+  render(createElement(AppProviders, { services: createTestServices() }, input));
+  await advanceTimers({ seconds: 0 });
+  return onChange;
+}
 
-  await PICKER_ACTIONS[Platform.OS](label);
+it.each([
+  ["datetime", new Date(2027, 2, 8, 7, 45)],
+  ["date", new Date(2027, 2, 8, 12)],
+  ["time", new Date(2027, 2, 10, 7, 45)],
+])("reports a confirmed choice once in the mode %s", async (mode, expectedValue) => {
+  const onChange = await renderInput(mode);
 
-  expect(getButton(label)).toHaveAccessibilityValue({ text: expectedText });
+  await PICKER_ACTIONS[Platform.OS]({ isConfirmed: true });
+
+  expect(onChange.mock.calls).toEqual([[expectedValue]]);
+});
+
+it("discards a choice that is not confirmed", async () => {
+  const onChange = await renderInput("datetime");
+
+  await PICKER_ACTIONS[Platform.OS]({ isConfirmed: false });
+
+  expect(onChange).not.toHaveBeenCalled();
 });

@@ -51,7 +51,7 @@ const fieldWithOtherValue = field.chain((target) => {
   return fc.tuple(fc.constant(target), fc.constantFrom(...values));
 });
 
-const DAMAGED_FILES = {
+const CORRUPT_FILES = {
   "a truncated end": byteIndex.map((length) => originalBytes.subarray(0, length)),
   "overwritten bytes": fc
     .tuple(byteIndex, fc.nat(4), fc.uint8Array({ maxLength: 4 }))
@@ -72,11 +72,11 @@ const DAMAGED_FILES = {
   ),
 };
 
-it.each(Object.entries(DAMAGED_FILES))(
-  "restores an export with %s as valid data, or refuses it with nothing changed",
-  async (_description, damagedFile) => {
+it.each(Object.entries(CORRUPT_FILES))(
+  "restores an export with %s as valid data, or rejects it with nothing changed",
+  async (_description, corruptFile) => {
     const app = await startStore(buildPopulatedData());
-    const property = fc.asyncProperty(damagedFile, async (content) => {
+    const property = fc.asyncProperty(corruptFile, async (content) => {
       const stateBefore = await app.captureState();
       app.files.setPickedFile(content);
 

@@ -4,6 +4,7 @@ const MIN_TEXT_CONTRAST = 4.5;
 
 /** The relative luminance of a `#RRGGBB` colour, as WCAG 2 defines it. */
 function calculateLuminance(color) {
+  if (!/^#[\dA-F]{6}$/i.test(color)) throw new Error(`Expected #RRGGBB: color=${color}`);
   const [red, green, blue] = color.match(/\w\w/g).map((digits) => {
     const channel = parseInt(digits, 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
@@ -21,6 +22,7 @@ const TEXT_PAIRS = [
   ["text", "surface"],
   ["onFilled", "text"],
   ["onDark", "drawer"],
+  ["onLight", "onDark"],
   ...Object.values(TONES).flatMap(({ color, container }) => [
     [color, container],
     [color, "surface"],
@@ -30,6 +32,13 @@ const TEXT_PAIRS = [
     ["onFilled", color],
   ]),
 ];
+
+it.each([
+  ["#000000", 21],
+  ["#767676", 4.54],
+])("calculates the contrast of %s on white as %d", (color, expected) => {
+  expect(calculateContrast(color, "#FFFFFF")).toBeCloseTo(expected);
+});
 
 it.each([
   ["light", lightPalette],

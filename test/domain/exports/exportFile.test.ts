@@ -1,4 +1,10 @@
-import { InvalidExportError, parseExport, serializeExport } from "@/domain/exports/exportFile";
+import {
+  assertRestorable,
+  InvalidExportError,
+  MAX_EXPORT_BYTES,
+  parseExport,
+  serializeExport,
+} from "@/domain/exports/exportFile";
 import { CHILD_TABLE_NAMES, TABLE_NAMES } from "@/domain/records";
 import {
   buildAppData,
@@ -20,7 +26,7 @@ const DATA = buildAppData({
   soakSessions: [buildSoakSession()],
   taskCompletions: [buildCompletion()],
 });
-const FILE = { formatVersion: 1, exportedAt: getTimestamp(), ...DATA };
+const FILE = { formatVersion: 2, exportedAt: getTimestamp(), ...DATA };
 const TEXT = JSON.stringify(FILE);
 
 /** Returns the message for the user, or null when `text` is accepted. */
@@ -47,6 +53,12 @@ it("writes the version, the time, the settings and an array for each table", () 
   expect(JSON.parse(serializeExport(DATA, DEFAULT_NOW))).toEqual(FILE);
 });
 
+it("measures the size of a new export in bytes", () => {
+  const text = "€".repeat(MAX_EXPORT_BYTES / 3 + 1);
+
+  expect(() => assertRestorable(text)).toThrow("larger than 50 MB");
+});
+
 describe("a valid file", () => {
   it.each([
     ["as exported", TEXT],
@@ -57,6 +69,12 @@ describe("a valid file", () => {
     ["with an unknown record field", serializeWithFirstRecord("readings", { comment: "Dry" })],
   ])("is parsed %s", (_description, text) => {
     expect(parseExport(text)).toEqual(FILE);
+  });
+
+  it("may have brackets, quotes and backslashes in its text", () => {
+    const note = `\\"${"[{".repeat(100)}\\`;
+
+    expect(parseExport(serializeWithFirstRecord("humidors", { note })).humidors[0].note).toBe(note);
   });
 
   it("may have no humidors", () => {
@@ -70,7 +88,7 @@ describe("an unreadable file", () => {
   });
 
   it.each(["Humidor,Local time\r\n", "%PDF-1.7", "[]", "null", '{"name":"other-app"}'])(
-    "is reported as foreign: %j",
+    "is reported as another format: %j",
     (text) => {
       expect(getRejection(text)).toContain("This is not a Humidor Care export.");
     },
@@ -80,8 +98,16 @@ describe("an unreadable file", () => {
     expect(getRejection(TEXT.slice(0, length))).toContain("It is incomplete");
   });
 
+  it.each([
+    ["nested too deeply", "[".repeat(20_000_000)],
+    ["nested too deeply", '{"a":'.repeat(17)],
+    ["too many entries", `[${"{},".repeat(2_000_000)}{}]`],
+  ])("is rejected with the cause: %s", (expected, text) => {
+    expect(getRejection(text)).toContain(expected);
+  });
+
   it("is reported as newer, whatever its shape", () => {
-    expect(getRejection('{"formatVersion":2}')).toContain("a newer version of Humidor Care");
+    expect(getRejection('{"formatVersion":3}')).toContain("a newer version of Humidor Care");
   });
 
   it.each([

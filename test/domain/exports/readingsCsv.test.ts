@@ -55,12 +55,23 @@ it.each([
   expect(row[`Temperature (°${unit})`]).toBe(expected);
 });
 
-it.each(["Büro", 'a,"b"', "Box 2", "300 count", "May", "書斎"])(
-  "writes the name %s unchanged",
-  (name) => {
-    expect(exportRows([buildHistory({ name })])[0].Humidor).toBe(name);
-  },
-);
+it.each([
+  "Büro",
+  'a,"b"',
+  "Box 2",
+  "300 count",
+  "May",
+  "書斎",
+  "Mark 2",
+  "Octagon 50",
+  "#2 Cabinet",
+  "Хьюмидор 1",
+  "書斎 2",
+  "E1",
+  "2A",
+])("writes the name %s unchanged", (name) => {
+  expect(exportRows([buildHistory({ name })])[0].Humidor).toBe(name);
+});
 
 it.each([
   "=1+1",
@@ -77,6 +88,12 @@ it.each([
   "5 May",
   "1e3",
   "true",
+  "#DIV/0!",
+  "5 €",
+  "5pm",
+  "October 50",
+  "Sept. 2026",
+  "2027-01-08T10:00",
 ])("marks the name %s as text", (name) => {
   expect(exportRows([buildHistory({ name })])[0].Humidor).toBe(`'${name}`);
 });
