@@ -66,7 +66,7 @@ function createCorruptExportError(cause: string): InvalidExportError {
 /** Decodes `bytes` without a byte order mark. Throws `InvalidExportError` for invalid UTF-8. */
 export function decodeExport(bytes: Uint8Array): string {
   try {
-    return new globalThis.TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
     throw new InvalidExportError(ENCODING_MESSAGE);
   }

@@ -120,7 +120,7 @@ export function restoreData(data: AppData, onProgress?: ProgressListener): AppTh
     dispatch(snapshotLoaded(snapshot));
 
     // A new phone has not prompted yet. There, a restored `notificationsAsked` would mean a refusal.
-    const { upcoming } = planNotifications(snapshot.overviews, snapshot.tasks, clock.getNow());
+    const { upcoming } = planNotifications(snapshot, clock.getNow());
     const needsPermission = upcoming.length > 0 || snapshot.settings.notificationsAsked;
     void dispatch(needsPermission ? requestNotificationPermission() : syncNotifications());
   };
