@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { PickedFile } from "@/services/types";
-
 /** `id` distinguishes two picks of the same file. */
-type ImportFile = Exclude<PickedFile, { status: "canceled" }> & { id: string };
+export type ImportFile =
+  { id: string; status: "tooLarge" } | { id: string; status: "picked"; name: string; text: string };
 
 const initialState: { file: ImportFile | null } = { file: null };
 
