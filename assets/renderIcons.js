@@ -8,20 +8,24 @@ const path = require("node:path");
 const LOGO = readFileSync(path.join(__dirname, "logo.svg"), "utf8");
 const ICON_BACKGROUND = "linear-gradient(#2F5273, #12222F)";
 
-// CSS overrides for the three paths of logo.svg: lid, box and drop.
-const WHITE_OUTLINE = "path[stroke] { stroke: #FFFFFF }";
-const SILHOUETTE = `${WHITE_OUTLINE} path[fill] { fill: #FFFFFF }`;
+// CSS overrides for logo.svg.
+const WHITE_OUTLINE = "svg { stroke: white }";
+const SILHOUETTE = `${WHITE_OUTLINE} html { background: black } #cigars { stroke: white }
+  #interior, #box { fill: black } #bands { stroke: black } #drop { fill: white; stroke: none }`;
 const RAISED = `${WHITE_OUTLINE} svg { filter: drop-shadow(0 1.4vw 1.8vw rgb(0 0 0 / 35%)) }`;
 
-/** `logoScale` is relative to `size`. At 0.48 the logo fits an adaptive icon's safe zone. */
+/** Android tints a silhouette by its alpha channel. */
+const LUMINANCE_TO_ALPHA = ["-alpha", "copy", "-fill", "white", "-colorize", "100"];
+
+/** `logoScale` is relative to `size`. At 0.46 the logo fits an adaptive icon's safe zone. */
 const IMAGES = [
-  { name: "icon", size: 1024, logoScale: 0.76, css: RAISED, background: ICON_BACKGROUND },
+  { name: "icon", size: 1024, logoScale: 0.78, css: RAISED, background: ICON_BACKGROUND },
   { name: "android-icon-background", size: 432, logoScale: 0, background: ICON_BACKGROUND },
-  { name: "android-icon-foreground", size: 432, logoScale: 0.48, css: RAISED },
-  { name: "android-icon-monochrome", size: 432, logoScale: 0.48, css: SILHOUETTE },
+  { name: "android-icon-foreground", size: 432, logoScale: 0.46, css: RAISED },
+  { name: "android-icon-monochrome", size: 432, logoScale: 0.46, css: SILHOUETTE },
   { name: "notification-icon", size: 96, logoScale: 1, css: SILHOUETTE },
-  { name: "splash-light", size: 640, logoScale: 1 },
-  { name: "splash-dark", size: 640, logoScale: 1, css: WHITE_OUTLINE },
+  { name: "splash-light", size: 640, logoScale: 0.95 },
+  { name: "splash-dark", size: 640, logoScale: 0.95, css: WHITE_OUTLINE },
 ];
 
 async function renderImage(page, { name, size, logoScale, css = "", background = "none" }) {
@@ -38,7 +42,10 @@ async function renderImage(page, { name, size, logoScale, css = "", background =
   // The App Store rejects an icon with an alpha channel.
   const format = background === "none" ? "PNG32" : "PNG24";
   const output = `${format}:${path.join(__dirname, `${name}.png`)}`;
-  execFileSync("convert", ["png:-", "-strip", "-quality", "95", output], { input: screenshot });
+  const filters = css === SILHOUETTE ? LUMINANCE_TO_ALPHA : [];
+  execFileSync("convert", ["png:-", ...filters, "-strip", "-quality", "95", output], {
+    input: screenshot,
+  });
 }
 
 async function renderImages() {
