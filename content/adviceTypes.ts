@@ -1,4 +1,5 @@
 import type { FirstAidTopic } from "@/domain/advice/links";
+import type { SearchDocument } from "@/domain/advice/search";
 import type { BoxType, CardColor, HumidifierType } from "@/domain/records";
 
 export type DrawingName =
@@ -35,6 +36,10 @@ export interface Cover {
   color: CardColor;
 }
 
+export interface AdviceEntry extends Cover, SearchDocument {
+  kind: "qa" | "article";
+}
+
 export interface IllustratedItem {
   drawing: DrawingName;
   title: string;
@@ -43,7 +48,7 @@ export interface IllustratedItem {
   href?: string;
 }
 
-export interface FirstAidGuide extends Cover {
+export interface FirstAidGuide extends Cover, Pick<SearchDocument, "keywords"> {
   id: FirstAidTopic;
   diagnosis: string;
   today: IllustratedItem[];

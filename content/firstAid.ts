@@ -6,6 +6,8 @@ const MOULD_GUIDE: FirstAidGuide = {
   diagnosis: "Probably mould. Act today.",
   drawing: "mouldyCigar",
   color: "slate",
+  keywords:
+    "mould mouldy mold moldy mildew fungus spores plume bloom white green blue grey gray black fuzz fuzzy fluffy furry hairy growth spots specks musty smell",
   today: [
     {
       drawing: "baggedCigars",
@@ -55,6 +57,8 @@ const BEETLE_GUIDE: FirstAidGuide = {
   diagnosis: "Probably tobacco beetles. Act today.",
   drawing: "beetle",
   color: "mahogany",
+  keywords:
+    "beetle bugs insects weevils worms larvae grubs eggs mites pests infestation crawling hole pinhole tunnels eaten powder dust freeze freezer",
   today: [
     {
       drawing: "baggedCigars",
@@ -94,6 +98,8 @@ const DRIED_OUT_GUIDE: FirstAidGuide = {
   diagnosis: "Probably a dried-out box. Go slowly.",
   drawing: "crackedCigar",
   color: "walnut",
+  keywords:
+    "dry dried out bone brittle crispy crunchy stale cracked split flaking peeling unravelling unraveling wrapper rehydrate rehumidify revive restore rescue salvage save ruined neglected forgot forgotten old",
   today: [
     {
       drawing: "baggedCigars",

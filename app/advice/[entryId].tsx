@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { Fragment } from "react";
 
 import { AdviceMarkdown } from "@/components/advice/AdviceMarkdown";
 import { Disclaimer } from "@/components/advice/Disclaimer";
@@ -7,7 +8,9 @@ import { BackHeader } from "@/components/ui/BackHeader";
 import { Card } from "@/components/ui/Card";
 import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
 import { Screen } from "@/components/ui/Screen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
+import { splitSections } from "@/domain/advice/markdown";
 
 export default function AdviceEntryRoute() {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
@@ -15,10 +18,15 @@ export default function AdviceEntryRoute() {
   if (!entry) return <NotFoundScreen subject="Article" />;
   return (
     <Screen header={<BackHeader title="Advice" />}>
-      <EntryCover entry={entry} isHeading />
-      <Card>
-        <AdviceMarkdown body={entry.body} />
-      </Card>
+      <EntryCover entry={entry} variant="heading" />
+      {splitSections(entry.body).map(({ heading, body }) => (
+        <Fragment key={heading}>
+          {heading !== null && <SectionHeading title={heading} />}
+          <Card>
+            <AdviceMarkdown body={body} />
+          </Card>
+        </Fragment>
+      ))}
       <Disclaimer />
     </Screen>
   );

@@ -1,11 +1,14 @@
 import { router } from "expo-router";
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Disclosure } from "@/components/ui/Disclosure";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Touchable } from "@/components/ui/Touchable";
-import { ADVICE_ENTRIES } from "@/content/adviceEntries";
+import { ARTICLES } from "@/content/advice/articles";
+import { SHORT_ANSWER_GROUPS } from "@/content/advice/shortAnswers";
 import { useHasLargeText } from "@/hooks/useTextWidth";
 import { radius, spacing } from "@/styles/metrics";
 import { getAdviceEntryRoute } from "@/utils/routes";
@@ -14,22 +17,10 @@ import { AdviceMarkdown } from "./AdviceMarkdown";
 import { Disclaimer } from "./Disclaimer";
 import { EntryCover } from "./EntryCover";
 
-const SHORT_ANSWERS = ADVICE_ENTRIES.filter((entry) => entry.kind === "qa");
-const ARTICLES = ADVICE_ENTRIES.filter((entry) => entry.kind === "article");
-
 export function AdviceIndex() {
   const hasLargeText = useHasLargeText();
   return (
     <>
-      <SectionHeading title="Quick answers" />
-      <RowGroup>
-        {SHORT_ANSWERS.map(({ id, title, body }) => (
-          <Disclosure key={id} title={title}>
-            <AdviceMarkdown body={body} />
-            <Disclaimer />
-          </Disclosure>
-        ))}
-      </RowGroup>
       <SectionHeading title="In depth" />
       <View style={styles.grid}>
         {ARTICLES.map((entry) => (
@@ -39,10 +30,26 @@ export function AdviceIndex() {
             onPress={() => router.navigate(getAdviceEntryRoute(entry.id))}
             style={[styles.tile, hasLargeText && styles.fullWidth]}
           >
-            <EntryCover entry={entry} />
+            <EntryCover entry={entry} variant="tile" />
           </Touchable>
         ))}
       </View>
+      <SectionHeading title="Quick answers" />
+      {SHORT_ANSWER_GROUPS.map((group) => (
+        <Fragment key={group.title}>
+          <AppText variant="cardTitle" role="heading" color="textMuted">
+            {group.title}
+          </AppText>
+          <RowGroup>
+            {group.answers.map(({ id, title, body }) => (
+              <Disclosure key={id} title={title}>
+                <AdviceMarkdown body={body} />
+                <Disclaimer />
+              </Disclosure>
+            ))}
+          </RowGroup>
+        </Fragment>
+      ))}
     </>
   );
 }

@@ -7,6 +7,8 @@ import { useColors } from "@/hooks/useColors";
 import { layout } from "@/styles/layout";
 import { CARD_SHADOW, radius, spacing, TOUCH_TARGET } from "@/styles/metrics";
 
+const MAX_QUERY_LENGTH = 200;
+
 export function SearchField({
   query,
   onChange,
@@ -23,6 +25,7 @@ export function SearchField({
         placeholder="Search advice"
         returnKeyType="search"
         autoCapitalize="none"
+        maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={onChange}
         style={styles.input}

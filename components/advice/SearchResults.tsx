@@ -1,44 +1,34 @@
-import { router } from "expo-router";
-
 import { AppText } from "@/components/ui/AppText";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { ADVICE_ENTRIES } from "@/content/adviceEntries";
-import { type AdviceMatch, searchAdvice } from "@/domain/advice/search";
+import { type AdviceMatch, searchAdvice } from "@/content/adviceSearch";
+import { listTerms } from "@/domain/advice/terms";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
-import { formatCount, joinDetails } from "@/utils/plainText";
-import { getAdviceEntryRoute } from "@/utils/routes";
+import { formatCount } from "@/utils/plainText";
 
-function ResultRow({ entry, passage }: AdviceMatch) {
+import { DrawingRow } from "./DrawingRow";
+import { useAdviceLinks } from "./useAdviceLinks";
+
+function Passage({ passage }: Pick<AdviceMatch, "passage">) {
   const highlight = { backgroundColor: useColors().warningContainer };
-  return (
-    <ListRow
-      icon={entry.kind === "article" ? "book" : "chatbubble-ellipses"}
-      title={entry.title}
-      label={joinDetails(entry.title, passage.map((part) => part.text).join(""))}
-      onPress={() => router.navigate(getAdviceEntryRoute(entry.id))}
-    >
-      <AppText variant="small" color="textMuted">
-        {passage.map(({ text, isMatch }, index) =>
-          isMatch ? (
-            <AppText key={index} variant="smallStrong" style={highlight}>
-              {text}
-            </AppText>
-          ) : (
-            text
-          ),
-        )}
+  return passage.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <AppText key={index} variant="smallStrong" style={highlight}>
+        {text}
       </AppText>
-    </ListRow>
+    ) : (
+      text
+    ),
   );
 }
 
 export function SearchResults({ query }: { query: string }) {
-  const matches = searchAdvice(ADVICE_ENTRIES, query);
-  const title = matches.length === 0 ? "No results" : formatCount(matches.length, "result");
+  const { getLinkHandler } = useAdviceLinks();
+  const matches = searchAdvice(query);
+  const emptyTitle = listTerms(query).length === 0 ? "What is it about?" : "No results";
+  const title = matches.length === 0 ? emptyTitle : formatCount(matches.length, "result");
   useAnnouncement(title);
 
   if (matches.length === 0) {
@@ -46,7 +36,7 @@ export function SearchResults({ query }: { query: string }) {
       <EmptyState
         icon="search"
         title={title}
-        body="Try fewer or other words, such as “mould”, “seal” or “water”."
+        body="Try a word such as “mould”, “seal” or “water”."
       />
     );
   }
@@ -54,8 +44,16 @@ export function SearchResults({ query }: { query: string }) {
     <>
       <SectionHeading title={title} />
       <RowGroup>
-        {matches.map((match) => (
-          <ResultRow key={match.entry.id} {...match} />
+        {matches.map(({ document, passage }) => (
+          <DrawingRow
+            key={document.id}
+            drawing={document.drawing}
+            title={document.title}
+            body={passage.map(({ text }) => text).join("")}
+            onPress={getLinkHandler(document.href)}
+          >
+            <Passage passage={passage} />
+          </DrawingRow>
         ))}
       </RowGroup>
     </>

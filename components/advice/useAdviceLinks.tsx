@@ -13,6 +13,7 @@ import {
   getNewReadingRoute,
   getSeasoningRoute,
   getSoakRoute,
+  REMINDERS_ROUTE,
 } from "@/utils/routes";
 
 import { HumidorChoiceSheet } from "./HumidorChoiceSheet";
@@ -25,6 +26,12 @@ const ROUTE_BUILDERS: Record<HumidorScreen, (humidorId: string) => Href> = {
   seasoning: getSeasoningRoute,
   soak: getSoakRoute,
 };
+
+/** Reminders is a menu screen, below every pushed screen. */
+function openReminders(): void {
+  if (router.canDismiss()) router.dismissTo(REMINDERS_ROUTE);
+  else router.navigate(REMINDERS_ROUTE);
+}
 
 /**
  * Opens the links of advice texts, for the humidor that the route's `humidorId` parameter names.
@@ -57,6 +64,8 @@ export function useAdviceLinks() {
         return () => router.navigate(getFirstAidTopicRoute(link.topic, humidorId));
       case "humidor":
         return getScreenHandler(link.screen);
+      case "reminders":
+        return openReminders;
       default:
         return undefined;
     }

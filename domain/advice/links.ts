@@ -17,10 +17,12 @@ export type HumidorScreen = (typeof HUMIDOR_SCREENS)[number];
 export type AdviceLink =
   | { kind: "entry"; entryId: string }
   | { kind: "firstAid"; topic: FirstAidTopic }
-  | { kind: "humidor"; screen: HumidorScreen };
+  | { kind: "humidor"; screen: HumidorScreen }
+  | { kind: "reminders" };
 
-/** Parses `advice/<entryId>`, `first-aid/<topic>` or `humidor/<screen>`. Returns null otherwise. */
+/** Accepts `advice/<entryId>`, `first-aid/<topic>`, `humidor/<screen>` and `reminders`. */
 export function parseAdviceLink(href: string): AdviceLink | null {
+  if (href === "reminders") return { kind: "reminders" };
   const topic = FIRST_AID_TOPICS.find((name) => href === `first-aid/${name}`);
   if (topic) return { kind: "firstAid", topic };
   const screen = HUMIDOR_SCREENS.find((name) => href === `humidor/${name}`);

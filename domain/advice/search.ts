@@ -1,99 +1,98 @@
-export interface AdviceEntry {
+import { greatest } from "d3-array";
+import MiniSearch, { type Query } from "minisearch";
+import { stemmer } from "stemmer";
+
+import { listSentences } from "./markdown";
+import { listQueryTerms, listTerms, WORD } from "./terms";
+
+export interface SearchDocument {
   id: string;
-  kind: "qa" | "article";
   title: string;
-  /** Markdown, limited to `##` headings, single-line paragraphs, bold and flat lists. */
+  /** Owners' words for the subject. They are searched, and never displayed. */
+  keywords: string;
+  /** Markdown, limited to `##` headings, single-line paragraphs, bold, links and flat lists. */
   body: string;
 }
 
-export interface PassageSegment {
+interface PassageSegment {
   text: string;
   isMatch: boolean;
 }
 
-export interface AdviceMatch {
-  entry: AdviceEntry;
-  /** A plain-text excerpt of the body, split for highlighting. */
+export interface SearchMatch<Document> {
+  document: Document;
+  /** One plain-text sentence of the body, split for highlighting. */
   passage: PassageSegment[];
 }
 
-const MAX_PASSAGE_LENGTH = 160;
-const MARKDOWN_SYNTAX = /^(?:##|-|\d+\.) |\*\*/gm;
-const SENTENCE_BOUNDARY = /(?<=[.?!]) |\n+/;
-/** Includes inner apostrophes and decimal points. The capture group makes `split` keep words. */
-const WORD = /([a-z\d]+(?:['‘’][a-z]+|\.\d+)?)/gi;
+const FIELD_BOOSTS = { title: 3, keywords: 3, body: 1 };
+const MAX_RESULT_COUNT = 8;
 
-/**
- * Returns the entries in which every word of `query` is a prefix of a word in the title or body.
- * Entries with more of the words in their title rank first; ties keep the order of `entries`.
- */
-export function searchAdvice(entries: readonly AdviceEntry[], query: string): AdviceMatch[] {
-  const terms = tokenizeText(query);
-  if (terms.length === 0) return [];
+/** Passages are selected on every keystroke, and stemming would be most of that work. */
+const formCache = new Map<string, string[]>();
 
-  return entries
-    .map((entry) => ({ entry, text: entry.body.replace(MARKDOWN_SYNTAX, "") }))
-    .filter(
-      ({ entry, text }) => countMatchedTerms(`${entry.title} ${text}`, terms) === terms.length,
-    )
-    .sort(
-      (a, b) => countMatchedTerms(b.entry.title, terms) - countMatchedTerms(a.entry.title, terms),
-    )
-    .map(({ entry, text }) => ({
-      entry,
-      passage: splitPassage(selectPassage(text, terms), terms),
-    }));
+/** The term itself serves prefix and fuzzy matching, which stemming would distort. */
+function listTermForms(term: string): string[] {
+  const forms = formCache.get(term) ?? [...new Set([term, stemmer(term)])];
+  formCache.set(term, forms);
+  return forms;
 }
 
-function tokenizeText(text: string): string[] {
-  return (text.match(WORD) ?? []).map((word) => word.toLowerCase().replace(/['‘’]/g, ""));
+function getMaxEditDistance(term: string): number {
+  if (term.length < 4) return 0;
+  return term.length < 6 ? 1 : 2;
 }
 
-/** Maps a spelling used in the advice to its regional variant; other words are unchanged. */
-function getSpellingVariant(word: string): string {
-  return word.replace(/^mould/, "mold").replace(/^analog$/, "analogue");
+/** Returns how many of `forms` occur in `text`. */
+function countForms(text: string, forms: string[]): number {
+  const textForms = listTerms(text).flatMap(listTermForms);
+  return forms.filter((form) => textForms.includes(form)).length;
 }
 
-function countMatchedTerms(text: string, terms: string[]): number {
-  const words = tokenizeText(text);
-  return terms.filter((term) =>
-    words.some((word) => word.startsWith(term) || getSpellingVariant(word).startsWith(term)),
-  ).length;
-}
+/** Uses the earliest sentence with the most `matchedForms` that the title does not show already. */
+function buildPassage({ title, body }: SearchDocument, matchedForms: string[]): PassageSegment[] {
+  const remainingForms = matchedForms.filter((form) => countForms(title, [form]) === 0);
+  const sentence = greatest(listSentences(body), (text) => countForms(text, remainingForms)) ?? "";
 
-/** Returns the earliest sentence of `text` that matches the most `terms`. */
-function selectPassage(text: string, terms: string[]): string {
-  const sentence = text
-    .split(SENTENCE_BOUNDARY)
-    .reduce((best, candidate) =>
-      countMatchedTerms(candidate, terms) > countMatchedTerms(best, terms) ? candidate : best,
-    );
-  return truncateSentence(sentence, terms);
-}
-
-/** Removes words until `sentence` fits: first those after the last match, then leading ones. */
-function truncateSentence(sentence: string, terms: string[]): string {
-  const words = sentence.split(" ");
-  const lastMatchIndex = words.findLastIndex((word) => countMatchedTerms(word, terms) > 0);
-  let startIndex = 0;
-  let endIndex = words.length;
-  while (words.slice(startIndex, endIndex).join(" ").length > MAX_PASSAGE_LENGTH) {
-    if (endIndex > lastMatchIndex + 1) endIndex -= 1;
-    else startIndex += 1;
-  }
-  const prefix = startIndex > 0 ? "…" : "";
-  const suffix = endIndex < words.length ? "…" : "";
-  return prefix + words.slice(startIndex, endIndex).join(" ") + suffix;
-}
-
-/** Returns one segment for each matching word and one for each run of text between them. */
-function splitPassage(passage: string, terms: string[]): PassageSegment[] {
   const segments: PassageSegment[] = [];
-  for (const text of passage.split(WORD).filter(Boolean)) {
-    const isMatch = countMatchedTerms(text, terms) > 0;
+  for (const text of sentence.split(WORD).filter(Boolean)) {
+    const isMatch = countForms(text, matchedForms) > 0;
     const previous = segments.at(-1);
     if (previous?.isMatch === isMatch) previous.text += text;
     else segments.push({ text, isMatch });
   }
   return segments;
+}
+
+/** Indexes `documents`. The returned function lists the best matches for any term of `query`. */
+export function createSearch<Document extends SearchDocument>(documents: Document[]) {
+  const index = new MiniSearch({
+    fields: Object.keys(FIELD_BOOSTS),
+    storeFields: ["document"],
+    tokenize: listTerms,
+    processTerm: listTermForms,
+    // `buildTermQuery` passes single, processed terms.
+    searchOptions: { boost: FIELD_BOOSTS, tokenize: (term) => [term], processTerm: (term) => term },
+  });
+  index.addAll(
+    documents.map((document) => ({
+      ...document,
+      body: listSentences(document.body).join(" "),
+      document,
+    })),
+  );
+
+  /** Only a term that is not in the index counts as incomplete or mistyped: "cold" is not "mold". */
+  function buildTermQuery(term: string): Query {
+    const stem = stemmer(term);
+    const isIndexed = index.search(stem).length > 0;
+    return isIndexed ? stem : { queries: [term], prefix: true, fuzzy: getMaxEditDistance };
+  }
+
+  return function searchDocuments(query: string): SearchMatch<Document>[] {
+    const results = index.search({ queries: listQueryTerms(query).map(buildTermQuery) });
+    return results
+      .slice(0, MAX_RESULT_COUNT)
+      .map(({ document, terms }) => ({ document, passage: buildPassage(document, terms) }));
+  };
 }

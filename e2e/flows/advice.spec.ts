@@ -10,13 +10,14 @@ const ARTICLE_TITLES = {
   "humidifier-vs-packs": "Humidifier vs. two-way packs",
 };
 
-/** Returns each heading, paragraph and list item without its markdown syntax. */
+/** Returns each paragraph and list item without its markdown syntax. */
 function readTextBlocks(articleId) {
   return readFileSync(path.join(__dirname, `../../content/advice/${articleId}.md`), "utf8")
     .split("\n")
     .map((line) =>
       line
-        .replace(/^(#+|-|\d+\.) /, "")
+        .replace(/^(#.*|- |\d+\. )/, "")
+        .replace(/\[(.+?)\]\(.+?\)/g, "$1")
         .replaceAll("**", "")
         .trim(),
     )

@@ -1,3 +1,5 @@
+import { SAMPLE_SEED } from "../support/seeds";
+
 import type { ScreenState } from "./screenState";
 
 export const ADVICE_STATES: ScreenState[] = [
@@ -6,7 +8,7 @@ export const ADVICE_STATES: ScreenState[] = [
     name: "advice-answer",
     url: "/advice",
     runSteps: (app) => app.pressButton("My humidor is too humid"),
-    expectedText: "Wood gives up water slowly",
+    expectedText: "Add no water",
   },
   {
     name: "advice-search-results",
@@ -20,5 +22,25 @@ export const ADVICE_STATES: ScreenState[] = [
     runSteps: (app) => app.fillFields({ "Search advice": "bicycle" }),
     expectedText: "No results",
   },
-  { name: "advice-article", url: "/advice/humidifier-vs-packs", expectedText: "min read" },
+  { name: "advice-article", url: "/advice/humidity-too-high", expectedText: "min read" },
+  {
+    name: "advice-short-answer",
+    url: "/advice/electronic-units",
+    expectedText: "Refill the reservoir",
+  },
+  {
+    name: "advice-humidor-choice",
+    url: "/advice/salt-test",
+    data: SAMPLE_SEED,
+    runSteps: (app) => app.page.getByRole("link", { name: "Calibration" }).click(),
+    expectedText: "Which humidor?",
+  },
+  {
+    name: "advice-no-humidor",
+    url: "/first-aid/dried-out",
+    runSteps: (app) => app.pressButton(/^Season the empty box/),
+    expectedText: "Add a humidor first",
+  },
+  { name: "advice-first-aid", url: "/first-aid", expectedText: "What do you see?" },
+  { name: "advice-first-aid-beetles", url: "/first-aid/beetles", expectedText: "Afterwards" },
 ];

@@ -1,8 +1,31 @@
+import { ARTICLES } from "@/content/advice/articles";
 import { ADVICE_ENTRIES } from "@/content/adviceEntries";
-import { searchAdvice } from "@/domain/advice/search";
+import { searchAdvice } from "@/content/adviceSearch";
+import { FIRST_AID_GUIDES, READING_PROBLEMS } from "@/content/firstAid";
+import { parseAdviceLink } from "@/domain/advice/links";
+import { SALT_TEST_HOURS, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
+import { DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
+import { HUMIDIFIER_TYPES } from "@/domain/records";
+import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
 
-const WORD_COUNT_LIMITS = { qa: { min: 50, max: 110 }, article: { min: 600, max: 780 } };
-const TEMPERATURE_PAIR = /(\d+)\s°C \((\d+)\s°F\)/g;
+const WORD_COUNT_LIMITS = { qa: { min: 50, max: 110 }, article: { min: 400, max: 600 } };
+const TEMPERATURE_PAIR = /(−?\d+)\s°C \((\d+)\s°F\)/g;
+const LINK_TARGET = /(?<=\]\().+?(?=\))/g;
+
+const FIRST_AID_STEPS = FIRST_AID_GUIDES.flatMap(({ today, afterwards }) => [
+  ...today,
+  ...afterwards,
+]);
+const FULL_TEXT = [...ADVICE_ENTRIES, ...FIRST_AID_STEPS].map(({ body }) => body).join("\n");
+
+function findEntry(entryId: string) {
+  return ADVICE_ENTRIES.find(({ id }) => id === entryId);
+}
+
+function isBrokenLink(href: string): boolean {
+  const link = parseAdviceLink(href);
+  return !link || (link.kind === "entry" && !findEntry(link.entryId));
+}
 
 function countWords(markdown: string): number {
   return markdown
@@ -13,7 +36,7 @@ function countWords(markdown: string): number {
 
 describe("ADVICE_ENTRIES", () => {
   it.each([
-    [8, "qa"],
+    [18, "qa"],
     [4, "article"],
   ])("has %i entries of kind %s", (expectedCount, kind) => {
     expect(ADVICE_ENTRIES.filter((entry) => entry.kind === kind)).toHaveLength(expectedCount);
@@ -24,10 +47,52 @@ describe("ADVICE_ENTRIES", () => {
   });
 
   it("converts every °C value to the nearest °F", () => {
-    const pairs = ADVICE_ENTRIES.flatMap(({ body }) => [...body.matchAll(TEMPERATURE_PAIR)]);
-    const expected = pairs.map(([, celsius]) => Math.round(Number(celsius) * 1.8 + 32));
+    const pairs = [...FULL_TEXT.matchAll(TEMPERATURE_PAIR)];
+    const expected = pairs.map(([, celsius]) =>
+      Math.round(Number(celsius.replace("−", "-")) * 1.8 + 32),
+    );
 
-    expect(pairs.map(([, , fahrenheit]) => Number(fahrenheit))).toEqual(expected);
+    expect(pairs.map(([, , fahrenheit]) => fahrenheit)).toEqual(expected.map(String));
+  });
+
+  it("gives every temperature in both °C and °F", () => {
+    expect(FULL_TEXT.replace(TEMPERATURE_PAIR, "")).not.toContain("°");
+  });
+
+  it("links only to screens and entries of the app", () => {
+    expect(FULL_TEXT.match(LINK_TARGET)?.filter(isBrokenLink)).toEqual([]);
+  });
+
+  it.each([
+    ["refilling", `${SOAK_WARNING_SECONDS / 60} to ${SOAK_ALARM_SECONDS / 60} minutes`],
+    ["salt-test", `${SALT_TEST_REFERENCE_RH}% humidity`],
+    ["salt-test", `${SALT_TEST_HOURS} hours`],
+    ["temperature", `From about ${DEFAULT_MAX_TEMP_C}`],
+  ])("states the domain constant in %s as %j", (entryId, expectedText) => {
+    expect(findEntry(entryId)?.body).toContain(expectedText);
+  });
+
+  it.each(["too-dry", "too-humid", "humidity-too-low", "humidity-too-high"])(
+    "has an instruction for every humidifier type in %s",
+    (entryId) => {
+      const labels = findEntry(entryId)?.body.match(
+        /soaked humidifier(?=[:,])|(two-way packs|beads or gel|electronic unit):/gi,
+      );
+
+      expect(labels).toHaveLength(HUMIDIFIER_TYPES.length);
+    },
+  );
+
+  it.each(ARTICLES)("starts the article $id with today's steps", ({ body }) => {
+    expect(body).toMatch(/^## What to do today\n/);
+  });
+});
+
+describe("first aid", () => {
+  it("links only to screens and entries of the app", () => {
+    const hrefs = [...FIRST_AID_STEPS, ...READING_PROBLEMS].flatMap(({ href }) => href ?? []);
+
+    expect(hrefs.filter(isBrokenLink)).toEqual([]);
   });
 });
 
@@ -39,8 +104,8 @@ describe.each(ADVICE_ENTRIES)("advice entry $id", ({ id, kind, title, body }) =>
     expect(countWords(body)).toBeLessThanOrEqual(max);
   });
 
-  it("has no link or image", () => {
-    expect(body).not.toMatch(/[[\]]|https?:|www\./);
+  it("has no URL or image", () => {
+    expect(body).not.toMatch(/!\[|https?:|www\./);
   });
 
   it("has no table, code, block quote or HTML", () => {
@@ -55,11 +120,7 @@ describe.each(ADVICE_ENTRIES)("advice entry $id", ({ id, kind, title, body }) =>
     expect(body).not.toMatch(/^ +(-|\d+\.) /m);
   });
 
-  it("gives every temperature in both °C and °F", () => {
-    expect(body.replace(TEMPERATURE_PAIR, "")).not.toContain("°");
-  });
-
   it("ranks first in a search for its title", () => {
-    expect(searchAdvice(ADVICE_ENTRIES, title)[0]?.entry.id).toBe(id);
+    expect(searchAdvice(title)[0]?.document.id).toBe(id);
   });
 });

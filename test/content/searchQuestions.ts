@@ -24,7 +24,10 @@ export const TUNING_QUESTIONS: LabelledQuery[] = [
   ["wrappers cracking and splitting", ["dried-out"]],
   ["best way to rehydrate old stogies", ["dried-out"]],
   ["Are the analogue gauges that come with humidors any good?", HYGROMETER_IDS],
-  ["two hygrometers show different numbers, which do I trust", ["choosing-a-hygrometer", "salt-test"]],
+  [
+    "two hygrometers show different numbers, which do I trust",
+    ["choosing-a-hygrometer", "salt-test"],
+  ],
   ["salt test says 71, what now", ["salt-test"]],
   ["where should I place the hygrometer", ["choosing-a-hygrometer"]],
   ["dollar bill test failed on one side", ["lid-seal"]],
@@ -34,7 +37,10 @@ export const TUNING_QUESTIONS: LabelledQuery[] = [
   ["How many packs for a 100 count humidor?", ["choosing-packs"]],
   ["69 or 72 packs in a wooden box", ["choosing-packs"]],
   ["packets went hard and crunchy, can I recharge them", ["choosing-packs"]],
-  ["Should I keep the stock humidifier in with my packs?", ["humidifier-and-pack", "humidifier-vs-packs"]],
+  [
+    "Should I keep the stock humidifier in with my packs?",
+    ["humidifier-and-pack", "humidifier-vs-packs"],
+  ],
   ["my beads turned white", ["beads-and-gel"]],
   ["crystal gel jar is shrinking", ["beads-and-gel"]],
   ["wineador won't hold humidity", ["electronic-units"]],
@@ -47,4 +53,31 @@ export const TUNING_QUESTIONS: LabelledQuery[] = [
   ["how often do you guys refill the foam puck", ["refilling"]],
   ["What's the ideal humidity, 65 or 70?", ["target-range"]],
   ["bought a used humidor, how do I get it clean", ["cleaning"]],
+];
+
+/** Written after the tuning. Tuning to these would invalidate their score. */
+export const HELD_OUT_QUESTIONS: LabelledQuery[] = [
+  ["Everything reads 74-75 no matter what I do", TOO_HUMID_IDS],
+  ["water droplets on the inside of the glass", TOO_HUMID_IDS],
+  ["Needle has been sliding for a week, now at 61", TOO_DRY_IDS],
+  ["I live in Arizona and can't keep the numbers up", TOO_DRY_IDS],
+  ["what is this cobweb looking stuff on my Padrons", ["mould"]],
+  ["White powder on the wrapper, safe to smoke?", ["mould"]],
+  ["Something is chewing through my cigars", ["beetles"]],
+  ["Inherited grandpa's cigars and they are like twigs", ["dried-out"]],
+  ["how do I know if my gauge is lying", ["salt-test", "choosing-a-hygrometer"]],
+  ["Worth upgrading to a bluetooth sensor?", HYGROMETER_IDS],
+  ["I can see light through the corner when it's closed", ["lid-seal"]],
+  ["ran out of distilled, is rain water fine", ["which-water"]],
+  ["Can you have too many Bovedas?", ["choosing-packs"]],
+  [
+    "Should I ditch the green florist foam thing?",
+    ["humidifier-vs-packs", "humidifier-and-pack", "refilling"],
+  ],
+  ["my Oasis runs constantly", ["electronic-units"]],
+  ["storing in a Sistema food box long term", ["airtight-boxes"]],
+  ["It's 30C in my flat this week, should I worry", ["temperature"]],
+  ["Nobody home for all of August", ["going-away"]],
+  ["Got a humidor for Christmas, where do I begin?", ["seasoning"]],
+  ["do I wipe down the Spanish cedar or not", ["seasoning"]],
 ];

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { fillField, getButton, pressButton } from "@/test/support/interactions";
+import { buildHumidor } from "@/test/support/builders";
+import { advanceTimers, fillField, getButton, pressButton } from "@/test/support/interactions";
 import { renderApp } from "@/test/support/renderApp";
 
 const DISCLAIMER = /Always follow your humidor maker’s instructions/;
@@ -31,7 +32,7 @@ it("opens a search result", async () => {
   expect(app.getPathname()).toBe("/advice/which-water");
 });
 
-it("says when nothing matches", async () => {
+it("shows the empty state when nothing matches", async () => {
   await renderApp({ route: "/advice" });
 
   await fillField("Search advice", "xylophone");
@@ -47,3 +48,88 @@ it.each(["/advice", "/advice/lid-seal", "/advice/humidity-too-low"])(
     expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
   },
 );
+
+it("opens a first-aid guide from the advice index", async () => {
+  await renderApp({ route: "/advice" });
+
+  await pressButton(/^Something wrong\?/);
+  await pressButton(/^Pinholes or fine dust/);
+
+  expect(screen.getByText("Freeze the bags for 3 days")).toBeOnTheScreen();
+});
+
+it("shows the not-found screen for an unknown first-aid topic", async () => {
+  await renderApp({ route: "/first-aid/unknown" });
+
+  expect(screen.getByText("Guide not found")).toBeOnTheScreen();
+});
+
+describe("a link", () => {
+  const study = buildHumidor({ id: "study", name: "Study" });
+  const travel = buildHumidor({ id: "travel", name: "Travel", humidifierType: "packs" });
+  const humidors = [study, travel];
+
+  async function pressLink(name: string) {
+    await fireEventAsync.press(screen.getByRole("link", { name }));
+    await advanceTimers({ seconds: 1 });
+  }
+
+  it("offers to add a humidor when there is none", async () => {
+    const app = await renderApp({ route: "/advice/salt-test" });
+
+    await pressLink("Calibration");
+    await pressButton("Add humidor");
+
+    expect(app.getPathname()).toBe("/humidors/new");
+  });
+
+  it("opens the screen of the only humidor", async () => {
+    const app = await renderApp({ route: "/advice/humidity-too-low", humidors: [study] });
+
+    await pressLink("soak timer");
+
+    expect(app.getUrl()).toBe("/soak?humidorId=study");
+  });
+
+  it("opens the screen of the humidor selected from several", async () => {
+    const app = await renderApp({ route: "/advice/salt-test", humidors });
+
+    await pressLink("Calibration");
+    await pressButton("Travel");
+
+    expect(app.getPathname()).toBe("/humidors/travel/calibration");
+  });
+
+  it("keeps the origin humidor across entries", async () => {
+    const app = await renderApp({ route: "/advice/analog-or-digital?humidorId=travel", humidors });
+
+    await pressLink("salt test");
+    await pressLink("Calibration");
+
+    expect(app.getPathname()).toBe("/humidors/travel/calibration");
+  });
+
+  it("pushes the linked entry onto the stack", async () => {
+    const app = await renderApp({ route: "/advice/analog-or-digital" });
+
+    await pressLink("salt test");
+    await pressButton("Back");
+
+    expect(app.getPathname()).toBe("/advice/analog-or-digital");
+  });
+
+  it("opens the Reminders screen from a pushed entry", async () => {
+    const app = await renderApp({ route: "/advice/going-away", humidors });
+
+    await pressLink("Reminders");
+
+    expect(app.getPathname()).toBe("/reminders");
+  });
+
+  it("renders as plain text if the origin humidor has no soak timer", async () => {
+    await renderApp({ route: "/advice/humidity-too-low?humidorId=travel", humidors });
+
+    expect(screen.getByText(/with the soak timer/)).toBeOnTheScreen();
+    expect(screen.queryByRole("link", { name: "soak timer" })).toBeNull();
+  });
+});
