@@ -34,9 +34,9 @@ describe("searchAdvice matching", () => {
   });
 
   it.each([
-    ["Don’t soak it.", "don't"],
-    ["Don't soak it.", "don’t"],
-    ["Don’t soak it.", "dont"],
+    ["The maker’s advice.", "maker's"],
+    ["The maker's advice.", "maker’s"],
+    ["The maker’s advice.", "makers"],
   ])("ignores the apostrophe of %j for the query %j", (body, query) => {
     expect(searchBody(body, query)).toHaveLength(1);
   });
