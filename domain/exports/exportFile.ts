@@ -1,5 +1,6 @@
 import { z } from "zod/v3";
 
+import { timestampSchema } from "@/domain/fieldSchemas";
 import {
   type AppData,
   calibrationSchema,
@@ -11,7 +12,6 @@ import {
   soakSessionSchema,
   type TableName,
   taskCompletionSchema,
-  timestampSchema,
 } from "@/domain/records";
 
 import { describeRecord, findConsistencyProblem } from "./dataConsistency";

@@ -21,7 +21,7 @@ import { selectHumidors } from "../humidors/selectors";
 import { requestNotificationPermission, syncNotifications } from "../notifications/thunks";
 import { loadSnapshot } from "../snapshot";
 import { quarantineUnreadableDatabase } from "../startup/thunks";
-import { restaggerTasks } from "../tasks/operations";
+import { refreshTasks } from "../tasks/operations";
 
 import {
   hasRecordsInPeriod,
@@ -114,7 +114,7 @@ export function restoreData(data: AppData, onProgress?: ProgressListener): AppTh
     await dispatch(quarantineUnreadableDatabase());
     const snapshot = await repository.runTransaction(async (transaction) => {
       await replaceAppData(transaction, data, onProgress);
-      await restaggerTasks(transaction, clock.getNow());
+      await refreshTasks(transaction, clock.getNow());
       return loadSnapshot(transaction, getLocalePreferences());
     });
     dispatch(snapshotLoaded(snapshot));

@@ -18,11 +18,12 @@ import { createNativeSqlite } from "./nativeSqlite";
 
 /** Evaluated once, for speed. Each launch evaluates index.tsx and its services again. */
 const SHARED_MODULES = [
+  "react",
   "react-native",
   "expo",
   "expo-modules-core",
   "expo-file-system",
-  "@/App",
+  "../../App",
   "@/components/ui/SystemDateTimeInput",
 ];
 
