@@ -59,7 +59,9 @@ function proposeTime(table: Table, date: Column | undefined): Column | null {
   const hasOwnTime = date?.samples.some(
     (cell) => (parseTimeCell(cell.slice(findTimeIndex(cell)))?.clockMs ?? 0) > 0,
   );
-  return hasOwnTime ? null : (listEligibleColumns(table, "time")[0] ?? null);
+  const isTime = ({ subject, samples }: Column) =>
+    subject === "date" || samples.every(parseTimeCell);
+  return hasOwnTime ? null : (listEligibleColumns(table, "time").find(isTime) ?? null);
 }
 
 function proposeHumidity(table: Table): Column | null | undefined {

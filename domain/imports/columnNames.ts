@@ -11,7 +11,7 @@ const SUBJECT_PATTERNS = [
     "unrelated",
     /\b(abs|assol|dew|taup|dauw|dagg|press(?!.*humid)|batt|alarm|target|setp|humidex|kelvin)|\b(g m3|g kg|k|dp|vpd|set|index|bulb|feels)\b|rugiada|orvalho|de ro[sc]/,
   ],
-  ["source", /^(humidor|box|sensor|device|entity|location|room)( ?(id|name))?$/],
+  ["source", /^(humidor|box|name|sensor|probe|channel|device|entity|location|room)( ?(id|name))?$/],
   ["offset", /\boffset$/],
   ["displayed", /^displayed$/],
   [

@@ -12,7 +12,7 @@ const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 200;
 const MAX_COLUMN_COUNT = 100;
 
-const UNIT_PATTERN = /^[([]?(%.{0,5}|(.|deg ?)?[CF]|[℃℉])[)\]]?$/;
+const UNIT_PATTERN = /^[([]?(-|%.{0,5}|(.|deg ?)?[CF]|[℃℉])[)\]]?$/;
 
 type CellType = "blank" | "date" | "serialDate" | "number" | "time" | "text";
 

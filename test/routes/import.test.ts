@@ -73,11 +73,10 @@ it("deletes the imported readings on Undo", async () => {
 });
 
 it("keeps the preview when the write fails", async () => {
-  captureWarnings();
   const app = await openFile(TWO_DAYS_CSV);
   app.repository.rejectNextWrite();
 
-  await pressButton("Import 2 readings");
+  await captureWarnings(() => pressButton("Import 2 readings"));
 
   expect(screen.getByText(/Could not import the readings/)).toBeOnTheScreen();
   expect(getButton("Import 2 readings")).toBeEnabled();

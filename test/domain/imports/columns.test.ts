@@ -60,6 +60,12 @@ describe("proposed columns", () => {
     expect(previewColumns(...names).questions).toEqual([question]);
   });
 
+  it("does not propose a note column that contains a time", () => {
+    const { choices } = previewText("Date,RH,Note\n2026-11-13,68,8:15\n2026-11-14,67,2 new packs");
+
+    expect(choices.mapping.time).toBeNull();
+  });
+
   it("keeps the first row of a file without a header", () => {
     const text = "2026-11-13,68\n2026-11-14,67";
     const { table, choices } = previewText(text);
