@@ -103,7 +103,13 @@ module.exports = defineConfig([
         "error",
         ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
       ],
-      "no-restricted-imports": ["error", { name: "expo/fetch", message: NETWORK_MESSAGE }],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [{ name: "expo/fetch", message: NETWORK_MESSAGE }],
+          patterns: [{ regex: "^node:", message: "A phone has no Node.js modules." }],
+        },
+      ],
       "no-restricted-properties": [
         "error",
         ...NETWORK_GLOBALS.map((property) => ({ property, message: NETWORK_MESSAGE })),

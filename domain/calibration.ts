@@ -6,8 +6,9 @@ import type { Humidor, TargetRange } from "./records";
 
 export const SALT_TEST_REFERENCE_RH = 75;
 export const SALT_TEST_HOURS = 24;
-const MAX_TYPICAL_OFFSET = 5;
+export const MAX_TYPICAL_OFFSET = 5;
 
+export type HygrometerType = Humidor["hygrometerType"];
 export type OffsetClass = "typical" | "large" | "rejected";
 
 export function calculateOffset(referenceRh: number, displayedRh: number): number {

@@ -4,6 +4,8 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
+const HOURS_PER_DAY = 24;
+
 /** A calendar date in the local time zone, as `yyyy-MM-dd`. String order equals date order. */
 export type LocalDate = string;
 
@@ -24,6 +26,9 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
 export function combineDateAndTime(date: LocalDate, timeOfDay: string): Date {
   return parseISO(`${date}T${timeOfDay}`);
 }
+
+/** Returns the fractional days between two ISO timestamps. */
+export function getElapsedDays(start: string, end: string): number { return getElapsedHours(start, end) / HOURS_PER_DAY; }
 
 /** Returns the fractional hours between two ISO timestamps. */
 export function getElapsedHours(start: string, end: string): number {

@@ -1,13 +1,19 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
 
+import { listPastReadings } from "@/domain/readings/history";
 import { listScheduledTasks } from "@/domain/reminders/tasks";
 
 import type { HumidorOverview, ReminderTask } from "./records";
 
 /** A humidor without readings comes first. */
-export function findLeastRecentlyRead(overviews: HumidorOverview[]): HumidorOverview | undefined {
-  const readingTimes = overviews.map(({ recentReadings }) => recentReadings.at(-1)?.takenAt ?? "");
+export function findLeastRecentlyRead(
+  overviews: HumidorOverview[],
+  now: Date,
+): HumidorOverview | undefined {
+  const readingTimes = overviews.map(
+    ({ recentReadings }) => listPastReadings(recentReadings, now).at(-1)?.takenAt ?? "",
+  );
   const [earliestTime] = [...readingTimes].sort();
   return overviews.find((_, index) => readingTimes[index] === earliestTime);
 }
@@ -20,7 +26,7 @@ export function findNextUnread(
 ): HumidorOverview | undefined {
   const index = overviews.findIndex(({ humidor }) => humidor.id === humidorId);
   return [...overviews.slice(index + 1), ...overviews.slice(0, index)].find((overview) => {
-    const latest = overview.recentReadings.at(-1);
+    const latest = listPastReadings(overview.recentReadings, now).at(-1);
     return !latest || !isSameDay(parseISO(latest.takenAt), now);
   });
 }

@@ -1,38 +1,49 @@
-import { millisecondsInMinute } from "date-fns/constants";
-import { useEffect, useState } from "react";
+import { millisecondsInSecond } from "date-fns/constants";
+import { use, useEffect, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { TimeContext } from "@/context/TimeContext";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import { getElapsedSeconds } from "@/domain/soak";
 
 import { useAppForeground } from "./useAppForeground";
 
-/** Updates at each multiple of `intervalMs` after `originMs`, and on a return to the foreground. */
-export function useCurrentTime(intervalMs = millisecondsInMinute, originMs = 0): Date {
+/**
+ * Returns the time, updated at each multiple of `intervalMs` after `originMs`, on a return to the
+ * foreground, and when `intervalMs` or `revision` changes. An `intervalMs` of null sets no timer.
+ */
+export function useClockTick(intervalMs: number | null, originMs = 0, revision?: unknown): Date {
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.getNow());
   useAppForeground(() => setNow(clock.getNow()));
 
-  // After a change to a shorter interval, `now` would be stale until the first tick.
-  const [previousIntervalMs, setPreviousIntervalMs] = useState(intervalMs);
-  if (intervalMs !== previousIntervalMs) {
-    setPreviousIntervalMs(intervalMs);
+  const [previous, setPrevious] = useState({ intervalMs, revision });
+  if (intervalMs !== previous.intervalMs || revision !== previous.revision) {
+    setPrevious({ intervalMs, revision });
     setNow(clock.getNow());
   }
 
   useEffect(() => {
+    if (intervalMs === null) return undefined;
     let timeout: ReturnType<typeof setTimeout>;
-    function scheduleTick() {
+    const scheduleTick = () => {
       const delayMs = intervalMs - ((clock.getNow().getTime() - originMs) % intervalMs);
       timeout = setTimeout(() => {
         setNow(clock.getNow());
         scheduleTick();
       }, delayMs);
-    }
+    };
     scheduleTick();
     return () => clearTimeout(timeout);
   }, [clock, intervalMs, originMs]);
 
+  return now;
+}
+
+/** Returns the time to the minute. */
+export function useCurrentTime(): Date {
+  const now = use(TimeContext);
+  if (!now) throw new Error("useCurrentTime requires a TimeContext provider");
   return now;
 }
 
@@ -42,5 +53,5 @@ export function useToday(): LocalDate {
 
 /** Renders the calling component once a second. */
 export function useElapsedSeconds(startedAt: string): number {
-  return getElapsedSeconds(startedAt, useCurrentTime(1000, Date.parse(startedAt)));
+  return getElapsedSeconds(startedAt, useClockTick(millisecondsInSecond, Date.parse(startedAt)));
 }

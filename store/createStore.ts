@@ -9,6 +9,7 @@ import pLimit, { type LimitFunction } from "p-limit";
 import type { Services } from "@/services/types";
 
 import { humidorsSlice } from "./humidors/slice";
+import { importsSlice } from "./imports/slice";
 import { notificationsSlice } from "./notifications/slice";
 import { settingsSlice } from "./settings/slice";
 import { startupSlice } from "./startup/slice";
@@ -20,6 +21,7 @@ const rootReducer = combineSlices(
   humidorsSlice,
   tasksSlice,
   notificationsSlice,
+  importsSlice,
 );
 
 interface ThunkExtra extends Services {

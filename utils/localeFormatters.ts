@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
@@ -61,7 +62,13 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
     return `${day ?? `on ${formatDate(date, now)}`} at ${formatTime(date)}`;
   }
 
-  /** "Fri, Jan 15". */
+  /** "since today", "since Tuesday", "since Jan 2". */
+function formatSince(instant: Instant, now: Date): string {
+ const daysAgo = differenceInCalendarDays(now, instant);
+ const day = daysAgo < daysInWeek ? format(instant, "EEEE") : formatDate(instant, now);
+ return `since ${["today", "yesterday"][daysAgo] ?? day}`; }
+
+/** "Fri, Jan 15". */
   function formatWeekdayDate(instant: Instant, now: Date): string {
     return `${format(instant, "EEE")}, ${formatDate(instant, now)}`;
   }
@@ -113,8 +120,7 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
     formatDateTime,
     formatAge,
     formatUpcomingTime,
-    formatWeekdayDate,
-    formatDueDate,
+    formatSince, formatWeekdayDate, formatDueDate,
     formatInteger,
     formatLargeCount,
     formatDecimal,

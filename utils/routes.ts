@@ -45,7 +45,10 @@ export function getAddTaskRoute(humidorId?: string): Href {
 }
 
 /** The reading forms of all humidors, one after another. */
-export const READING_SEQUENCE_ROUTE: Href = "/readings/new";
+export const READING_SEQUENCE_ROUTE: Href = "/readings/all";
+
+/** The reading form that returns to the seasoning guide. */
+export function getSeasoningReadingRoute(humidorId: string): Href { return { pathname: "/readings/seasoning", params: { humidorId } }; }
 
 export function getEditReadingRoute(readingId: string): Href {
   return { pathname: "/readings/[readingId]", params: { readingId } };
@@ -55,6 +58,6 @@ export function getEditTaskRoute(taskId: string): Href {
   return { pathname: "/tasks/[taskId]", params: { taskId } };
 }
 
-export function getAdviceEntryRoute(entryId: string): Href {
-  return { pathname: "/advice/[entryId]", params: { entryId } };
+export function getAdviceEntryRoute(entryId: string, humidorId?: string): Href {
+  return { pathname: "/advice/[entryId]", params: { entryId, humidorId } };
 }

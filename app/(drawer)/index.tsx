@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { HomeTasks } from "@/components/home/HomeTasks";
+import { HumidorSections } from "@/components/home/HumidorSections";
 import { QuickActions } from "@/components/home/QuickActions";
-import { HumidorCard } from "@/components/humidors/HumidorCard";
+import { ExportOffer } from "@/components/settings/ExportOffer";
 import { RestoreFlow } from "@/components/settings/RestoreFlow";
 import { MainHeader } from "@/components/shell/MainHeader";
 import { AppText } from "@/components/ui/AppText";
@@ -11,8 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Logo } from "@/components/ui/Logo";
-import { ListScreen, Screen } from "@/components/ui/Screen";
-import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Screen } from "@/components/ui/Screen";
 import { useColors } from "@/hooks/useColors";
 import { useAppSelector } from "@/hooks/useStore";
 import { useIsNarrow } from "@/hooks/useTextWidth";
@@ -56,7 +56,7 @@ function WelcomeScreen() {
           title="Trust your hygrometer"
           subtitle="One salt test corrects every reading"
         />
-        <ListRow icon="leaf" title="Season a new box" subtitle="Five steps, at your own pace" />
+        <ListRow icon="leaf" title="Season a new box" subtitle="With a water dish, or with packs" />
         <ListRow
           icon="notifications"
           title="Keep it in range"
@@ -82,16 +82,11 @@ export default function HomeRoute() {
   const overviews = useAppSelector(selectOverviews);
   if (overviews.length === 0) return <WelcomeScreen />;
   return (
-    <ListScreen
-      header={<MainHeader />}
-      data={overviews}
-      keyExtractor={({ humidor }) => humidor.id}
-      renderItem={({ item }) => <HumidorCard overview={item} />}
-      initialNumToRender={5}
-    >
+    <Screen header={<MainHeader />}>
       <QuickActions />
       <HomeTasks />
-      <SectionHeading title="Your humidors" />
-    </ListScreen>
+      <HumidorSections overviews={overviews} />
+      <ExportOffer />
+    </Screen>
   );
 }

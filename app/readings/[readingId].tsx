@@ -12,6 +12,7 @@ import { RecordGate } from "@/components/ui/RecordGate";
 import { KeyboardScreen, Screen } from "@/components/ui/Screen";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { useFormatters } from "@/context/FormattersContext";
+import { useServices } from "@/context/ServicesContext";
 import type { Humidor, Reading } from "@/domain/records";
 import { useQuery } from "@/hooks/useQuery";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
@@ -22,6 +23,7 @@ import { showToast } from "@/utils/toast";
 
 function EditReadingScreen({ reading, humidor }: { reading: Reading; humidor: Humidor }) {
   const dispatch = useAppDispatch();
+  const { clock } = useServices();
   const confirmDeletion = useDeleteReading();
   const { formatTemperatureValue } = useFormatters();
   const { control, submitForm, getFieldState, isSaved } = useReadingForm({
@@ -36,7 +38,7 @@ function EditReadingScreen({ reading, humidor }: { reading: Reading; humidor: Hu
           rawRh,
           // The field shows a rounded value, which must not replace the stored one.
           tempC: getFieldState("tempC").isDirty ? tempC : reading.tempC,
-          takenAt: takenAt?.toISOString() ?? reading.takenAt,
+          takenAt: (takenAt ?? clock.getNow()).toISOString(),
         }),
       ),
     onSaved() {

@@ -4,24 +4,30 @@ import { QueryStatus } from "@/components/ui/QueryStatus";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useFormatters } from "@/context/FormattersContext";
 import { classifyOffset } from "@/domain/calibration";
-import type { Calibration } from "@/domain/records";
+import type { Calibration, Humidor } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useHistory } from "@/hooks/useQuery";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteHistoryRecord } from "@/store/history/thunks";
 import { formatCount, formatOffset, joinDetails } from "@/utils/plainText";
 
-function describeDrift(calibration: Calibration, previous: Calibration | undefined): string {
+function describeDrift(
+  calibration: Calibration,
+  previous: Calibration | undefined,
+  changedAt: string | null,
+): string {
   if (!previous) return "first test";
+  if (changedAt && previous.testedAt <= changedAt && changedAt <= calibration.testedAt)
+    return "first test since the change";
   const driftPoints = Math.abs(calibration.offset - previous.offset);
   return driftPoints === 0 ? "no drift" : `drifted ${formatCount(driftPoints, "point")}`;
 }
 
-export function EarlierCalibrations({ humidorId }: { humidorId: string }) {
+export function EarlierCalibrations({ humidor }: { humidor: Humidor }) {
   const { formatDate } = useFormatters();
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
-  const query = useHistory("calibrations", { humidorId });
+  const query = useHistory("calibrations", { humidorId: humidor.id });
   if (!query.data?.length) return <QueryStatus query={query} subject="earlier tests" />;
 
   const calibrations = [...query.data].reverse();
@@ -39,7 +45,7 @@ export function EarlierCalibrations({ humidorId }: { humidorId: string }) {
             title={formatDate(testedAt, now)}
             subtitle={joinDetails(
               `Showed ${displayedRh} at ${referenceRh}%`,
-              describeDrift(calibration, calibrations[index + 1]),
+              describeDrift(calibration, calibrations[index + 1], humidor.hygrometerChangedAt),
             )}
             badge={isLarge ? { tone: "warning", icon: "alert-circle", label: "Large" } : undefined}
             deletion={{

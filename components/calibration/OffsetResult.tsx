@@ -2,6 +2,7 @@ import { type Control, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Notice, type NoticeContent } from "@/components/ui/Notice";
 import { useFormatters } from "@/context/FormattersContext";
 import {
@@ -12,6 +13,7 @@ import {
 } from "@/domain/calibration";
 import type { CalibrationInput } from "@/domain/forms/calibrationForm";
 import { parseHumidity } from "@/domain/forms/fields";
+import type { HygrometerChange } from "@/domain/hygrometerChange";
 import { OFFSET_LIMITS } from "@/domain/limits";
 import type { Humidor } from "@/domain/records";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -38,7 +40,7 @@ const OFFSET_NOTICES: Record<OffsetClass, NoticeContent | null> = {
     tone: "danger",
     icon: "close-circle",
     title: "Too far off to correct",
-    body: `An offset beyond ±${OFFSET_LIMITS.max} cannot be saved. Repeat the test or replace the hygrometer.`,
+    body: `An offset beyond ±${OFFSET_LIMITS.max} cannot be saved. Adjust the hygrometer if it has a screw or a button, or replace it.`,
   },
 };
 
@@ -70,7 +72,12 @@ function CurrentOffset({ humidor: { offset, offsetCalibratedAt } }: { humidor: H
   );
 }
 
-function NewOffset({ offset }: { offset: number }) {
+function NewOffset({
+  referenceRh,
+  displayedRh,
+  onChange,
+}: CalibrationInput & Pick<OffsetResultProps, "onChange">) {
+  const offset = calculateOffset(referenceRh, displayedRh);
   const offsetClass = classifyOffset(offset);
   const notice = OFFSET_NOTICES[offsetClass];
   const title = `Offset ${formatOffset(offset)}`;
@@ -80,6 +87,28 @@ function NewOffset({ offset }: { offset: number }) {
     <>
       <OffsetHeadline title={title} caption={offsetClass === "rejected" ? null : sample} />
       {notice && <Notice {...notice} />}
+      {offset !== 0 && offsetClass !== "rejected" && (
+        <AppText variant="small" color="textMuted">
+          Save this offset, or set the hygrometer itself to {referenceRh} by its screw or button. Do
+          only one: both would correct twice.
+        </AppText>
+      )}
+      {offset !== 0 && (
+        <Button
+          label={`I adjusted it to ${referenceRh}`}
+          variant="tonal"
+          shape="pill"
+          onPress={() => onChange({ type: "adjusted" })}
+        />
+      )}
+      {offsetClass !== "typical" && (
+        <Button
+          label="I replaced it with a new one"
+          variant="tonal"
+          shape="pill"
+          onPress={() => onChange({ type: "new" })}
+        />
+      )}
     </>
   );
 }
@@ -87,6 +116,7 @@ function NewOffset({ offset }: { offset: number }) {
 interface OffsetResultProps {
   control: Control<Record<keyof CalibrationInput, string>, unknown, CalibrationInput>;
   humidor: Humidor;
+  onChange: (change: HygrometerChange) => void;
 }
 
 /** Ignores a single digit, which is a number still being typed. */
@@ -94,16 +124,24 @@ function parseCompleteHumidity(text: string): number | null {
   return text.trim().length < 2 ? null : parseHumidity(text);
 }
 
-export function OffsetResult({ control, humidor }: OffsetResultProps) {
+export function OffsetResult({ control, humidor, onChange }: OffsetResultProps) {
   const referenceRh = parseCompleteHumidity(useWatch({ control, name: "referenceRh" }));
   const displayedRh = parseCompleteHumidity(useWatch({ control, name: "displayedRh" }));
+  const testedRh =
+    humidor.offsetCalibratedAt && referenceRh !== null ? referenceRh - humidor.offset : null;
+  const shownRh = displayedRh ?? testedRh;
+
   return (
     <View style={layout.stack}>
-      <OffsetDial referenceRh={referenceRh} displayedRh={displayedRh} range={humidor} />
+      <OffsetDial
+        referenceRh={shownRh === null ? null : referenceRh}
+        displayedRh={shownRh}
+        range={humidor}
+      />
       {referenceRh === null || displayedRh === null ? (
         <CurrentOffset humidor={humidor} />
       ) : (
-        <NewOffset offset={calculateOffset(referenceRh, displayedRh)} />
+        <NewOffset referenceRh={referenceRh} displayedRh={displayedRh} onChange={onChange} />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { Disclosure } from "@/components/ui/Disclosure";
 import { IllustratedRow, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { SALT_TEST_HOURS } from "@/domain/calibration";
 
 const STEPS = [
   {
@@ -18,8 +19,8 @@ const STEPS = [
   },
   {
     step: 3,
-    title: "Wait 24 hours",
-    body: "Keep it at a steady temperature. Read the hygrometer through the bag and enter it above.",
+    title: `Wait ${SALT_TEST_HOURS} hours`,
+    body: "Keep it at a steady temperature. Read the hygrometer through the bag and enter what it shows.",
   },
 ] as const;
 

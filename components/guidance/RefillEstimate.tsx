@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
-import { suggestRefillInterval } from "@/domain/guidance/refillDuration";
+import { type RefillDuration, suggestRefillInterval } from "@/domain/guidance/refillDuration";
 import { useAction } from "@/hooks/useAction";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectBuiltInTask } from "@/store/tasks/selectors";
@@ -10,17 +10,19 @@ import { updateTask } from "@/store/tasks/thunks";
 import { spacing } from "@/styles/metrics";
 import { formatCount, formatInterval } from "@/utils/plainText";
 
+const PRECISION_LABELS = { about: "about", under: "under", atLeast: "at least" };
+
 export function RefillEstimate({
   humidorId,
-  refillDays,
+  duration,
 }: {
   humidorId: string;
-  refillDays: number;
+  duration: RefillDuration;
 }) {
   const dispatch = useAppDispatch();
   const { runAction, showSuccessFeedback } = useAction();
   const task = useAppSelector((state) => selectBuiltInTask(state, humidorId, "humidifier"));
-  const suggestedDays = suggestRefillInterval(refillDays, task.intervalDays);
+  const suggestedDays = suggestRefillInterval(duration, task.intervalDays);
 
   async function applyInterval(intervalDays: number) {
     await dispatch(updateTask(task, { intervalDays, enabled: true }));
@@ -31,7 +33,7 @@ export function RefillEstimate({
     <>
       <ListRow
         icon="water"
-        title={`A refill lasts about ${formatCount(refillDays, "day")}`}
+        title={`A refill lasts ${PRECISION_LABELS[duration.precision]} ${formatCount(duration.days, "day")}`}
         subtitle={
           task.enabled
             ? `Your reminder comes every ${formatInterval(task.intervalDays)}`

@@ -33,25 +33,25 @@ const ITEM_DESCRIPTIONS: Record<SetupItem["name"], ItemDescription> = {
     icon: "flask",
     title: "Test the hygrometer",
     hint: "A salt test takes 24 hours",
-    getRoute: (humidorId) => getCalibrationRoute(humidorId),
+    getRoute: getCalibrationRoute,
   },
   seasoning: {
     icon: "leaf",
     title: "Season the box",
     hint: "For new or dried-out wood",
-    getRoute: (humidorId) => getSeasoningRoute(humidorId),
+    getRoute: getSeasoningRoute,
   },
   reading: {
     icon: "speedometer",
     title: "Take a first reading",
     hint: "The start of your history",
-    getRoute: (humidorId) => getNewReadingRoute(humidorId),
+    getRoute: getNewReadingRoute,
   },
   reminders: {
     icon: "alarm",
     title: "Turn on reminders",
     hint: "Never more than one task a day",
-    getRoute: (humidorId) => getHumidorRemindersRoute(humidorId),
+    getRoute: getHumidorRemindersRoute,
   },
 };
 
@@ -59,13 +59,15 @@ export function SetupChecklist({ overview }: { overview: HumidorOverview }) {
   const dispatch = useAppDispatch();
   const humidorId = overview.humidor.id;
   const items = getSetupChecklist(overview, useAppSelector(selectTasks));
-  if (!items) return null;
+  const nextItem = items.find((item) => !item.isDone);
+if (!nextItem) return null;
+const { icon, title, hint, getRoute } = ITEM_DESCRIPTIONS[nextItem.name];
 
   return (
     <RowGroup>
       <View style={[layout.spreadRow, styles.header]}>
         <View style={layout.shrink}>
-          <AppText variant="title" role="heading">
+          <AppText variant="cardTitle" role="heading">
             Get set up
           </AppText>
           <AppText variant="caption" color="textMuted">
@@ -84,23 +86,11 @@ export function SetupChecklist({ overview }: { overview: HumidorOverview }) {
           }
         />
       </View>
-      {items.map(({ name, isDone }) => {
-        const { icon, title, hint, getRoute } = ITEM_DESCRIPTIONS[name];
-        return (
-          <ListRow
-            key={name}
-            icon={isDone ? "checkmark" : icon}
-            tone={isDone ? "success" : "primary"}
-            title={title}
-            subtitle={isDone ? "Completed" : hint}
-            onPress={() => router.navigate(getRoute(humidorId))}
-          />
-        );
-      })}
+      <ListRow icon={icon} title={title} subtitle={hint} onPress={() => router.navigate(getRoute(humidorId))} />
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: { paddingVertical: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
 });

@@ -1,28 +1,36 @@
 import { router } from "expo-router";
-import { useMemo } from "react";
 
 import { RefillEstimate } from "@/components/guidance/RefillEstimate";
+import { ImportReadingsRow } from "@/components/imports/ImportReadingsRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { describeCompletion } from "@/content/careTexts";
 import { useFormatters } from "@/context/FormattersContext";
-import { estimateRefillDays } from "@/domain/guidance/refillDuration";
+import { estimateRefillDuration } from "@/domain/guidance/refillDuration";
+import { listPastReadings } from "@/domain/readings/history";
 import type { Humidor } from "@/domain/records";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { YearHistory } from "@/store/history/yearHistory";
+import { getFirstAidRoute } from "@/utils/adviceRoutes";
 import { joinDetails } from "@/utils/plainText";
 import { getCareHistoryRoute } from "@/utils/routes";
 
 export function CareSummary({ humidor, history }: { humidor: Humidor; history: YearHistory }) {
   const { formatDay } = useFormatters();
   const latest = history.completions.at(-1);
-  const refillDays = useMemo(
-    () => estimateRefillDays(history.completions, history.readings, humidor),
-    [history, humidor],
+  const now = useCurrentTime();
+  const refillTimes = history.completions
+    .filter(({ kind }) => kind === "humidifier")
+    .map(({ completedAt }) => completedAt);
+  const duration = estimateRefillDuration(
+    refillTimes,
+    listPastReadings(history.readings, now),
+    humidor,
   );
 
   return (
     <RowGroup>
-      {refillDays !== null && <RefillEstimate humidorId={humidor.id} refillDays={refillDays} />}
+      {duration && <RefillEstimate humidorId={humidor.id} duration={duration} />}
       <ListRow
         icon="time"
         title="Care history"
@@ -32,6 +40,14 @@ export function CareSummary({ humidor, history }: { humidor: Humidor; history: Y
             : "Refills, cleanings and checks"
         }
         onPress={() => router.navigate(getCareHistoryRoute(humidor.id))}
+      />
+      <ImportReadingsRow humidorId={humidor.id} />
+      <ListRow
+        icon="medkit"
+        tone="danger"
+        title="Something wrong?"
+        subtitle="Mould, pinholes or a dried-out box"
+        onPress={() => router.navigate(getFirstAidRoute(humidor.id))}
       />
       {humidor.note !== null && (
         <ListRow icon="document-text" title="Your note" subtitle={humidor.note} />

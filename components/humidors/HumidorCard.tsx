@@ -1,17 +1,19 @@
 import { router } from "expo-router";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Sparkline } from "@/components/charts/Sparkline";
-import { RecommendedActionFooter } from "@/components/guidance/RecommendedAction";
+import { FindingRow } from "@/components/guidance/FindingRow";
+import { FindingList } from "@/components/guidance/NextStepCard";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { DividedRows } from "@/components/ui/RowGroup";
 import { StatusBadge } from "@/components/ui/StatusBadge";
 import { Touchable } from "@/components/ui/Touchable";
 import { WoodPanel } from "@/components/ui/WoodPanel";
-import type { HumidorOverview } from "@/domain/records";
-import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
-import { useIsNarrow } from "@/hooks/useTextWidth";
+import { type Assessment, hasFinding } from "@/domain/guidance/assessment";
+import { listPastReadings } from "@/domain/readings/history";
+import { isSeasoningInProgress, SEASONING_STEPS } from "@/domain/seasoning/transitions";
+import { useHasLargeText, useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { formatRange, joinDetails } from "@/utils/plainText";
@@ -20,53 +22,97 @@ import { getHumidorRoute } from "@/utils/routes";
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";
 
-export const HumidorCard = memo(function HumidorCard({ overview }: { overview: HumidorOverview }) {
-  const { humidor, seasoning, recentReadings } = overview;
-  const latest = useLatestSummary(overview);
+function describeMark(assessment: Assessment): string | null {
+  const { seasoning } = assessment.context;
+  // The specification flags every falling trend on Home, also behind a more urgent finding.
+  if (hasFinding(assessment, "falling") && assessment.findings[0].type !== "falling")
+    return "Falling";
+  const hasSteps = isSeasoningInProgress(seasoning) && seasoning.method === "dish";
+  return hasSteps ? `Step ${seasoning.currentStep} of ${SEASONING_STEPS.length}` : null;
+}
+
+function HumidorPanel({ assessment }: { assessment: Assessment }) {
+  const { humidor, recentReadings, now } = assessment.context;
+  const latest = useLatestSummary(assessment.context);
   const sparklineWidth = useIsNarrow() ? 80 : 128;
+  const hasLargeText = useHasLargeText();
   const details = joinDetails(latest?.age, `Target ${formatRange(humidor)}%`);
-  const step = isSeasoningInProgress(seasoning) && `Step ${seasoning.currentStep} of 5`;
+  const mark = describeMark(assessment);
   const label = joinDetails(
     humidor.name,
     latest ? `${latest.correctedRh}%` : "No reading yet",
     latest?.temperature,
     latest?.status.label,
     details,
-    step,
+    mark,
   );
 
   return (
+    <Touchable label={label} onPress={() => router.navigate(getHumidorRoute(humidor.id))}>
+      <WoodPanel color={humidor.cardColor} style={styles.panel}>
+        {/* An explicit column: Yoga never wraps a row whose only flexible child can shrink. */}
+        <View style={hasLargeText ? styles.titleColumn : layout.row}>
+          <AppText
+            variant="title"
+            color="onDark"
+            style={[styles.name, !hasLargeText && layout.fill]}
+          >
+            {humidor.name}
+          </AppText>
+          {latest && <StatusBadge {...latest.status} isOnWood />}
+        </View>
+        <View style={layout.spreadRow}>
+          <LatestReading summary={latest} />
+          <Sparkline
+            readings={listPastReadings(recentReadings, now)}
+            range={humidor}
+            width={sparklineWidth}
+          />
+        </View>
+        <View style={layout.spreadRow}>
+          <AppText variant="caption" color="onDark">
+            {details}
+          </AppText>
+          {mark && (
+            <AppText variant="captionStrong" color="onDark">
+              {mark}
+            </AppText>
+          )}
+        </View>
+      </WoodPanel>
+    </Touchable>
+  );
+}
+
+interface HumidorCardProps {
+  assessment: Assessment;
+  /** Shows every finding and the first one's steps, instead of one line. */
+  isExpanded?: boolean;
+}
+
+export function HumidorCard({ assessment, isExpanded }: HumidorCardProps) {
+  const { findings, context } = assessment;
+  const shownFindings = findings.filter(
+    ({ type }, index) => index === 0 || type === "saltTestReady",
+  );
+  return (
     <Card isFlush>
-      <Touchable label={label} onPress={() => router.navigate(getHumidorRoute(humidor.id))}>
-        <WoodPanel color={humidor.cardColor} style={styles.panel}>
-          <View style={layout.spreadRow}>
-            <AppText variant="title" color="onDark" style={styles.name}>
-              {humidor.name}
-            </AppText>
-            {latest && <StatusBadge {...latest.status} isOnWood />}
-          </View>
-          <View style={layout.spreadRow}>
-            <LatestReading summary={latest} />
-            <Sparkline readings={recentReadings} range={humidor} width={sparklineWidth} />
-          </View>
-          <View style={layout.spreadRow}>
-            <AppText variant="caption" color="onDark">
-              {details}
-            </AppText>
-            {step && (
-              <AppText variant="captionStrong" color="onDark">
-                {step}
-              </AppText>
-            )}
-          </View>
-        </WoodPanel>
-      </Touchable>
-      <RecommendedActionFooter overview={overview} />
+      <HumidorPanel assessment={assessment} />
+      {isExpanded && findings[0].remedy !== "none" ? (
+        <FindingList assessment={assessment} />
+      ) : (
+        <DividedRows>
+          {shownFindings.map((finding) => (
+            <FindingRow key={finding.type} finding={finding} context={context} />
+          ))}
+        </DividedRows>
+      )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: "45%", paddingVertical: spacing.xs },
+  titleColumn: { alignItems: "flex-start" },
+  name: { paddingVertical: spacing.xs },
 });

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { Controller } from "react-hook-form";
 
 import { AppText } from "@/components/ui/AppText";
@@ -8,26 +7,25 @@ import { Card } from "@/components/ui/Card";
 import { DeleteButton } from "@/components/ui/DeleteButton";
 import { FieldRow } from "@/components/ui/FieldRow";
 import { KeyboardScreen } from "@/components/ui/Screen";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { NumberField, TextField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
-import { humidorFormSchema } from "@/domain/forms/humidorForm";
-import { CARD_COLORS, type Humidor, type HumidorOverview } from "@/domain/records";
+import { BOX_LABELS, HUMIDIFIER_TEXTS } from "@/content/equipment";
+import { BOX_TYPES, HUMIDIFIER_TYPES, type Humidor, type HumidorOverview } from "@/domain/records";
 import { useConfirm } from "@/hooks/useConfirm";
-import { useSaveForm } from "@/hooks/useSaveForm";
-import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { selectHumidors } from "@/store/humidors/selectors";
-import { addHumidor, deleteHumidor, updateHumidor } from "@/store/humidors/thunks";
-import { goBack } from "@/utils/navigation";
-import { getHumidorRoute } from "@/utils/routes";
+import { useAppDispatch } from "@/hooks/useStore";
+import { deleteHumidor } from "@/store/humidors/thunks";
+import { formatRange } from "@/utils/plainText";
 
-import { CardColorPicker } from "./CardColorPicker";
+import { EquipmentTiles } from "./EquipmentTiles";
+import { HygrometerField } from "./HygrometerField";
+import { MoreOptions } from "./MoreOptions";
+import { DEFAULT_RANGE, useHumidorForm } from "./useHumidorForm";
 
-const DEFAULT_RANGE = { targetMin: 65, targetMax: 70 };
-const HYGROMETER_OPTIONS = [
-  { value: "analog", label: "Analog" },
-  { value: "digital", label: "Digital" },
-];
+const BOX_OPTIONS = BOX_TYPES.map((value) => ({ value, label: BOX_LABELS[value] }));
+const HUMIDIFIER_OPTIONS = HUMIDIFIER_TYPES.map((value) => ({
+  value,
+  label: HUMIDIFIER_TEXTS[value].label,
+}));
 
 function DeleteHumidorButton({ humidor }: { humidor: Humidor }) {
   const dispatch = useAppDispatch();
@@ -49,28 +47,7 @@ function DeleteHumidorButton({ humidor }: { humidor: Humidor }) {
 /** Edits the humidor of `overview`, or adds one without it. */
 export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
   const humidor = overview?.humidor;
-  const dispatch = useAppDispatch();
-  const humidorCount = useAppSelector(selectHumidors).length;
-
-  const { targetMin, targetMax } = humidor ?? DEFAULT_RANGE;
-  const { control, submitForm, isSaved } = useSaveForm({
-    schema: humidorFormSchema,
-    defaultValues: {
-      name: humidor?.name ?? "",
-      targetMin: String(targetMin),
-      targetMax: String(targetMax),
-      hygrometerType: humidor?.hygrometerType ?? "analog",
-      cardColor: humidor?.cardColor ?? CARD_COLORS[humidorCount % CARD_COLORS.length],
-      note: humidor?.note ?? "",
-    },
-    actionName: "save the humidor",
-    async saveInput(input) {
-      if (!humidor) return dispatch(addHumidor(input));
-      await dispatch(updateHumidor(humidor.id, input));
-      return humidor.id;
-    },
-    onSaved: (humidorId) => (humidor ? goBack() : router.replace(getHumidorRoute(humidorId))),
-  });
+  const { control, submitForm, isSaved } = useHumidorForm(humidor);
 
   return (
     <KeyboardScreen
@@ -87,6 +64,34 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
           placeholder="Study, cabinet, travel case…"
           autoFocus={!humidor}
         />
+        <Controller
+          control={control}
+          name="boxType"
+          render={({ field }) => (
+            <EquipmentTiles
+              label="What kind of box?"
+              options={BOX_OPTIONS}
+              columnCount={3}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="humidifierType"
+          render={({ field }) => (
+            <EquipmentTiles
+              label="What keeps it humid?"
+              options={HUMIDIFIER_OPTIONS}
+              columnCount={2}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Card>
+      <Card>
         <FieldRow>
           <NumberField
             control={control}
@@ -98,40 +103,11 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
           <NumberField control={control} name="targetMax" label="Maximum humidity" unit="%" />
         </FieldRow>
         <AppText variant="caption" color="textMuted">
-          Most owners aim for 65–70%.
+          Most owners aim for {formatRange(DEFAULT_RANGE)}%.
         </AppText>
+        <HygrometerField control={control} humidor={humidor} />
       </Card>
-      <Card>
-        <AppText variant="bodyStrong">Hygrometer</AppText>
-        <Controller
-          control={control}
-          name="hygrometerType"
-          render={({ field: { value, onChange } }) => (
-            <SegmentedControl
-              label="Hygrometer"
-              options={HYGROMETER_OPTIONS}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
-        <AppText variant="bodyStrong">Card colour</AppText>
-        <Controller
-          control={control}
-          name="cardColor"
-          render={({ field }) => <CardColorPicker value={field.value} onChange={field.onChange} />}
-        />
-      </Card>
-      <Card>
-        <TextField
-          control={control}
-          name="note"
-          label="Note"
-          placeholder="Optional"
-          multiline
-          scrollEnabled={false}
-        />
-      </Card>
+      <MoreOptions control={control} />
       {humidor && <DeleteHumidorButton humidor={humidor} />}
       <UnsavedChangesGuard control={control} isSaved={isSaved} />
     </KeyboardScreen>

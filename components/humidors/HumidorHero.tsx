@@ -4,50 +4,44 @@ import { AppText } from "@/components/ui/AppText";
 import { StatusBadge } from "@/components/ui/StatusBadge";
 import { WoodPanel } from "@/components/ui/WoodPanel";
 import { getDisplayedRange } from "@/domain/calibration";
-import type { Humidor, HumidorOverview } from "@/domain/records";
-import { useIsNarrow } from "@/hooks/useTextWidth";
+import type { CareContext } from "@/domain/guidance/context";
+import type { Humidor } from "@/domain/records";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
-import { formatRange } from "@/utils/plainText";
+import { formatRange, joinDetails } from "@/utils/plainText";
 
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";
 
-function describeHygrometer(humidor: Humidor): string {
+/** Returns what the uncorrected hygrometer should show, or null when that is the target range. */
+function describeDisplayedRange(humidor: Humidor): string | null {
+  if (humidor.offset === 0) return null;
   const instrument = humidor.hygrometerType === "analog" ? "dial" : "display";
-  if (humidor.offset !== 0) {
-    return `your ${instrument} should show ${formatRange(getDisplayedRange(humidor))}`;
-  }
-  return humidor.offsetCalibratedAt ? `your ${instrument} reads true` : "hygrometer not tested";
+  return `With the offset, your ${instrument} should show ${formatRange(getDisplayedRange(humidor))}`;
 }
 
-export function HumidorHero({ overview }: { overview: HumidorOverview }) {
-  const { humidor } = overview;
-  const latest = useLatestSummary(overview);
-  const isNarrow = useIsNarrow();
+export function HumidorHero({ context }: { context: CareContext }) {
+  const { humidor } = context;
+  const latest = useLatestSummary(context);
+  const displayedRange = describeDisplayedRange(humidor);
   return (
     <WoodPanel color={humidor.cardColor} style={styles.panel}>
-      <View style={!isNarrow && layout.spreadRow}>
+      <View style={layout.spreadRow}>
         <LatestReading summary={latest} />
-        {latest && (
-          <View style={isNarrow ? [layout.spreadRow, styles.statusRow] : styles.statusColumn}>
-            <StatusBadge {...latest.status} isOnWood />
-            <AppText variant="caption" color="onDark">
-              {latest.age}
-            </AppText>
-          </View>
-        )}
+        {latest && <StatusBadge {...latest.status} isOnWood />}
       </View>
       <AppText variant="caption" color="onDark">
-        Target {formatRange(humidor)}%{isNarrow ? ",\n" : " · "}
-        {describeHygrometer(humidor)}
+        {joinDetails(latest?.age, `Target ${formatRange(humidor)}%`)}
       </AppText>
+      {displayedRange && (
+        <AppText variant="caption" color="onDark">
+          {displayedRange}
+        </AppText>
+      )}
     </WoodPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.lg, paddingTop: spacing.sm, borderRadius: radius.card },
-  statusRow: { justifyContent: "flex-start", paddingBottom: spacing.sm },
-  statusColumn: { alignItems: "flex-end", gap: spacing.xs },
+  panel: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm, borderRadius: radius.card },
 });

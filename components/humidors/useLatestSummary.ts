@@ -1,12 +1,8 @@
 import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
 import type { Status } from "@/components/ui/StatusBadge";
 import { useFormatters } from "@/context/FormattersContext";
-import { isReadingStale } from "@/domain/guidance/recommendedAction";
-import { getRangeStatus } from "@/domain/readings/history";
-import type { HumidorOverview } from "@/domain/records";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
-import { useAppSelector } from "@/hooks/useStore";
-import { selectBuiltInTask } from "@/store/tasks/selectors";
+import type { CareContext, ReadingValidity } from "@/domain/guidance/context";
+import { getRangeStatus, listPastReadings } from "@/domain/readings/history";
 
 export interface LatestSummary {
   correctedRh: number;
@@ -15,23 +11,32 @@ export interface LatestSummary {
   status: Status;
 }
 
+const INVALID_STATUSES: Record<Exclude<ReadingValidity, "current">, Status> = {
+  missing: { tone: "neutral", icon: "leaf", label: "Seasoning" },
+  stale: { tone: "neutral", icon: "time", label: "Old reading" },
+  offsetChanged: { tone: "neutral", icon: "flask", label: "Old offset" },
+  hygrometerChanged: { tone: "neutral", icon: "time", label: "Old reading" },
+};
+
 /** Describes a humidor's latest reading. Returns null when it has none. */
 export function useLatestSummary({
   humidor,
   recentReadings,
-}: HumidorOverview): LatestSummary | null {
+  validity,
+  now,
+}: CareContext): LatestSummary | null {
   const { formatAge, formatTemperature } = useFormatters();
-  const now = useCurrentTime();
-  const readingTask = useAppSelector((state) => selectBuiltInTask(state, humidor.id, "reading"));
-  const latest = recentReadings.at(-1);
+  const latest = listPastReadings(recentReadings, now).at(-1);
   if (!latest) return null;
 
   const { correctedRh, tempC, takenAt } = latest;
-  const isStale = isReadingStale(latest, readingTask, now);
   return {
     correctedRh,
     temperature: formatTemperature(tempC),
     age: formatAge(takenAt, now),
-    status: RANGE_STATUSES[isStale ? "stale" : getRangeStatus(correctedRh, humidor)],
+    status:
+      validity === "current"
+        ? RANGE_STATUSES[getRangeStatus(correctedRh, humidor)]
+        : INVALID_STATUSES[validity],
   };
 }

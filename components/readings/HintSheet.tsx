@@ -1,19 +1,19 @@
 import { StyleSheet, View } from "react-native";
 
-import {
-  describeTemperatureHint,
-  describeWarning,
-  TEMPERATURE_HINT_ADVICE,
-} from "@/components/guidance/describeWarning";
+import { StepList } from "@/components/guidance/StepList";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
 import { Inset } from "@/components/ui/Inset";
-import { Notice, type NoticeContent } from "@/components/ui/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
+import { describeFinding, describeTemperatureHint } from "@/content/guidance/findingTexts";
+import { getGuidance, type Guidance } from "@/content/guidance/guidance";
+import { describeRemedy } from "@/content/guidance/remedies";
 import { useFormatters } from "@/context/FormattersContext";
-import type { ReadingHints } from "@/domain/guidance/recommendedAction";
+import { usesSoakTimer } from "@/domain/equipment";
+import type { ReadingHints } from "@/domain/guidance/readingHints";
 import type { Reading } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { layout } from "@/styles/layout";
@@ -25,50 +25,67 @@ interface HintSheetProps {
   onSoak: () => void;
 }
 
-/** The temperature hint comes first, and the trend after it does not repeat it. */
-function listMessages({ temperatureHint, warning }: ReadingHints, formatters: Formatters) {
-  const messages: NoticeContent[] = [];
-  if (temperatureHint) {
-    const title = describeTemperatureHint(temperatureHint, formatters);
-    messages.push({ tone: "warning", icon: "thermometer", title, body: TEMPERATURE_HINT_ADVICE });
-  }
-  if (warning) {
-    const trend = warning.type === "falling" ? { ...warning, temperatureHint: null } : warning;
-    messages.push(describeWarning(trend, formatters));
-  }
-  return messages;
-}
-
 function ComparedReading({ reading }: { reading: Reading }) {
   const { formatAge, formatTemperature } = useFormatters();
   const age = formatAge(reading.takenAt, useCurrentTime());
-  const caption = `${formatTemperature(reading.tempC)}\n${age}`;
   return (
     <View style={layout.fill}>
-      <Figure value={reading.correctedRh} unit="%" caption={caption} />
+      <Figure
+        value={reading.correctedRh}
+        unit="%"
+        caption={`${formatTemperature(reading.tempC)}\n${age}`}
+      />
     </View>
   );
 }
 
+/** The temperature hint leads when it fires, and the first finding otherwise. */
+function listMessages(
+  { temperatureHint, findings, context }: ReadingHints,
+  formatters: Formatters,
+): Guidance[] {
+  const messages = findings.map((finding) => ({
+    ...getGuidance(finding, context, formatters),
+    // Without the temperature hint, which has a message of its own.
+    evidence: describeFinding(finding, context, formatters).evidence,
+  }));
+  if (!temperatureHint) return messages;
+
+  const headline = describeTemperatureHint(temperatureHint, formatters);
+  const remedy = describeRemedy("measureWhenSettled", context);
+  return [{ ...remedy, tone: "warning", icon: "thermometer", headline, evidence: "" }, ...messages];
+}
+
 export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
-  const [message, secondMessage] = listMessages(hints, useFormatters());
-  const { warning } = hints;
-  const isAboutDish = warning?.type === "stalled" || warning?.situation === "noHumidifier";
-  if (!message) return null;
+  const { context, temperatureHint, findings } = hints;
+  const [first, ...others] = listMessages(hints, useFormatters());
+  const isAboutDish = findings.some(({ remedy }) => remedy === "checkDishAndLid");
+  if (!first) return null;
 
   return (
-    <Sheet icon={message.icon} tone={message.tone} title={message.title} onDismiss={onDismiss}>
-      {hints.temperatureHint && (
+    <Sheet icon={first.icon} tone={first.tone} title={first.headline} onDismiss={onDismiss}>
+      {temperatureHint && (
         <Inset style={styles.comparison}>
-          <ComparedReading reading={hints.temperatureHint.previous} />
+          <ComparedReading reading={temperatureHint.previous} />
           <Icon name="arrow-forward" color="textMuted" />
-          <ComparedReading reading={hints.temperatureHint.latest} />
+          <ComparedReading reading={temperatureHint.latest} />
         </Inset>
       )}
-      <AppText color="textMuted">Your reading is saved. {message.body}</AppText>
-      {secondMessage && <Notice {...secondMessage} />}
+      <AppText color="textMuted">Your reading is saved. {first.evidence}</AppText>
+      <StepList steps={first.steps} />
+      {others.map(({ tone, icon, headline, evidence, summary }) => (
+        <Notice
+          key={headline}
+          tone={tone}
+          icon={icon}
+          title={headline}
+          body={`${evidence} ${summary}`}
+        />
+      ))}
       <Button label="OK" onPress={onDismiss} />
-      {!isAboutDish && <Button label="Still re-soak" variant="text" onPress={onSoak} />}
+      {usesSoakTimer(context.humidor) && !isAboutDish && (
+        <Button label="Still re-soak" variant="text" onPress={onSoak} />
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useId } from "react";
 import { type Control, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -6,80 +7,56 @@ import { BareInput } from "@/components/ui/BareInput";
 import { Card } from "@/components/ui/Card";
 import { FieldError } from "@/components/ui/FieldError";
 import { Inset } from "@/components/ui/Inset";
-import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
-import { StatusBadge } from "@/components/ui/StatusBadge";
-import { correctHumidity } from "@/domain/calibration";
-import { parseHumidity } from "@/domain/forms/fields";
 import type { ReadingFields, ReadingInput } from "@/domain/forms/readingForm";
-import { getRangeDistance, getRangeStatus } from "@/domain/readings/history";
-import type { TargetRange } from "@/domain/records";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
-import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
 import { fontFamilies } from "@/styles/typography";
-import { formatOffset, formatRange } from "@/utils/plainText";
+
+import { CorrectionPreview, type CorrectionProps } from "./CorrectionPreview";
 
 export type ReadingControl = Control<ReadingFields, unknown, ReadingInput>;
 
-interface HumidityEntryProps {
+interface HumidityEntryProps extends CorrectionProps {
   control: ReadingControl;
-  offset: number;
-  range: TargetRange;
-  isNew?: boolean;
-}
-
-function CorrectionPreview({
-  rawRh,
-  offset,
-  range,
-}: {
-  rawRh: number;
-  offset: number;
-  range: TargetRange;
-}) {
-  const variant = useIsNarrow() ? "caption" : "body";
-  const correctedRh = correctHumidity(rawRh, offset);
-  const rangeStatus = getRangeStatus(correctedRh, range);
-  const status = RANGE_STATUSES[rangeStatus];
-  const distanceLabel = `${getRangeDistance(correctedRh, range)} ${rangeStatus} your range`;
-  const statusLabel = rangeStatus === "inRange" ? status.label : distanceLabel;
-  useAnnouncement(`Will be saved as ${correctedRh}. ${statusLabel}`);
-  return (
-    <>
-      <AppText variant={variant} isCentered>
-        Displayed {rawRh} → <AppText variant={`${variant}Strong`}>saved {correctedRh}</AppText>{" "}
-        (offset {formatOffset(offset)})
-      </AppText>
-      <StatusBadge {...status} label={statusLabel} />
-    </>
-  );
+  prompt?: string;
+  autoFocus?: boolean;
 }
 
 /** The humidity field with its live preview. Typing renders only this card. */
-export function HumidityEntry({ control, offset, range, isNew }: HumidityEntryProps) {
+export function HumidityEntry({
+  control,
+  prompt = "What does the hygrometer show?",
+  autoFocus,
+  ...correction
+}: HumidityEntryProps) {
+  const labelId = useId();
   const colors = useColors();
   const {
     field: { value, onChange, onBlur, ref: registerInput },
     fieldState: { error },
   } = useController({ control, name: "rawRh" });
-  const rawRh = parseHumidity(value);
 
   return (
     <Card contentStyle={styles.card}>
-      <AppText variant="small" color="textMuted" isCentered>
-        What does the hygrometer show?
-      </AppText>
+      <View style={styles.labelRow}>
+        <AppText nativeID={labelId} variant="captionStrong">
+          Humidity
+        </AppText>
+        <AppText variant="caption" color="textMuted" isCentered>
+          {prompt}
+        </AppText>
+      </View>
       <View style={[styles.inputRow, { borderColor: error ? colors.danger : colors.primary }]}>
         <BareInput
           ref={registerInput}
           aria-label="Humidity"
+          aria-labelledby={labelId}
           variant="numberDisplay"
           keyboardType="decimal-pad"
           // On iOS, "done" adds a bar to the keypad that would cover the temperature field.
           returnKeyType="default"
           // Unlike a `focus()` call, this waits until Android has attached the screen.
-          autoFocus={isNew}
+          autoFocus={autoFocus}
           selectTextOnFocus
           value={value}
           onChangeText={onChange}
@@ -94,15 +71,7 @@ export function HumidityEntry({ control, offset, range, isNew }: HumidityEntryPr
       </View>
       <FieldError message={error?.message} isCentered />
       <Inset style={styles.preview}>
-        {rawRh === null ? (
-          <AppText variant="small" color="textMuted" isCentered>
-            {offset === 0
-              ? `Your target is ${formatRange(range)}%.`
-              : `Enter the number as it is shown.\nYour offset of ${formatOffset(offset)} is applied for you.`}
-          </AppText>
-        ) : (
-          <CorrectionPreview rawRh={rawRh} offset={offset} range={range} />
-        )}
+        <CorrectionPreview text={value} {...correction} />
       </Inset>
     </Card>
   );
@@ -110,6 +79,12 @@ export function HumidityEntry({ control, offset, range, isNew }: HumidityEntryPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
+  labelRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.sm,
+  },
   inputRow: {
     flexDirection: "row",
     alignItems: "flex-end",

@@ -1,7 +1,8 @@
 import { useController, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { FieldRow } from "@/components/ui/FieldRow";
 import { PickerField } from "@/components/ui/PickerField";
@@ -10,6 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
 import { toggleSign } from "@/domain/numbers";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
 
 import type { ReadingControl } from "./HumidityEntry";
@@ -17,10 +19,11 @@ import type { ReadingControl } from "./HumidityEntry";
 function TemperatureField({ control }: { control: ReadingControl }) {
   const { temperatureUnit } = useFormatters();
   const { value, onChange } = useController({ control, name: "tempC" }).field;
-  // The decimal keypad has no minus key.
-  const signButton = (
+  // The decimal keypad has no minus key. No accepted temperature is negative in °F.
+  const signButton = temperatureUnit === "C" && value !== "" && (
     <Touchable
       label="Change sign"
+      isRepeatable
       onPress={() => onChange(toggleSign(value))}
       style={styles.signButton}
     >
@@ -50,15 +53,28 @@ function TimeField({ control }: { control: ReadingControl }) {
     fieldState: { error },
   } = useController({ control, name: "takenAt" });
   return (
-    <PickerField
-      mode="datetime"
-      label="When"
-      value={value ?? now}
-      valueText={value ? formatDateTime(value, now) : "Now"}
-      maximumDate={now}
-      onChange={onChange}
-      error={error?.message}
-    />
+    <View style={styles.timeRow}>
+      <View style={layout.fill}>
+        <PickerField
+          mode="datetime"
+          label="When"
+          value={value ?? now}
+          valueText={value ? formatDateTime(value, now) : "Now"}
+          maximumDate={now}
+          onChange={onChange}
+          error={error?.message}
+        />
+      </View>
+      {value && (
+        <Button
+          label="Now"
+          accessibilityHint="Uses the time of saving"
+          variant="tonal"
+          shape="pill"
+          onPress={() => onChange(null)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -77,5 +93,6 @@ export function ReadingConditions({ control }: { control: ReadingControl }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
+  timeRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   signButton: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
 });

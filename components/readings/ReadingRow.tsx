@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
 import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
+import type { Status } from "@/components/ui/StatusBadge";
 import { StripedCard } from "@/components/ui/StripedCard";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
@@ -22,24 +22,28 @@ import { useDeleteReading } from "./useDeleteReading";
 
 const SHORT_LABELS = { below: "Low", inRange: "In range", above: "High" };
 
+const FUTURE_STATUS: Status = { tone: "danger", icon: "time", label: "Dated in the future" };
+
 interface ReadingRowProps {
   reading: Reading;
   range: TargetRange;
   now: Date;
 }
 
-export const ReadingRow = memo(function ReadingRow({ reading, range, now }: ReadingRowProps) {
+export function ReadingRow({ reading, range, now }: ReadingRowProps) {
   const { formatDateTime, formatTemperature } = useFormatters();
   const confirmDeletion = useDeleteReading();
   const isNarrow = useIsNarrow();
   const rangeStatus = getRangeStatus(reading.correctedRh, range);
-  const status = RANGE_STATUSES[rangeStatus];
+  const isFuture = reading.takenAt > now.toISOString();
+  const status = isFuture ? FUTURE_STATUS : RANGE_STATUSES[rangeStatus];
   const { color } = TONES[status.tone];
   const time = formatDateTime(reading.takenAt, now);
   const details = joinDetails(
     formatTemperature(reading.tempC),
     `displayed ${reading.rawRh}`,
     reading.duringSeasoning && "seasoning",
+    isFuture && "not counted: check its date",
   );
   const editReading = () => router.navigate(getEditReadingRoute(reading.id));
 
@@ -61,14 +65,14 @@ export const ReadingRow = memo(function ReadingRow({ reading, range, now }: Read
         <View style={styles.status}>
           <Icon name={status.icon} size={18} color={color} />
           <AppText variant="captionStrong" color={color}>
-            {SHORT_LABELS[rangeStatus]}
+            {isFuture ? "Future" : SHORT_LABELS[rangeStatus]}
           </AppText>
         </View>
         {!isNarrow && <Icon name="pencil" size={18} color="primary" />}
       </Touchable>
     </StripedCard>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md },

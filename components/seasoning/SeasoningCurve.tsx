@@ -5,7 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { QueryStatus } from "@/components/ui/QueryStatus";
 import { type Status, StatusBadge } from "@/components/ui/StatusBadge";
+import { listPastReadings } from "@/domain/readings/history";
 import type { Reading, TargetRange } from "@/domain/records";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { QueryResult } from "@/hooks/useQuery";
 import { layout } from "@/styles/layout";
 
@@ -17,6 +19,7 @@ interface SeasoningCurveProps {
 }
 
 export function SeasoningCurve({ query, range, status, emptyMessage }: SeasoningCurveProps) {
+  const now = useCurrentTime();
   return (
     <Card>
       <View style={layout.spreadRow}>
@@ -28,7 +31,7 @@ export function SeasoningCurve({ query, range, status, emptyMessage }: Seasoning
       <QueryStatus query={query} subject="the curve" />
       {query.data && (
         <HumidityChart
-          readings={query.data}
+          readings={listPastReadings(query.data, now)}
           range={range}
           height={140}
           emptyMessage={emptyMessage}

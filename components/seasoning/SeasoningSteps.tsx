@@ -1,82 +1,102 @@
 import { router } from "expo-router";
-import { useState } from "react";
 
+import { RefillButton } from "@/components/guidance/RefillButton";
 import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { RANGE_STATUSES } from "@/components/ui/rangeStatus";
 import type { Status } from "@/components/ui/StatusBadge";
-import type { HumidorOverview } from "@/domain/records";
-import { getSeasoningStatus, type SeasoningStatus } from "@/domain/seasoning/progress";
-import type { SeasoningEvent } from "@/domain/seasoning/transitions";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { HUMIDIFIER_TEXTS } from "@/content/equipment";
+import { CIGAR_STORAGE_ADVICE } from "@/content/guidance/seasoningRemedies";
+import { usesSoakTimer } from "@/domain/equipment";
+import type { Assessment } from "@/domain/guidance/assessment";
+import type { HumidorOverview, SeasoningStep } from "@/domain/records";
+import {
+  getSeasoningStatus,
+  getStepRemedy,
+  type SeasoningStatus,
+} from "@/domain/seasoning/progress";
+import { STEPS } from "@/domain/seasoning/transitions";
 import { getSoakRoute } from "@/utils/routes";
 
+import { DailyReminderCard } from "./DailyReminderCard";
+import { GuideNotices } from "./GuideNotices";
 import { SeasoningCurve } from "./SeasoningCurve";
 import { StepCard } from "./StepCard";
-import { StepNotice } from "./StepNotice";
 import { Stepper } from "./Stepper";
+import { useSeasoningEvents } from "./useSeasoningEvents";
 import { useSeasoningReadings } from "./useSeasoningReadings";
 
 const STATUSES: Record<SeasoningStatus, Status> = {
   stalled: { tone: "warning", icon: "remove-circle", label: "Stalled" },
-  inRange: { tone: "success", icon: "checkmark-circle", label: "In range" },
+  inRange: RANGE_STATUSES.inRange,
+  above: RANGE_STATUSES.above,
   targetReached: { tone: "success", icon: "checkmark-circle", label: "Target reached" },
   rising: { tone: "primary", icon: "trending-up", label: "Rising" },
+  falling: { tone: "warning", icon: "trending-down", label: "Falling" },
   measuring: { tone: "neutral", icon: "ellipsis-horizontal-circle", label: "Measuring" },
 };
 
-interface SeasoningStepsProps {
-  overview: HumidorOverview;
-  isPending: boolean;
-  onEvent: (event: SeasoningEvent) => void;
+function HumidifierStepButton({ humidor, openSoak }: HumidorOverview) {
+  if (!usesSoakTimer(humidor)) {
+    return (
+      <RefillButton
+        humidorId={humidor.id}
+        label={HUMIDIFIER_TEXTS[humidor.humidifierType].refilledLabel}
+      />
+    );
+  }
+  return (
+    <Button
+      label={openSoak ? "Soak timer is running" : "Open the soak timer"}
+      icon="timer"
+      variant="tonal"
+      shape="pill"
+      onPress={() => router.navigate(getSoakRoute(humidor.id))}
+    />
+  );
 }
 
-/** An active or paused seasoning. Its parent remounts it when the current step changes. */
-export function SeasoningSteps({ overview, isPending, onEvent }: SeasoningStepsProps) {
-  const { humidor, seasoning, openSoak } = overview;
-  const { currentStep } = seasoning;
-  const now = useCurrentTime();
+interface SeasoningStepsProps {
+  assessment: Assessment;
+  selectedStep: SeasoningStep;
+  onSelectStep: (step: SeasoningStep) => void;
+}
+
+/** An active or paused seasoning with a water dish. */
+export function SeasoningSteps({ assessment, selectedStep, onSelectStep }: SeasoningStepsProps) {
+  const { context } = assessment;
+  const { humidor, seasoning } = context;
   const query = useSeasoningReadings(seasoning);
-  const [selectedStep, setSelectedStep] = useState(currentStep);
-  const activeStep =
-    seasoning.state === "active" && selectedStep === currentStep ? currentStep : null;
+  const { sendEvent } = useSeasoningEvents(seasoning);
+  const isCurrent = selectedStep === seasoning.currentStep;
+  const isOpen =
+    isCurrent && seasoning.state === "active" && getStepRemedy(context) === "continueStep";
 
   return (
     <>
-      <Stepper seasoning={seasoning} selectedStep={selectedStep} onSelect={setSelectedStep} />
-      <StepCard overview={overview} step={selectedStep} now={now}>
-        {activeStep === 1 && (
+      <Stepper seasoning={seasoning} selectedStep={selectedStep} onSelect={onSelectStep} />
+      {isCurrent && <GuideNotices assessment={assessment} />}
+      <StepCard context={context} step={selectedStep}>
+        {isOpen && selectedStep === STEPS.wipe && (
           <Button
             label="Skip this step"
             variant="tonal"
             shape="pill"
-            disabled={isPending}
-            onPress={() => onEvent("skipStep")}
+            onPress={() => sendEvent("skipStep")}
           />
         )}
-        {activeStep === 3 && (
-          <Button
-            label={openSoak ? "Soak timer is running" : "Open the soak timer"}
-            icon="timer"
-            variant="tonal"
-            shape="pill"
-            onPress={() => router.navigate(getSoakRoute(humidor.id))}
-          />
-        )}
-        {selectedStep !== currentStep && (
-          <Button
-            label={`You are at step ${currentStep}. Show it`}
-            variant="tonal"
-            shape="pill"
-            onPress={() => setSelectedStep(currentStep)}
-          />
-        )}
+        {isOpen && selectedStep === STEPS.humidifier && <HumidifierStepButton {...context} />}
       </StepCard>
-      {selectedStep === currentStep && <StepNotice overview={overview} now={now} />}
       <SeasoningCurve
         query={query}
         range={humidor}
-        status={STATUSES[getSeasoningStatus(overview)]}
+        status={STATUSES[getSeasoningStatus(context)]}
         emptyMessage="Take a reading a day to see it rise"
       />
+      {seasoning.currentStep < STEPS.finish && (
+        <Notice tone="neutral" icon="bag" title="No cigars yet" body={CIGAR_STORAGE_ADVICE} />
+      )}
+      <DailyReminderCard seasoning={seasoning} />
     </>
   );
 }

@@ -8,9 +8,9 @@ import { Card } from "@/components/ui/Card";
 import { Figure, FigureRow } from "@/components/ui/Figure";
 import { Inset } from "@/components/ui/Inset";
 import { useFormatters } from "@/context/FormattersContext";
-import type { HumidorOverview } from "@/domain/records";
+import type { CareContext } from "@/domain/guidance/context";
+import { isInRange } from "@/domain/readings/history";
 import { getElapsedSeconds } from "@/domain/soak";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectScheduledTasks } from "@/store/tasks/selectors";
 import { splitElapsedTime } from "@/utils/plainText";
@@ -19,18 +19,16 @@ import { getHumidorRemindersRoute } from "@/utils/routes";
 import { SeasoningCurve } from "./SeasoningCurve";
 import { useSeasoningReadings } from "./useSeasoningReadings";
 
-export function SeasoningSummary({
-  overview: { humidor, seasoning },
-}: {
-  overview: HumidorOverview;
-}) {
+export function SeasoningSummary({ context }: { context: CareContext }) {
+  const { humidor, seasoning, currentReading, now } = context;
   const { formatDate } = useFormatters();
-  const now = useCurrentTime();
+
   const query = useSeasoningReadings(seasoning);
   const hasReminders = useAppSelector(selectScheduledTasks).some(
     (task) => task.humidorId === humidor.id,
   );
   const finishedAt = new Date(seasoning.finishedAt ?? seasoning.stepStartedAt);
+  const isOutOfRange = currentReading !== null && !isInRange(currentReading, humidor);
   const first = query.data?.[0];
   const last = query.data?.at(-1);
 
@@ -44,8 +42,10 @@ export function SeasoningSummary({
           Your humidor is seasoned
         </AppText>
         <AppText variant="small" color="textMuted" isCentered>
-          Finished on {formatDate(finishedAt, now)}. From here on, a regular reading and a refill
-          keep it in range.
+          Finished on {formatDate(finishedAt, now)}.{" "}
+          {isOutOfRange
+            ? "Wait until it is in range before cigars go in."
+            : "The cigars can go in. They may move the reading for a few days."}
         </AppText>
         <Inset>
           <FigureRow>

@@ -1,44 +1,51 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SeasoningDrawing } from "@/components/drawings/SeasoningDrawing";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Figure, FigureRow } from "@/components/ui/Figure";
-import { Illustration, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
+import { Illustration } from "@/components/ui/IllustratedRow";
 import { Inset } from "@/components/ui/Inset";
-import { SEASONING_STEP_TEXTS } from "@/content/seasoningSteps";
-import type { HumidorOverview, SeasoningStep } from "@/domain/records";
-import { getStepReadings } from "@/domain/seasoning/progress";
-import { getNextStep, getStepState } from "@/domain/seasoning/transitions";
+import { getStepText, STEP_STATE_LABELS } from "@/content/seasoningSteps";
+import type { CareContext } from "@/domain/guidance/context";
+import type { SeasoningStep } from "@/domain/records";
+import {
+  getNextStep,
+  getStepDayNumber,
+  getStepState,
+  SEASONING_STEPS,
+} from "@/domain/seasoning/transitions";
 import { getElapsedSeconds } from "@/domain/soak";
 import { layout } from "@/styles/layout";
 import { splitElapsedTime } from "@/utils/plainText";
-import { getNewReadingRoute } from "@/utils/routes";
+import { getSeasoningReadingRoute } from "@/utils/routes";
+
+import { StepDrawing } from "./StepDrawing";
 
 interface StepCardProps {
-  overview: HumidorOverview;
+  context: CareContext;
   step: SeasoningStep;
-  now: Date;
   children?: ReactNode;
 }
 
-/** The step's latest reading, or the time spent on it while it has none. */
-function ProgressFigure({ overview, now }: { overview: HumidorOverview; now: Date }) {
-  const latest = getStepReadings(overview).at(-1);
+/** The latest reading, or the time spent on the step while there is none. */
+function ProgressFigure({
+  context: { currentReading: latest, seasoning, now },
+}: {
+  context: CareContext;
+}) {
   if (latest) return <Figure value={latest.correctedRh} unit="%" caption="latest" />;
-  const elapsedSeconds = getElapsedSeconds(overview.seasoning.stepStartedAt, now);
+  const elapsedSeconds = getElapsedSeconds(seasoning.stepStartedAt, now);
   return <Figure {...splitElapsedTime(elapsedSeconds)} caption="so far" />;
 }
 
-export function StepCard({ overview, step, now, children }: StepCardProps) {
-  const { humidor, seasoning } = overview;
-  const { title, instruction, getTarget, duration } = SEASONING_STEP_TEXTS[step];
+export function StepCard({ context, step, children }: StepCardProps) {
+  const { humidor, seasoning, now } = context;
+  const { title, instruction, target, duration } = getStepText(step, humidor);
   const state = getStepState(seasoning, step);
-  const dayNumber = Math.max(0, differenceInCalendarDays(now, seasoning.stepStartedAt)) + 1;
+  const dayNumber = getStepDayNumber(seasoning, now);
   const nextStep = getNextStep(step);
 
   return (
@@ -46,14 +53,15 @@ export function StepCard({ overview, step, now, children }: StepCardProps) {
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText variant="caption" color="textMuted" style={styles.eyebrow}>
-            Step {step} of 5 · {state === "current" ? `Day ${dayNumber}` : state}
+            Step {step} of {SEASONING_STEPS.length} ·{" "}
+            {state === "current" ? `Day ${dayNumber}` : STEP_STATE_LABELS[state]}
           </AppText>
           <AppText variant="title" role="heading">
             {title}
           </AppText>
         </View>
         <Illustration>
-          <SeasoningDrawing step={step} size={ILLUSTRATION_SIZE} />
+          <StepDrawing step={step} humidor={humidor} />
         </Illustration>
       </View>
       <AppText variant="small" color="textMuted">
@@ -61,16 +69,16 @@ export function StepCard({ overview, step, now, children }: StepCardProps) {
       </AppText>
       <Inset>
         <FigureRow>
-          <Figure {...getTarget(humidor)} caption="target" />
+          <Figure {...target} caption="target" />
           <Figure {...duration} caption="expected" />
-          {state === "current" && <ProgressFigure overview={overview} now={now} />}
+          {state === "current" && <ProgressFigure context={context} />}
         </FigureRow>
       </Inset>
       <View style={layout.spreadRow}>
         <AppText variant="caption" color="textMuted" style={styles.nextStep}>
           Next:{" "}
           <AppText variant="captionStrong" color="textMuted">
-            {nextStep ? SEASONING_STEP_TEXTS[nextStep].shortTitle.toLowerCase() : "everyday care"}
+            {nextStep ? getStepText(nextStep, humidor).shortTitle.toLowerCase() : "everyday care"}
           </AppText>
         </AppText>
         <Button
@@ -78,7 +86,7 @@ export function StepCard({ overview, step, now, children }: StepCardProps) {
           icon="add"
           variant="tonal"
           shape="pill"
-          onPress={() => router.navigate(getNewReadingRoute(humidor.id))}
+          onPress={() => router.navigate(getSeasoningReadingRoute(humidor.id))}
         />
       </View>
       {children}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
+import { STEP_STATE_LABELS } from "@/content/seasoningSteps";
 import type { Seasoning, SeasoningStep } from "@/domain/records";
 import { getStepState, SEASONING_STEPS } from "@/domain/seasoning/transitions";
 import { useColors } from "@/hooks/useColors";
@@ -34,8 +35,9 @@ export function Stepper({ seasoning, selectedStep, onSelect }: StepperProps) {
           <Fragment key={step}>
             {step > 1 && <View style={[styles.connector, { backgroundColor: colors.surface }]} />}
             <Touchable
-              label={`Step ${step}, ${state}`}
+              label={`Step ${step}, ${STEP_STATE_LABELS[state].toLowerCase()}`}
               accessibilityState={{ selected: isSelected }}
+              isRepeatable
               onPress={() => onSelect(step)}
               style={[
                 styles.target,

@@ -13,6 +13,7 @@ import { createStore } from "@/store/createStore";
 import { FormattersProvider } from "./FormattersProvider";
 import { StartupGate } from "./StartupGate";
 import { ThemeProvider } from "./ThemeProvider";
+import { TimeProvider } from "./TimeProvider";
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [store] = useState(() => createStore(services));
@@ -25,9 +26,11 @@ export function AppProviders({ services, children }: { services: Services; child
               <FormattersProvider>
                 <ThemeProvider>
                   <TapGuardProvider>
-                    <ConfirmProvider>
-                      <StartupGate>{children}</StartupGate>
-                    </ConfirmProvider>
+                    <TimeProvider>
+                      <ConfirmProvider>
+                        <StartupGate>{children}</StartupGate>
+                      </ConfirmProvider>
+                    </TimeProvider>
                   </TapGuardProvider>
                 </ThemeProvider>
               </FormattersProvider>

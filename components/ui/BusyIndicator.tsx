@@ -10,7 +10,7 @@ import { Inset } from "./Inset";
 export function BusyIndicator({ label }: { label: string }) {
   return (
     <Inset style={styles.row}>
-      <ActivityIndicator aria-label={label} color={useColors().primary} />
+      <ActivityIndicator accessible accessibilityLabel={label} color={useColors().primary} />
       <AppText variant="bodyStrong" style={layout.shrink}>
         {label}
       </AppText>

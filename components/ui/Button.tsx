@@ -12,7 +12,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 const TEXT_VARIANTS = {
   block: "button",
-  pill: "smallStrong",
+  largePill: "button", pill: "smallStrong",
   compactPill: "captionStrong",
 } as const;
 
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   block: { minHeight: 52, borderRadius: radius.row },
-  pill: { borderRadius: radius.pill },
+  largePill: { borderRadius: radius.pill }, pill: { borderRadius: radius.pill },
   compactPill: { borderRadius: radius.pill, paddingHorizontal: spacing.sm, gap: spacing.xs },
 });

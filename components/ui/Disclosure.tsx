@@ -9,8 +9,14 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-export function Disclosure({ title, children }: { title: string; children: ReactNode }) {
-  const [isExpanded, setIsExpanded] = useState(false);
+interface DisclosureProps { title: string; subtitle?: string;
+/** Expands the content, as for an error inside it. */
+mustExpand?: boolean; children: ReactNode }
+
+export function Disclosure({ title, subtitle, mustExpand, children }: DisclosureProps) {
+const [isExpanded, setIsExpanded] = useState(false);
+if (mustExpand && !isExpanded) setIsExpanded(true);
+
   return (
     <View>
       <Touchable
@@ -19,9 +25,7 @@ export function Disclosure({ title, children }: { title: string; children: React
         onPress={() => setIsExpanded(!isExpanded)}
         style={[layout.row, styles.header]}
       >
-        <AppText variant="bodyStrong" style={layout.fill}>
-          {title}
-        </AppText>
+        <View style={layout.fill}><AppText variant="bodyStrong">{title}</AppText>{subtitle && <AppText variant="caption" color="textMuted">{subtitle}</AppText>}</View>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textMuted" />
       </Touchable>
       {isExpanded && (

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Animated, {
   Easing,
@@ -8,7 +9,6 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { useColors } from "@/hooks/useColors";
-import { useGuardedPress } from "@/hooks/useGuardedPress";
 import { radius, spacing, TRANSITION_MS } from "@/styles/metrics";
 import { type Tone, TONES } from "@/styles/palettes";
 import { formatCount } from "@/utils/plainText";
@@ -32,10 +32,25 @@ interface HoldButtonProps {
 
 export function HoldButton({ label, tone, onPress }: HoldButtonProps) {
   const colors = useColors();
-  const guardPress = useGuardedPress();
+  const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const progress = useSharedValue(0);
-  const fillStyle = useAnimatedStyle(() => ({ width: `${100 * progress.get()}%` }));
+  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   const hint = `Press and hold for ${formatCount(HOLD_DURATION_MS / 1000, "second")}`;
+
+  useEffect(() => () => clearTimeout(timeoutRef.current), []);
+
+  // A timer, because `onLongPress` is silently canceled when the finger drifts by 10 points.
+  function startHold() {
+    // A quick second press can begin without an `onPressOut` for the first.
+    clearTimeout(timeoutRef.current);
+    progress.set(withTiming(1, FILL_TIMING));
+    timeoutRef.current = setTimeout(onPress, HOLD_DURATION_MS);
+  }
+
+  function cancelHold() {
+    progress.set(withTiming(0, { duration: TRANSITION_MS }));
+    clearTimeout(timeoutRef.current);
+  }
 
   return (
     <Pressable
@@ -44,10 +59,8 @@ export function HoldButton({ label, tone, onPress }: HoldButtonProps) {
       accessibilityHint={hint}
       accessibilityActions={[{ name: "confirm", label }]}
       onAccessibilityAction={onPress}
-      delayLongPress={HOLD_DURATION_MS}
-      onPressIn={() => progress.set(withTiming(1, FILL_TIMING))}
-      onPressOut={() => progress.set(withTiming(0, { duration: TRANSITION_MS }))}
-      onLongPress={guardPress(onPress)}
+      onPressIn={startHold}
+      onPressOut={cancelHold}
       style={[styles.button, { backgroundColor: colors[TONES[tone].color] }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.onDarkShade }, fillStyle]} />
@@ -63,5 +76,5 @@ export function HoldButton({ label, tone, onPress }: HoldButtonProps) {
 
 const styles = StyleSheet.create({
   button: { padding: spacing.md, borderRadius: radius.row, overflow: "hidden" },
-  fill: { position: "absolute", top: 0, bottom: 0, left: 0 },
+  fill: { ...StyleSheet.absoluteFill, transformOrigin: "left" },
 });

@@ -8,7 +8,6 @@ import { type Tone, TONES } from "@/styles/palettes";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
 
 export interface NoticeContent {
   tone: Tone;
@@ -17,34 +16,19 @@ export interface NoticeContent {
   body: string;
 }
 
-interface NoticeProps extends NoticeContent {
-  /** Makes the whole notice a button.  */
-  onPress?: () => void;
-}
-
-export function Notice({ tone, icon, title, body, onPress }: NoticeProps) {
+/** A tinted message. One with actions is a `Banner`. */
+export function Notice({ tone, icon, title, body }: NoticeContent) {
   const { color, container } = TONES[tone];
-  const style = [styles.notice, { backgroundColor: useColors()[container] }];
-  const content = (
-    <>
-      <Icon name={icon} size={22} color={color} />
-      <View style={[layout.fill, layout.row]}>
-        <View style={layout.fill}>
-          <AppText variant="bodyStrong" color={color}>
-            {title}
-          </AppText>
-          <AppText variant="small">{body}</AppText>
-        </View>
-        {onPress && <Icon name="chevron-forward" size={18} color={color} />}
-      </View>
-    </>
-  );
-
-  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable label={`${title}. ${body}`} onPress={onPress} style={style}>
-      {content}
-    </Touchable>
+    <View style={[styles.notice, { backgroundColor: useColors()[container] }]}>
+      <Icon name={icon} size={22} color={color} />
+      <View accessible style={layout.fill}>
+        <AppText variant="bodyStrong" color={color}>
+          {title}
+        </AppText>
+        {body !== "" && <AppText variant="small">{body}</AppText>}
+      </View>
+    </View>
   );
 }
 

@@ -21,7 +21,14 @@ export function QueryStatus({ query, subject }: { query: QueryResult<unknown>; s
     );
   }
   if (query.data !== undefined) return null;
-  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.indicator} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel="Loading"
+      color={colors.primary}
+      style={styles.indicator}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,16 +6,21 @@ import { spacing } from "@/styles/metrics";
 
 import { Card } from "./Card";
 
-/** A card whose children are separated by dividers. */
+/** Separates its children by dividers. */
+export function DividedRows({ children }: { children: ReactNode }) {
+  return Children.map(Children.toArray(children), (child, index) => (
+    <>
+      {index > 0 && <Divider bold style={styles.divider} />}
+      {child}
+    </>
+  ));
+}
+
+/** A card of divided rows. */
 export function RowGroup({ children }: { children: ReactNode }) {
   return (
     <Card isFlush>
-      {Children.map(Children.toArray(children), (child, index) => (
-        <>
-          {index > 0 && <Divider bold style={styles.divider} />}
-          {child}
-        </>
-      ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }

@@ -43,17 +43,14 @@ function useScrollProps(hasFooter: boolean) {
   };
 }
 
-interface ScreenProps extends FrameProps {
-  /** A new value remounts the content, scrolled to its top. */
-  contentKey?: string;
-}
+
 
 /** The frame of every screen. It owns the safe areas, the content width and scrolling. */
-export function Screen({ header, footer, children, contentKey }: ScreenProps) {
+export function Screen({ header, footer, children }: FrameProps) {
   return (
     <Frame>
       {header}
-      <ScrollView key={contentKey} {...useScrollProps(!!footer)}>
+      <ScrollView  {...useScrollProps(!!footer)}>
         {children}
       </ScrollView>
       <Footer>{footer}</Footer>

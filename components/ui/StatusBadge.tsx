@@ -22,10 +22,12 @@ export function StatusBadge({ tone, icon, label, isOnWood }: Status & { isOnWood
   const colors = useColors();
   const { color, container } = isOnWood ? WOOD_TONE : TONES[tone];
   return (
-    <View accessible style={styles.frame}>
+    <View accessible accessibilityLabel={label} style={styles.frame}>
       <Chip
         compact
         accessibilityRole="none"
+        // TalkBack would announce a chip without `onPress` as disabled.
+        importantForAccessibility="no-hide-descendants"
         icon={() => <Icon name={icon} size={15} color={color} />}
         maxFontSizeMultiplier={getMaxFontScale("captionStrong")}
         style={[styles.chip, { backgroundColor: colors[container] }]}

@@ -1,4 +1,5 @@
 import { startTransition, useOptimistic } from "react";
+import { StyleSheet } from "react-native";
 import { Switch } from "react-native-paper";
 
 import { spacing } from "@/styles/metrics";
@@ -22,12 +23,18 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
     });
   }
 
+  // A native switch ignores `aria-label`.
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
+      style={styles.switch}
       value={shownValue}
       onValueChange={handleChange}
       hitSlop={spacing.md}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { alignSelf: "center" },
+});

@@ -19,11 +19,12 @@ const GRAIN_PATH = Array.from({ length: GRAIN_LINE_COUNT }, (_, index) => {
 
 interface WoodPanelProps {
   color: CardColor;
-  style?: StyleProp<ViewStyle>;
+  hasGrain?: boolean;
+style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function WoodPanel({ color, style, children }: WoodPanelProps) {
+export function WoodPanel({ color, hasGrain = true, style, children }: WoodPanelProps) {
   const colors = useColors();
   return (
     <LinearGradient
@@ -32,11 +33,10 @@ export function WoodPanel({ color, style, children }: WoodPanelProps) {
       end={{ x: 0.7, y: 1 }}
       style={[styles.panel, style]}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      {hasGrain && <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 360 160" preserveAspectRatio="xMidYMid slice">
           <Path d={GRAIN_PATH} fill="none" stroke={colors.onDarkGrain} strokeWidth={1.5} />
-        </Svg>
-      </View>
+        </Svg></View>}
       {children}
     </LinearGradient>
   );

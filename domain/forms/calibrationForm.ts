@@ -1,7 +1,6 @@
 import { z } from "zod/v3";
 
 import { calculateOffset, classifyOffset } from "@/domain/calibration";
-import { OFFSET_LIMITS } from "@/domain/limits";
 
 import { humidityField } from "./fields";
 
@@ -12,7 +11,7 @@ export const calibrationFormSchema = z
       classifyOffset(calculateOffset(referenceRh, displayedRh)) !== "rejected",
     {
       path: ["displayedRh"],
-      message: `Stay within ${OFFSET_LIMITS.max} points of the reference.`,
+      message: "Too far off to save. Adjust or replace the hygrometer.",
     },
   );
 

@@ -1,7 +1,6 @@
 import { z } from "zod/v3";
 
 import {
-  CELSIUS_LIMITS,
   countCharacters,
   HUMIDITY_LIMITS,
   isWithinLimits,
@@ -53,14 +52,13 @@ export function createTextField(maxLength: number) {
     .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
-/** The output is in °C, or null for an empty field. */
-export function createTemperatureField(unit: TemperatureUnit) {
+/** The output is in °C. */
+export function createTemperatureField(unit: TemperatureUnit, celsiusLimits: Limits) {
   const limits = {
-    min: convertFromCelsius(CELSIUS_LIMITS.min, unit),
-    max: convertFromCelsius(CELSIUS_LIMITS.max, unit),
+    min: convertFromCelsius(celsiusLimits.min, unit),
+    max: convertFromCelsius(celsiusLimits.max, unit),
   };
   return z.string().transform((text, context) => {
-    if (text.trim() === "") return null;
     const temperature = parseTemperature(text, limits);
     return temperature === null
       ? rejectField(context, `Enter ${formatLimits(limits)} °${unit}, with one decimal at most.`)

@@ -1,47 +1,67 @@
-import { getElapsedHours } from "@/domain/dates";
-import { INTERVAL_LIMITS } from "@/domain/limits";
-import { calculateMedian } from "@/domain/numbers";
-import { isInRange } from "@/domain/readings/history";
-import type { Reading, TargetRange, TaskCompletion } from "@/domain/records";
+import { getElapsedDays } from "@/domain/dates";
+import { INTERVAL_LIMITS, type Limits } from "@/domain/limits";
+import type { Reading, TargetRange } from "@/domain/records";
 
-const MIN_PERIOD_COUNT = 2;
-const MAX_PERIOD_COUNT = 3;
-const HOURS_PER_DAY = 24;
+import { REFILL_EFFECT_DAYS } from "./context";
 
-/** Returns the first reading below the range that follows an in-range one. */
-function findFirstDryReading(readings: Reading[], range: TargetRange): Reading | undefined {
-  const inRangeIndex = readings.findIndex((reading) => isInRange(reading, range));
-  if (inRangeIndex === -1) return undefined;
-  return readings.slice(inRangeIndex).find((reading) => reading.correctedRh < range.targetMin);
+const PERIOD_COUNT = 3;
+/** After a longer gap between readings, the day on which the box ran dry is unknown. */
+const MAX_GAP_DAYS = 14;
+const MIN_LOWER_BOUND_DAYS = 7;
+const MAX_BOUND_RATIO = 2;
+
+export interface RefillDuration {
+  precision: "about" | "under" | "atLeast";
+  days: number;
 }
 
-/**
- * Returns the median, in whole days, of the last three periods from a refill to the humidor
- * running dry. Returns null with fewer than two such periods.
- */
-export function estimateRefillDays(
-  completions: TaskCompletion[],
+/** Returns the bounds, in days, of how long one refill lasted. `readings` end at the next refill. */
+function measurePeriod(refilledAt: string, readings: Reading[], range: TargetRange): Limits {
+  let humidDays = 0;
+  for (const { takenAt, correctedRh } of readings) {
+    const days = getElapsedDays(refilledAt, takenAt);
+    if (correctedRh >= range.targetMin) {
+      humidDays = days;
+    } else if (humidDays > 0 || days >= REFILL_EFFECT_DAYS) {
+      if (days - humidDays > MAX_GAP_DAYS) break;
+      return { min: humidDays > 0 ? days : 0, max: days };
+    }
+  }
+  return { min: humidDays, max: Infinity };
+}
+
+/** Returns what at least two of the last three refills agree on, or null when they do not. */
+export function estimateRefillDuration(
+  refillTimes: string[],
   readings: Reading[],
   range: TargetRange,
-): number | null {
-  const refillTimes = completions
-    .filter((completion) => completion.kind === "humidifier")
-    .map((completion) => completion.completedAt);
-
-  const periodDays = refillTimes.flatMap((refilledAt, index) => {
-    const nextRefilledAt = refillTimes[index + 1];
+): RefillDuration | null {
+  const periods = refillTimes.slice(-PERIOD_COUNT).map((refilledAt, index, times) => {
+    const nextRefilledAt = times[index + 1];
     const periodReadings = readings.filter(
       ({ takenAt }) => takenAt >= refilledAt && (!nextRefilledAt || takenAt < nextRefilledAt),
     );
-    const dryReading = findFirstDryReading(periodReadings, range);
-    return dryReading ? [getElapsedHours(refilledAt, dryReading.takenAt) / HOURS_PER_DAY] : [];
+    return measurePeriod(refilledAt, periodReadings, range);
   });
+  const [, min = 0] = periods.map((period) => period.min).sort((first, second) => second - first);
+  const [, max = Infinity] = periods
+    .map((period) => period.max)
+    .filter(Number.isFinite)
+    .sort((first, second) => first - second);
 
-  if (periodDays.length < MIN_PERIOD_COUNT) return null;
-  return Math.max(1, Math.round(calculateMedian(periodDays.slice(-MAX_PERIOD_COUNT))));
+  if (max === Infinity)
+    return min >= MIN_LOWER_BOUND_DAYS ? { precision: "atLeast", days: Math.round(min) } : null;
+  if (min === 0) return { precision: "under", days: Math.round(max) };
+  if (max > MAX_BOUND_RATIO * min) return null;
+  return { precision: "about", days: Math.max(1, Math.round((min + max) / 2)) };
 }
 
-/** Returns a day less than `refillDays`, or null when `intervalDays` is short enough. */
-export function suggestRefillInterval(refillDays: number, intervalDays: number): number | null {
-  return refillDays < intervalDays ? Math.max(INTERVAL_LIMITS.min, refillDays - 1) : null;
+/** Returns a day less than a measured duration, or null when `intervalDays` is short enough. */
+export function suggestRefillInterval(
+  { precision, days }: RefillDuration,
+  intervalDays: number,
+): number | null {
+  return precision === "about" && days < intervalDays
+    ? Math.max(INTERVAL_LIMITS.min, days - 1)
+    : null;
 }

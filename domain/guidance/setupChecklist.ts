@@ -6,19 +6,21 @@ export interface SetupItem {
   isDone: boolean;
 }
 
-/** Returns null once the checklist is complete or dismissed. */
+/** Returns no items once the checklist is dismissed. Only a wooden box needs seasoning. */
 export function getSetupChecklist(
   { humidor, seasoning, recentReadings }: HumidorOverview,
   tasks: ReminderTask[],
-): SetupItem[] | null {
+): SetupItem[] {
+  if (humidor.setupDismissed) return [];
+
   const items: SetupItem[] = [
     { name: "calibration", isDone: !needsCalibration(humidor) },
-    { name: "seasoning", isDone: seasoning.state === "done" },
+    { name: "seasoning", isDone: seasoning.state === "done" || seasoning.isRepeat },
     { name: "reading", isDone: recentReadings.length > 0 },
     {
       name: "reminders",
       isDone: tasks.some((task) => task.humidorId === humidor.id && task.enabled),
     },
   ];
-  return humidor.setupDismissed || items.every((item) => item.isDone) ? null : items;
+  return items.filter(({ name }) => name !== "seasoning" || humidor.boxType === "wood");
 }

@@ -29,6 +29,12 @@ export function isInRange(reading: Reading, range: TargetRange): boolean {
   return getRangeStatus(reading.correctedRh, range) === "inRange";
 }
 
+/** True above the middle of `range`. */
+export function isInUpperHalf({ correctedRh }: Reading, range: TargetRange): boolean { return correctedRh > (range.targetMin + range.targetMax) / 2; }
+
+/** Omits the readings dated after `now`, which a wrong clock leaves behind. */
+export function listPastReadings(readings: Reading[], now: Date): Reading[] { const timestamp = now.toISOString(); return readings.filter(({ takenAt }) => takenAt <= timestamp); }
+
 /** Returns the inclusive start, as an ISO timestamp, of the `dayCount` days that end at `end`. */
 export function getWindowStart(end: Date, dayCount: number): string {
   return subDays(end, dayCount).toISOString();

@@ -1,132 +1,131 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { isSameDay } from "date-fns/isSameDay";
+
 import { getElapsedHours } from "@/domain/dates";
-import { isInRange } from "@/domain/readings/history";
-import { detectFallingTrend, getCurrentSeries, takeLastWhile } from "@/domain/readings/trends";
-import type { HumidorOverview, Reading } from "@/domain/records";
+import { type CareContext, isRefillRecent } from "@/domain/guidance/context";
+import { getRangeStatus, isInRange } from "@/domain/readings/history";
+import { alignReadings, detectFallingTrend, takeLastWhile } from "@/domain/readings/trends";
+import type { Reading } from "@/domain/records";
+
+import { isSeriesStalled, MIN_RISE_POINTS } from "./stall";
+import { getStepDayNumber, needsDailyReadings, STEPS } from "./transitions";
 
 export const DISH_STEP_TARGET_RH = 70;
+/** The air reaches the target within hours, and the wood not before this day of the step. */
+export const DISH_STEP_MIN_DAY = 3;
 const WIPE_STEP_HOURS = 24;
 const STABLE_HOURS = 48;
-const STALL_WINDOW_HOURS = 72;
-const MAX_STALL_SPREAD = 1;
-const MIN_RISE_POINTS = 2;
-const MIN_ABOVE_RANGE_READING_COUNT = 2;
+const DAYS_WITHOUT_DISH = 2;
 
-export type StepProgress = "paused" | "met" | "tooHumid" | "inProgress";
-export type SeasoningStatus = "stalled" | "inRange" | "targetReached" | "rising" | "measuring";
+export type StepRemedy =
+  | "continueStep"
+  | "takeDailyReading"
+  | "waitForWood"
+  | "advanceStep"
+  | "removeDish"
+  | "removeHumidifier"
+  | "waitForRange"
+  | "addCigars";
 
-/** Returns the current series' readings saved since the step began, whatever their `takenAt`. */
-export function getStepReadings({ recentReadings, seasoning }: HumidorOverview): Reading[] {
-  return getCurrentSeries(recentReadings).filter(
-    (reading) => reading.duringSeasoning && reading.createdAt >= seasoning.stepStartedAt,
-  );
+export type SeasoningStatus =
+  "stalled" | "inRange" | "targetReached" | "above" | "falling" | "rising" | "measuring";
+
+/** Returns the readings saved since the step began, whatever their `takenAt`. */
+function getStepReadings({ readings, seasoning }: CareContext): Reading[] {
+  return readings.filter((reading) => reading.createdAt >= seasoning.stepStartedAt);
 }
 
-function getStepTargetRh({ seasoning, humidor }: HumidorOverview): number | null {
-  if (seasoning.currentStep === 2) return DISH_STEP_TARGET_RH;
-  return seasoning.currentStep === 4 ? humidor.targetMin : null;
+export function isStalled(context: CareContext): boolean {
+  const { state, currentStep } = context.seasoning;
+  if (state !== "active" || !needsDailyReadings(currentStep)) return false;
+  const targetRh = currentStep === STEPS.dish ? DISH_STEP_TARGET_RH : context.humidor.targetMin;
+  return isSeriesStalled(getStepReadings(context), targetRh);
 }
 
-/** The window starts at the newest of `earlierReadings` that is 72 h or more before `reading`. */
-function isWindowFlat(earlierReadings: Reading[], reading: Reading): boolean {
-  const startIndex = earlierReadings.findLastIndex(
-    (earlier) => getElapsedHours(earlier.takenAt, reading.takenAt) >= STALL_WINDOW_HOURS,
-  );
-  if (startIndex === -1) return false;
-  const values = [...earlierReadings.slice(startIndex), reading].map(
-    ({ correctedRh }) => correctedRh,
-  );
-  return Math.max(...values) - Math.min(...values) <= MAX_STALL_SPREAD;
-}
+export function getSeasoningStatus(context: CareContext): SeasoningStatus {
+  const { humidor, seasoning, readings, currentReading } = context;
+  if (!currentReading) return "measuring";
+  if (isStalled(context)) return "stalled";
 
-/**
- * A stall begins at a reading below the step's target whose window is flat. It ends at a reading
- * that reaches the target, or is 2 or more points above the lowest one since the stall began.
- */
-export function detectStall(overview: HumidorOverview): boolean {
-  const targetRh = getStepTargetRh(overview);
-  if (overview.seasoning.state !== "active" || targetRh === null) return false;
-
-  const readings = getStepReadings(overview);
-  let isStalled = false;
-  let lowestRh = 0;
-  for (const [index, reading] of readings.entries()) {
-    if (reading.correctedRh >= targetRh) {
-      isStalled = false;
-    } else if (isStalled) {
-      lowestRh = Math.min(lowestRh, reading.correctedRh);
-      isStalled = reading.correctedRh < lowestRh + MIN_RISE_POINTS;
-    } else {
-      lowestRh = reading.correctedRh;
-      isStalled = isWindowFlat(readings.slice(0, index), reading);
-    }
+  const rangeStatus = getRangeStatus(currentReading.correctedRh, humidor);
+  if (seasoning.currentStep === STEPS.dish) {
+    if (currentReading.correctedRh >= DISH_STEP_TARGET_RH)
+      return rangeStatus === "inRange" ? "inRange" : "targetReached";
+  } else if (rangeStatus !== "below") {
+    return rangeStatus;
   }
-  return isStalled;
+
+  if (detectFallingTrend(readings)) return "falling";
+  const [first] = alignReadings(getStepReadings(context));
+  return first && currentReading.correctedRh - first.alignedRh >= MIN_RISE_POINTS
+    ? "rising"
+    : "measuring";
 }
 
-export function getSeasoningStatus(overview: HumidorOverview): SeasoningStatus {
-  if (detectStall(overview)) return "stalled";
-
-  const readings = getStepReadings(overview);
-  const first = readings[0];
+/** False on the step's first day, when its own instruction comes first. */
+function isDailyReadingDue({ seasoning, readings, now }: CareContext): boolean {
   const latest = readings.at(-1);
-  if (!first || !latest) return "measuring";
-
-  const isLatestInRange = isInRange(latest, overview.humidor);
-  const isOnTarget =
-    overview.seasoning.currentStep === 2
-      ? latest.correctedRh >= DISH_STEP_TARGET_RH
-      : isLatestInRange;
-  if (isOnTarget) return isLatestInRange ? "inRange" : "targetReached";
-
-  const hasRisen = latest.correctedRh - first.correctedRh >= MIN_RISE_POINTS;
-  return hasRisen && !detectFallingTrend(overview.recentReadings) ? "rising" : "measuring";
+  return getStepDayNumber(seasoning, now) > 1 && !(latest && isSameDay(latest.takenAt, now));
 }
 
-function isStableInRange(overview: HumidorOverview): boolean {
-  const run = takeLastWhile(getStepReadings(overview), (reading) =>
-    isInRange(reading, overview.humidor),
+function getWipeRemedy({ seasoning, now }: CareContext): StepRemedy {
+  const elapsedHours = getElapsedHours(seasoning.stepStartedAt, now.toISOString());
+  return elapsedHours >= WIPE_STEP_HOURS ? "advanceStep" : "continueStep";
+}
+
+function getDishRemedy(context: CareContext): StepRemedy {
+  const latest = getStepReadings(context).at(-1);
+  const isOnTarget = !!latest && latest.correctedRh >= DISH_STEP_TARGET_RH;
+  if (isOnTarget && getStepDayNumber(context.seasoning, latest.takenAt) >= DISH_STEP_MIN_DAY)
+    return "advanceStep";
+  if (isDailyReadingDue(context)) return "takeDailyReading";
+  return isOnTarget ? "waitForWood" : "continueStep";
+}
+
+/** A refill shortly before the step counts, since a second one would overfill the humidifier. */
+function getHumidifierRemedy(context: CareContext): StepRemedy {
+  return isRefillRecent(context, context.seasoning.stepStartedAt) ? "advanceStep" : "continueStep";
+}
+
+function getStabilizeRemedy(context: CareContext): StepRemedy {
+  const { humidor } = context;
+  const readings = getStepReadings(context);
+  const latest = readings.at(-1);
+  const [firstInRange] = takeLastWhile(readings, (reading) => isInRange(reading, humidor));
+  const [, secondAbove] = takeLastWhile(
+    readings,
+    ({ correctedRh }) => correctedRh > humidor.targetMax,
   );
-  const first = run[0];
-  const latest = run.at(-1);
-  return !!first && !!latest && getElapsedHours(first.takenAt, latest.takenAt) >= STABLE_HOURS;
-}
 
-export function isStepMet(
-  overview: HumidorOverview,
-  refilledAt: string | null,
-  now: Date,
-): boolean {
-  const { currentStep, stepStartedAt } = overview.seasoning;
-  switch (currentStep) {
-    case 1:
-      return getElapsedHours(stepStartedAt, now.toISOString()) >= WIPE_STEP_HOURS;
-    case 2:
-      return (getStepReadings(overview).at(-1)?.correctedRh ?? 0) >= DISH_STEP_TARGET_RH;
-    case 3:
-      return refilledAt !== null && refilledAt >= stepStartedAt;
-    case 4:
-      return isStableInRange(overview);
-    case 5:
-      return false;
+  if (
+    latest &&
+    firstInRange &&
+    getElapsedHours(firstInRange.takenAt, latest.takenAt) >= STABLE_HOURS
+  )
+    return "advanceStep";
+  if (latest && secondAbove) {
+    const dayCount = differenceInCalendarDays(latest.takenAt, secondAbove.takenAt);
+    return dayCount >= DAYS_WITHOUT_DISH ? "removeHumidifier" : "removeDish";
   }
+  return isDailyReadingDue(context) ? "takeDailyReading" : "continueStep";
 }
 
-/** True when step 4 stays above the range, so that the dish adds too much moisture. */
-export function shouldRemoveDishEarly(overview: HumidorOverview): boolean {
-  if (overview.seasoning.currentStep !== 4) return false;
-  const run = takeLastWhile(
-    getStepReadings(overview),
-    (reading) => reading.correctedRh > overview.humidor.targetMax,
-  );
-  return run.length >= MIN_ABOVE_RANGE_READING_COUNT;
+function getFinishRemedy({ currentReading, humidor }: CareContext): StepRemedy {
+  return currentReading && isInRange(currentReading, humidor) ? "addCigars" : "waitForRange";
 }
 
-export function getStepProgress(
-  overview: HumidorOverview,
-  refilledAt: string | null,
-  now: Date,
-): StepProgress {
-  if (overview.seasoning.state === "paused") return "paused";
-  if (isStepMet(overview, refilledAt, now)) return "met";
-  return shouldRemoveDishEarly(overview) ? "tooHumid" : "inProgress";
+/** Returns what the current one of the five steps asks for. */
+export function getStepRemedy(context: CareContext): StepRemedy {
+  switch (context.seasoning.currentStep) {
+    case STEPS.wipe:
+      return getWipeRemedy(context);
+    case STEPS.dish:
+      return getDishRemedy(context);
+    case STEPS.humidifier:
+      return getHumidifierRemedy(context);
+    case STEPS.stabilize:
+      return getStabilizeRemedy(context);
+    case STEPS.finish:
+      return getFinishRemedy(context);
+  }
 }

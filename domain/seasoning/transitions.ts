@@ -1,17 +1,26 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameDay } from "date-fns/isSameDay";
 
 import type { Seasoning, SeasoningStep } from "@/domain/records";
 
-export const SEASONING_STEPS: readonly SeasoningStep[] = [1, 2, 3, 4, 5];
+export const STEPS = { wipe: 1, dish: 2, humidifier: 3, stabilize: 4, finish: 5 } as const;
+export const SEASONING_STEPS: readonly SeasoningStep[] = Object.values(STEPS);
 
 export type SeasoningEvent =
-  "start" | "pause" | "resume" | "completeStep" | "skipStep" | "undoStep";
+  | "start"
+  | "startWithPacks"
+  | "cancel"
+  | "pause"
+  | "resume"
+  | "completeStep"
+  | "skipStep"
+  | "undoStep";
 
 export function createSeasoning(humidorId: string, timestamp: string): Seasoning {
   return {
     humidorId,
     state: "notStarted",
-    currentStep: 1,
+    currentStep: STEPS.wipe,
     stepStartedAt: timestamp,
     completedSteps: [],
     startedAt: timestamp,
@@ -42,12 +51,42 @@ export function getStepState(
 }
 
 /** A finished seasoning can be reopened only on the day it was finished. */
-export function canUndoStep({ currentStep, finishedAt }: Seasoning, now: Date): boolean {
-  return currentStep > 1 && (finishedAt === null || isSameDay(finishedAt, now));
+export function canReopen({ finishedAt }: Seasoning, now: Date): boolean {
+  return finishedAt !== null && isSameDay(finishedAt, now);
+}
+
+export function needsDailyReadings(step: SeasoningStep): boolean {
+  return step === STEPS.dish || step === STEPS.stabilize;
+}
+
+/** Returns the local day of the current step at `time`, counting from 1. */
+export function getStepDayNumber({ stepStartedAt }: Seasoning, time: Date | string): number {
+  return Math.max(0, differenceInCalendarDays(time, stepStartedAt)) + 1;
+}
+
+/** Clears the progress. The reminder setting stays. */
+function resetSeasoning(
+  { humidorId, state, isRepeat, reminderTime }: Seasoning,
+  timestamp: string,
+): Seasoning {
+  return {
+    ...createSeasoning(humidorId, timestamp),
+    reminderTime,
+    isRepeat: isRepeat || state === "done",
+  };
+}
+
+/** The pack method counts only the days outside a pause. */
+function resumeSeasoning(seasoning: Seasoning, now: Date): Seasoning {
+  const { method, pausedAt } = seasoning;
+  const pauseMs =
+    method === "packs" && pausedAt ? Math.max(0, now.getTime() - Date.parse(pausedAt)) : 0;
+  const stepStartedAt = new Date(Date.parse(seasoning.stepStartedAt) + pauseMs).toISOString();
+  return { ...seasoning, state: "active", pausedAt: null, stepStartedAt };
 }
 
 function advanceStep(seasoning: Seasoning, timestamp: string): Seasoning {
-  const nextStep = getNextStep(seasoning.currentStep);
+  const nextStep = seasoning.method === "dish" && getNextStep(seasoning.currentStep);
   if (!nextStep) return { ...seasoning, state: "done", finishedAt: timestamp };
   return {
     ...seasoning,
@@ -91,13 +130,19 @@ export function applySeasoningEvent(
   const isActive = seasoning.state === "active";
   switch (event) {
     case "start":
-      return isSeasoningInProgress(seasoning)
-        ? seasoning
-        : { ...createSeasoning(seasoning.humidorId, timestamp), state: "active" };
+    case "startWithPacks":
+      if (isSeasoningInProgress(seasoning)) return seasoning;
+      return {
+        ...resetSeasoning(seasoning, timestamp),
+        state: "active",
+        method: event === "start" ? "dish" : "packs",
+      };
+    case "cancel":
+      return isSeasoningInProgress(seasoning) ? resetSeasoning(seasoning, timestamp) : seasoning;
     case "pause":
-      return isActive ? { ...seasoning, state: "paused" } : seasoning;
+      return isActive ? { ...seasoning, state: "paused", pausedAt: timestamp } : seasoning;
     case "resume":
-      return seasoning.state === "paused" ? { ...seasoning, state: "active" } : seasoning;
+      return seasoning.state === "paused" ? resumeSeasoning(seasoning, now) : seasoning;
     case "completeStep":
       return isActive ? completeStep(seasoning, timestamp) : seasoning;
     case "skipStep":

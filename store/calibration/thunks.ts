@@ -1,25 +1,27 @@
-import { calculateOffset } from "@/domain/calibration";
+import { calculateOffset, type HygrometerType } from "@/domain/calibration";
 import type { CalibrationInput } from "@/domain/forms/calibrationForm";
+import type { HygrometerChange } from "@/domain/hygrometerChange";
 
 import type { AppThunk } from "../createStore";
-import { loadBuiltInTask, recordCompletion } from "../tasks/operations";
+import { recordHygrometerCheck } from "../tasks/completions";
 import { patchHumidor, writeHumidor } from "../writeHumidor";
+
+import { applyHygrometerChange } from "./operations";
 
 /** Resolves to the new offset. */
 export function saveCalibration(humidorId: string, input: CalibrationInput): AppThunk<number> {
   return writeHumidor(humidorId, async (context) => {
     const offset = calculateOffset(input.referenceRh, input.displayedRh);
     const testedAt = context.now.toISOString();
-    await context.transaction.saveRecords("calibrations", [
-      { ...input, id: context.createId(), humidorId, offset, testedAt },
-    ]);
+    const calibration = { ...input, id: context.createId(), humidorId, offset, testedAt };
+    await context.transaction.saveRecords("calibrations", [calibration]);
     await patchHumidor(context, {
       offset,
       offsetCalibratedAt: testedAt,
       calibrationSkipped: false,
       saltTestStartedAt: null,
     });
-    await recordCompletion(context, await loadBuiltInTask(context, "hygrometerCheck"), testedAt);
+    await recordHygrometerCheck(context, calibration);
     return offset;
   });
 }
@@ -33,6 +35,17 @@ export function resetCalibration(humidorId: string): AppThunk {
       saltTestStartedAt: null,
     }),
   );
+}
+
+export function changeHygrometer(
+  humidorId: string,
+  change: HygrometerChange,
+  hygrometerType: HygrometerType,
+): AppThunk {
+  return writeHumidor(humidorId, async (context) => {
+    await patchHumidor(context, { hygrometerType });
+    await applyHygrometerChange(context, change);
+  });
 }
 
 export function startSaltTest(humidorId: string): AppThunk {

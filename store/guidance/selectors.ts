@@ -1,10 +1,21 @@
-import { isRefillUnneeded } from "@/domain/guidance/refillNeed";
+import { usesSoakTimer } from "@/domain/equipment";
+import { assessHumidor } from "@/domain/guidance/assessment";
+import { isRefillUnneeded, needsRefill } from "@/domain/guidance/refillNeed";
 
 import type { RootState } from "../createStore";
-import { selectOverview } from "../humidors/selectors";
+import { selectOverview, selectOverviews } from "../humidors/selectors";
 import { selectTasks } from "../tasks/selectors";
 
-/** True while a refill would be wrong, because a fresh reading is above the range. */
+/** Returns the first humidor whose assessment asks for a soak. */
+export function selectHumidorIdNeedingSoak(state: RootState, now: Date): string | undefined {
+  return selectOverviews(state).find(
+    (overview) =>
+      usesSoakTimer(overview.humidor) &&
+      needsRefill(assessHumidor(overview, selectTasks(state), now)),
+  )?.humidor.id;
+}
+
+/** True while a refill would contradict the assessment. */
 export function selectIsRefillUnneeded(state: RootState, humidorId: string, now: Date): boolean {
   const overview = selectOverview(state, humidorId);
   return !!overview && isRefillUnneeded(overview, selectTasks(state), now);

@@ -1,11 +1,11 @@
-import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
 import type { HumidorInput } from "@/domain/forms/humidorForm";
+import type { HygrometerChange } from "@/domain/hygrometerChange";
 import type { Humidor } from "@/domain/records";
 import { createBuiltInTasks } from "@/domain/reminders/tasks";
 import { createSeasoning } from "@/domain/seasoning/transitions";
 
+import { applyHygrometerChange } from "../calibration/operations";
 import type { AppThunk } from "../createStore";
-import { restaggerTasks } from "../tasks/operations";
 import { patchHumidor, writeHumidor } from "../writeHumidor";
 
 /** Resolves to the new humidor's id. */
@@ -22,8 +22,7 @@ export function addHumidor(input: HumidorInput): AppThunk<string> {
           saltTestStartedAt: null,
           calibrationSkipped: false,
           setupDismissed: false,
-          ...DEFAULT_EQUIPMENT,
-          maxTempC: DEFAULT_MAX_TEMP_C,
+
           hygrometerChangedAt: null,
         };
         await transaction.saveRecords("humidors", [humidor]);
@@ -36,8 +35,15 @@ export function addHumidor(input: HumidorInput): AppThunk<string> {
     );
 }
 
-export function updateHumidor(humidorId: string, input: HumidorInput): AppThunk {
-  return writeHumidor(humidorId, (context) => patchHumidor(context, input));
+export function updateHumidor(
+  humidorId: string,
+  input: HumidorInput,
+  hygrometerChange: HygrometerChange | null = null,
+): AppThunk {
+  return writeHumidor(humidorId, async (context) => {
+    await patchHumidor(context, input);
+    if (hygrometerChange) await applyHygrometerChange(context, hygrometerChange);
+  });
 }
 
 export function dismissSetup(humidorId: string): AppThunk {
@@ -45,8 +51,7 @@ export function dismissSetup(humidorId: string): AppThunk {
 }
 
 export function deleteHumidor(humidorId: string): AppThunk {
-  return writeHumidor(humidorId, async ({ transaction, now }) => {
-    await transaction.deleteRecord("humidors", humidorId);
-    await restaggerTasks(transaction, now);
-  });
+  return writeHumidor(humidorId, ({ transaction }) =>
+    transaction.deleteRecord("humidors", humidorId),
+  );
 }

@@ -1,15 +1,14 @@
 import { correctHumidity } from "@/domain/calibration";
 import type { ReadingInput } from "@/domain/forms/readingForm";
-import { getReadingHints, type ReadingHints } from "@/domain/guidance/recommendedAction";
+import { assessHumidor } from "@/domain/guidance/assessment";
+import { getReadingHints, type ReadingHints } from "@/domain/guidance/readingHints";
 import type { Reading } from "@/domain/records";
-import { getCycleStart } from "@/domain/reminders/tasks";
 import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
 
 import type { AppThunk } from "../createStore";
 import { selectOverview } from "../humidors/selectors";
 import { getRecord } from "../snapshot";
-import { loadBuiltInTask, recordCompletion } from "../tasks/operations";
-import { selectRefilledAt } from "../tasks/selectors";
+import { selectTasks } from "../tasks/selectors";
 import { type WriteContext, writeHumidor } from "../writeHumidor";
 
 async function insertReading(context: WriteContext, input: ReadingInput): Promise<Reading> {
@@ -28,8 +27,6 @@ async function insertReading(context: WriteContext, input: ReadingInput): Promis
   };
   await transaction.saveRecords("readings", [reading]);
 
-  const task = await loadBuiltInTask(context, "reading");
-  if (reading.takenAt > getCycleStart(task)) await recordCompletion(context, task, reading.takenAt);
   return reading;
 }
 
@@ -37,14 +34,14 @@ export function addReading(
   humidorId: string,
   input: ReadingInput,
 ): AppThunk<{ reading: Reading; hints: ReadingHints | null }> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { clock }) => {
     const reading = await dispatch(
       writeHumidor(humidorId, (context) => insertReading(context, input)),
     );
     const overview = selectOverview(getState(), humidorId);
     if (!overview) return { reading, hints: null };
-    const refilledAt = selectRefilledAt(getState(), humidorId);
-    return { reading, hints: getReadingHints(overview, reading.id, refilledAt) };
+    const assessment = assessHumidor(overview, selectTasks(getState()), clock.getNow());
+    return { reading, hints: getReadingHints(assessment, reading.id) };
   };
 }
 

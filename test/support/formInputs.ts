@@ -1,3 +1,4 @@
+import { DEFAULT_EQUIPMENT } from "@/domain/equipment";
 import type { HumidorInput } from "@/domain/forms/humidorForm";
 import type { ReadingInput } from "@/domain/forms/readingForm";
 import type { TaskInput } from "@/domain/forms/taskForm";
@@ -5,8 +6,18 @@ import type { TaskInput } from "@/domain/forms/taskForm";
 import { buildHumidor, HUMIDOR_ID } from "./builders";
 
 export function buildHumidorInput(overrides: Partial<HumidorInput> = {}): HumidorInput {
-  const { name, targetMin, targetMax, hygrometerType, cardColor, note } = buildHumidor(overrides);
-  return { name, targetMin, targetMax, hygrometerType, cardColor, note };
+  const { name, targetMin, targetMax, hygrometerType, cardColor, note, maxTempC } = buildHumidor();
+  return {
+    ...DEFAULT_EQUIPMENT,
+    name,
+    targetMin,
+    targetMax,
+    hygrometerType,
+    cardColor,
+    note,
+    maxTempC,
+    ...overrides,
+  };
 }
 
 export function buildReadingInput(overrides: Partial<ReadingInput> = {}): ReadingInput {

@@ -86,8 +86,9 @@ export function pressSwitch(name: Matcher): Promise<void> {
   return pressElement(element, "valueChange", !element.props.value);
 }
 
-export function holdButton(name: Matcher): Promise<void> {
-  return pressElement(getButton(name), "longPress");
+export async function holdButton(name: Matcher): Promise<void> {
+  await pressElement(getButton(name), "pressIn");
+  await advanceTimers({ seconds: 3 });
 }
 
 /** Presses the action behind the first row that has one named `label`. */

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { EarlierCalibrations } from "@/components/calibration/EarlierCalibrations";
+import { HygrometerChangeRow } from "@/components/calibration/HygrometerChangeRow";
 import { LARGE_OFFSET_WARNING, OffsetResult } from "@/components/calibration/OffsetResult";
 import { SaltTestCard } from "@/components/calibration/SaltTestCard";
 import { SaltTestGuide } from "@/components/calibration/SaltTestGuide";
@@ -11,20 +12,29 @@ import { Card } from "@/components/ui/Card";
 import { FieldRow } from "@/components/ui/FieldRow";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { KeyboardScreen } from "@/components/ui/Screen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { NumberField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import { HYGROMETER_LABELS } from "@/content/equipment";
 import { classifyOffset, isSaltTestReady, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { calibrationFormSchema } from "@/domain/forms/calibrationForm";
+import type { HygrometerChange } from "@/domain/hygrometerChange";
 import type { HumidorOverview } from "@/domain/records";
 import { useAction } from "@/hooks/useAction";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useSaveForm } from "@/hooks/useSaveForm";
 import { useAppDispatch } from "@/hooks/useStore";
-import { resetCalibration, saveCalibration } from "@/store/calibration/thunks";
+import { changeHygrometer, resetCalibration, saveCalibration } from "@/store/calibration/thunks";
 import { formatOffset } from "@/utils/plainText";
 import { getHumidorRoute } from "@/utils/routes";
 import { showToast } from "@/utils/toast";
+
+const CHANGE_MESSAGES: Record<HygrometerChange["type"], string> = {
+  new: "The old offset is gone. Test the new hygrometer when you can.",
+  moved: "The hygrometer has brought its offset along.",
+  adjusted: "Tested today. New readings are saved as they are displayed.",
+};
 
 function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
   const dispatch = useAppDispatch();
@@ -64,11 +74,20 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
     returnToDetail();
   }
 
+  function saveChange(change: HygrometerChange, hygrometerType = humidor.hygrometerType) {
+    return runAction("change the hygrometer", async () => {
+      await dispatch(changeHygrometer(humidor.id, change, hygrometerType));
+      markSaved();
+      showToast("success", CHANGE_MESSAGES[change.type]);
+      returnToDetail();
+    });
+  }
+
   function confirmReset() {
     requestConfirmation({
       icon: "refresh",
       title: "Reset the offset to 0?",
-      body: "The hygrometer then counts as untested, and any 24-hour timer is cleared. Saved readings stay as they are.",
+      body: "The hygrometer then counts as untested, and any salt test timer is cleared. Saved readings stay as they are.",
       confirmLabel: "Reset",
       actionName: "reset the offset",
       onConfirm: resetOffset,
@@ -89,7 +108,7 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
       header={
         <BackHeader
           title="Calibration"
-          subtitle={`${humidor.name} · ${humidor.hygrometerType} hygrometer`}
+          subtitle={`${humidor.name} · ${HYGROMETER_LABELS[humidor.hygrometerType]} hygrometer`}
         />
       }
       footer={
@@ -99,6 +118,8 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
       }
     >
       <SaltTestCard humidor={humidor} />
+      {!hasTest && <SaltTestGuide />}
+      <SectionHeading title="The result" />
       <Card>
         <FieldRow>
           <NumberField
@@ -116,10 +137,11 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
             autoFocus={hasResult}
           />
         </FieldRow>
-        <OffsetResult control={control} humidor={humidor} />
+        <OffsetResult control={control} humidor={humidor} onChange={saveChange} />
       </Card>
-      <SaltTestGuide />
-      <EarlierCalibrations humidorId={humidor.id} />
+      <HygrometerChangeRow humidor={humidor} onChange={saveChange} />
+      {hasTest && <SaltTestGuide />}
+      <EarlierCalibrations humidor={humidor} />
       <UnsavedChangesGuard control={control} isSaved={isSaved} />
     </KeyboardScreen>
   );

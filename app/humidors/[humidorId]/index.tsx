@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { HistoryCard } from "@/components/charts/HistoryCard";
-import { RecommendedActionNotice } from "@/components/guidance/RecommendedAction";
+import { NextStepCard } from "@/components/guidance/NextStepCard";
 import { SetupChecklist } from "@/components/guidance/SetupChecklist";
 import { CareSummary } from "@/components/humidors/CareSummary";
 import { HumidorHero } from "@/components/humidors/HumidorHero";
@@ -16,7 +16,7 @@ import { QueryStatus } from "@/components/ui/QueryStatus";
 import { ListScreen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { HumidorOverview } from "@/domain/records";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAssessment } from "@/hooks/useAssessment";
 import { usePagedHistory } from "@/hooks/usePagedHistory";
 import { useQuery } from "@/hooks/useQuery";
 import { loadYearHistory } from "@/store/history/yearHistory";
@@ -27,7 +27,8 @@ const INITIAL_ROW_COUNT = 3;
 
 function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
   const { humidor, recentReadings } = overview;
-  const now = useCurrentTime();
+  const assessment = useAssessment(overview);
+  const { now } = assessment.context;
   const history = useQuery({ humidorId: humidor.id }, () => loadYearHistory(humidor.id));
   const readingList = usePagedHistory("readings", humidor.id);
 
@@ -55,12 +56,12 @@ function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
       initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={readingList.loadMore}
     >
-      <HumidorHero overview={overview} />
-      <RecommendedActionNotice overview={overview} />
+      <HumidorHero context={assessment.context} />
+      <NextStepCard assessment={assessment} />
       <SetupChecklist overview={overview} />
       <QueryStatus query={history} subject="the chart" />
       {history.data && <HistoryCard humidor={humidor} history={history.data} now={now} />}
-      <HumidorLinks humidorId={humidor.id} />
+      <HumidorLinks humidor={humidor} />
       {history.data && <CareSummary humidor={humidor} history={history.data} />}
       <SectionHeading title="Readings" />
       <QueryStatus query={readingList.query} subject="the readings" />

@@ -1,118 +1,196 @@
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { EquipmentDrawing } from "@/components/drawings/EquipmentDrawing";
+import { PackSeasoning } from "@/components/seasoning/PackSeasoning";
+import { SeasoningActions } from "@/components/seasoning/SeasoningActions";
 import { SeasoningIntro } from "@/components/seasoning/SeasoningIntro";
 import { SeasoningSteps } from "@/components/seasoning/SeasoningSteps";
 import { SeasoningSummary } from "@/components/seasoning/SeasoningSummary";
-import { ActionBar } from "@/components/ui/ActionBar";
+import { useSeasoningEvents } from "@/components/seasoning/useSeasoningEvents";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { HumidorGate } from "@/components/ui/HumidorGate";
+import { IllustratedRow, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
 import { Screen } from "@/components/ui/Screen";
-import type { HumidorOverview } from "@/domain/records";
-import {
-  canUndoStep,
-  isSeasoningInProgress,
-  type SeasoningEvent,
-} from "@/domain/seasoning/transitions";
-import { useAction } from "@/hooks/useAction";
-import { useConfirm } from "@/hooks/useConfirm";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
-import { useAppDispatch } from "@/hooks/useStore";
-import { updateSeasoning } from "@/store/seasoning/thunks";
+import { HUMIDIFIER_TEXTS } from "@/content/equipment";
+import type { HumidorOverview, SeasoningMethod } from "@/domain/records";
+import { getPackProgress } from "@/domain/seasoning/packs";
+import { canReopen, isSeasoningInProgress, STEPS } from "@/domain/seasoning/transitions";
+import { useAssessment } from "@/hooks/useAssessment";
+import { joinDetails } from "@/utils/plainText";
+import { getAdviceEntryRoute } from "@/utils/routes";
 
-function SeasoningScreen({ overview }: { overview: HumidorOverview }) {
-  const { humidor, seasoning } = overview;
-  const { state, currentStep } = seasoning;
-  const dispatch = useAppDispatch();
-  const { runAction, showSuccessFeedback, isPending } = useAction();
-  const requestConfirmation = useConfirm();
-  const now = useCurrentTime();
+interface GuideProps {
+  overview: HumidorOverview;
+}
 
-  function sendEvent(event: SeasoningEvent) {
-    return runAction("update the seasoning", async () => {
-      await dispatch(updateSeasoning(humidor.id, event));
-      if (event === "completeStep") {
-        showSuccessFeedback(`Step ${currentStep} done`, () =>
-          dispatch(updateSeasoning(humidor.id, "undoStep")),
-        );
-      } else {
-        showSuccessFeedback();
-      }
-    });
-  }
+function SeasoningHeader({ overview: { humidor, seasoning } }: GuideProps) {
+  const usesPacks = isSeasoningInProgress(seasoning) && seasoning.method === "packs";
+  return (
+    <BackHeader
+      title="Seasoning"
+      subtitle={joinDetails(humidor.name, usesPacks && "with seasoning packs")}
+    />
+  );
+}
 
-  function getEventProps(event: SeasoningEvent) {
-    return { disabled: isPending, onPress: () => sendEvent(event) };
-  }
-
-  function confirmUndo() {
-    requestConfirmation({
-      icon: "arrow-undo",
-      title: `Go back to step ${currentStep - 1}?`,
-      body: `Step ${currentStep} starts afresh when you reach it again. All your readings stay in the history.`,
-      confirmLabel: "Go back",
-      actionName: "go back a step",
-      onConfirm: () => dispatch(updateSeasoning(humidor.id, "undoStep")),
-    });
-  }
-
-  function confirmRestart() {
-    requestConfirmation({
-      icon: "refresh",
-      title: "Start over at step 1?",
-      body: "A new curve replaces this summary. All your readings stay in the history.",
-      confirmLabel: "Start seasoning",
-      actionName: "start the seasoning",
-      onConfirm: () => dispatch(updateSeasoning(humidor.id, "start")),
-    });
-  }
-
-  const footers = {
-    notStarted: <Button label="Start seasoning" {...getEventProps("start")} />,
-    active: (
-      <ActionBar
-        secondary={
-          <Button label="Pause" icon="pause" variant="surface" {...getEventProps("pause")} />
-        }
-      >
-        <Button
-          label={currentStep === 5 ? "Finish" : "Next step"}
-          {...getEventProps("completeStep")}
-        />
-      </ActionBar>
-    ),
-    paused: <Button label="Resume" icon="play" {...getEventProps("resume")} />,
-    done: (
-      <Button
-        label="Season again"
-        icon="refresh"
-        variant="surface"
-        disabled={isPending}
-        onPress={confirmRestart}
-      />
-    ),
-  };
-
+function IntroScreen({ overview }: GuideProps) {
+  const { sendEvent } = useSeasoningEvents(overview.seasoning);
+  const [method, setMethod] = useState<SeasoningMethod>(
+    overview.humidor.humidifierType === "packs" ? "packs" : "dish",
+  );
   return (
     <Screen
-      contentKey={`${currentStep}-${isSeasoningInProgress(seasoning)}`}
-      header={<BackHeader title="Seasoning" subtitle={humidor.name} />}
-      footer={footers[state]}
+      header={<SeasoningHeader overview={overview} />}
+      footer={
+        <Button
+          label="Start seasoning"
+          onPress={() => sendEvent(method === "packs" ? "startWithPacks" : "start")}
+        />
+      }
     >
-      {state === "notStarted" && <SeasoningIntro />}
-      {isSeasoningInProgress(seasoning) && (
-        <SeasoningSteps overview={overview} isPending={isPending} onEvent={sendEvent} />
-      )}
-      {state === "done" && <SeasoningSummary overview={overview} />}
-      {canUndoStep(seasoning, now) && (
+      <SeasoningIntro overview={overview} method={method} onMethodChange={setMethod} />
+    </Screen>
+  );
+}
+
+function DishGuideScreen({ overview }: GuideProps) {
+  const { seasoning } = overview;
+  const { currentStep } = seasoning;
+  const assessment = useAssessment(overview);
+  const { confirmPreviousStep, confirmCancellation } = useSeasoningEvents(seasoning);
+  const [selectedStep, setSelectedStep] = useState(currentStep);
+
+  // The guide advances only while its current step is the one on screen.
+  const footer =
+    selectedStep === currentStep ? (
+      <SeasoningActions
+        seasoning={seasoning}
+        advanceLabel={currentStep === STEPS.finish ? "Finish" : "Next step"}
+      />
+    ) : (
+      <Button
+        label={`Return to step ${currentStep}`}
+        variant="surface"
+        onPress={() => setSelectedStep(currentStep)}
+      />
+    );
+
+  return (
+    <Screen header={<SeasoningHeader overview={overview} />} footer={footer}>
+      <SeasoningSteps
+        assessment={assessment}
+        selectedStep={selectedStep}
+        onSelectStep={setSelectedStep}
+      />
+      {currentStep > STEPS.wipe && (
         <Button
           label="Previous step"
           icon="arrow-undo"
           variant="text"
           shape="pill"
-          disabled={isPending}
-          onPress={() => (state === "done" ? sendEvent("undoStep") : confirmUndo())}
+          onPress={confirmPreviousStep}
+        />
+      )}
+      <Button label="Stop seasoning" variant="text" shape="pill" onPress={confirmCancellation} />
+    </Screen>
+  );
+}
+
+function PackGuideScreen({ overview }: GuideProps) {
+  const { seasoning } = overview;
+  const assessment = useAssessment(overview);
+  const { confirmCancellation } = useSeasoningEvents(seasoning);
+  const { isComplete } = getPackProgress(seasoning, assessment.context.now);
+  return (
+    <Screen
+      header={<SeasoningHeader overview={overview} />}
+      footer={
+        <SeasoningActions
+          seasoning={seasoning}
+          advanceLabel={isComplete ? "Finish" : "Finish early"}
+          isEarly={!isComplete}
+        />
+      }
+    >
+      <PackSeasoning assessment={assessment} />
+      <Button label="Stop seasoning" variant="text" shape="pill" onPress={confirmCancellation} />
+    </Screen>
+  );
+}
+
+function SummaryScreen({ overview }: GuideProps) {
+  const assessment = useAssessment(overview);
+  const { sendEvent } = useSeasoningEvents(overview.seasoning);
+  const [isRestarting, setIsRestarting] = useState(false);
+  if (isRestarting) return <IntroScreen overview={overview} />;
+
+  return (
+    <Screen
+      header={<SeasoningHeader overview={overview} />}
+      footer={
+        <Button
+          label="Season again"
+          icon="refresh"
+          variant="surface"
+          onPress={() => setIsRestarting(true)}
+        />
+      }
+    >
+      <SeasoningSummary context={assessment.context} />
+      {canReopen(overview.seasoning, assessment.context.now) && (
+        <Button
+          label="Previous step"
+          icon="arrow-undo"
+          variant="text"
+          shape="pill"
+          onPress={() => sendEvent("undoStep")}
         />
       )}
     </Screen>
+  );
+}
+
+function AirtightScreen({ overview }: GuideProps) {
+  const { id, humidifierType } = overview.humidor;
+  return (
+    <Screen
+      header={<SeasoningHeader overview={overview} />}
+      footer={
+        <Button
+          label="About airtight boxes"
+          variant="surface"
+          onPress={() => router.navigate(getAdviceEntryRoute("airtight-boxes", id))}
+        />
+      }
+    >
+      <Card isFlush>
+        <IllustratedRow
+          drawing={<EquipmentDrawing type="airtight" size={ILLUSTRATION_SIZE} />}
+          title="No seasoning needed"
+          body={`An airtight box has no wood to take up water. Put ${HUMIDIFIER_TEXTS[humidifierType].noun} in, give it a day or two to settle, and the cigars can go in.`}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+function SeasoningScreen({ overview }: GuideProps) {
+  const { humidor, seasoning } = overview;
+  if (isSeasoningInProgress(seasoning)) {
+    return seasoning.method === "packs" ? (
+      <PackGuideScreen overview={overview} />
+    ) : (
+      <DishGuideScreen key={seasoning.currentStep} overview={overview} />
+    );
+  }
+  if (humidor.boxType === "airtight") return <AirtightScreen overview={overview} />;
+  return seasoning.state === "done" ? (
+    <SummaryScreen overview={overview} />
+  ) : (
+    <IntroScreen overview={overview} />
   );
 }
 

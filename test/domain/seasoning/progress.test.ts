@@ -1,9 +1,5 @@
-import {
-  detectStall,
-  getSeasoningStatus,
-  isStepMet,
-  shouldRemoveDishEarly,
-} from "@/domain/seasoning/progress";
+import { detectStall } from "@/domain/guidance/detectors/seasoning";
+import { getSeasoningStatus, isStepMet, shouldRemoveDishEarly } from "@/domain/seasoning/progress";
 import { parseSeasoningReadings } from "@/test/domain/readingSeries";
 import { buildOverview, buildSeasoning } from "@/test/support/builders";
 import { DEFAULT_NOW, getTimestamp } from "@/test/support/fakeClock";

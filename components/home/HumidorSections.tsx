@@ -1,0 +1,67 @@
+import { HumidorCard } from "@/components/humidors/HumidorCard";
+import { HumidorRow } from "@/components/humidors/HumidorRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import {
+  assessHumidor,
+  type Assessment,
+  compareUrgency,
+  needsAttention,
+} from "@/domain/guidance/assessment";
+import type { HumidorOverview } from "@/domain/records";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectTasks } from "@/store/tasks/selectors";
+
+/** More humidors than this do not fit on the screen as cards. */
+const MAX_CARD_COUNT = 3;
+
+function renderCard(assessment: Assessment) {
+  return <HumidorCard key={assessment.context.humidor.id} assessment={assessment} />;
+}
+
+function SingleHumidor({ assessment }: { assessment: Assessment }) {
+  return (
+    <>
+      <SectionHeading title="Your humidor" />
+      <HumidorCard assessment={assessment} isExpanded />
+    </>
+  );
+}
+
+function GroupedHumidors({ assessments }: { assessments: Assessment[] }) {
+  const urgentAssessments = assessments.filter(needsAttention).sort(compareUrgency);
+  const otherAssessments = assessments.filter((assessment) => !needsAttention(assessment));
+  return (
+    <>
+      {urgentAssessments.length > 0 && <SectionHeading title="Needs attention" />}
+      {urgentAssessments.map(renderCard)}
+      {otherAssessments.length > 0 && (
+        <>
+          <SectionHeading title="Doing well" />
+          <RowGroup>
+            {otherAssessments.map((assessment) => (
+              <HumidorRow key={assessment.context.humidor.id} assessment={assessment} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}
+
+export function HumidorSections({ overviews }: { overviews: HumidorOverview[] }) {
+  const tasks = useAppSelector(selectTasks);
+  const now = useCurrentTime();
+  const assessments = overviews.map((overview) => assessHumidor(overview, tasks, now));
+  const [first, second] = assessments;
+
+  if (first && !second) return <SingleHumidor assessment={first} />;
+  if (assessments.length > MAX_CARD_COUNT) return <GroupedHumidors assessments={assessments} />;
+  return (
+    <>
+      <SectionHeading title="Your humidors" />
+      {assessments.map(renderCard)}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+
+import { HygrometerChangeSheet } from "@/components/calibration/HygrometerChangeSheet";
+import { AppText } from "@/components/ui/AppText";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { HYGROMETER_OPTIONS } from "@/content/equipment";
+import type { HygrometerType } from "@/domain/calibration";
+import type { HygrometerChange } from "@/domain/hygrometerChange";
+import type { Humidor } from "@/domain/records";
+
+import type { HumidorControl } from "./useHumidorForm";
+
+/** The hygrometer's type. Changing it for a stored `humidor` asks what became of the offset. */
+export function HygrometerField({
+  control,
+  humidor,
+}: {
+  control: HumidorControl;
+  humidor?: Humidor;
+}) {
+  const typeField = useController({ control, name: "hygrometerType" }).field;
+  const changeField = useController({ control, name: "hygrometerChange" }).field;
+  const [pendingType, setPendingType] = useState<HygrometerType | null>(null);
+
+  function applyType(type: HygrometerType, change: HygrometerChange | null) {
+    typeField.onChange(type);
+    changeField.onChange(change);
+    setPendingType(null);
+  }
+
+  function selectType(type: HygrometerType) {
+    if (humidor && type !== humidor.hygrometerType) setPendingType(type);
+    else applyType(type, null);
+  }
+
+  return (
+    <>
+      <AppText variant="bodyStrong">What kind of hygrometer?</AppText>
+      <SegmentedControl
+        label="Hygrometer"
+        options={HYGROMETER_OPTIONS}
+        value={typeField.value}
+        onChange={selectType}
+      />
+      {changeField.value && (
+        <AppText variant="caption" color="textMuted">
+          The old offset is replaced when you save.
+        </AppText>
+      )}
+      {humidor && pendingType && (
+        <HygrometerChangeSheet
+          humidorId={humidor.id}
+          onSelect={(change) => applyType(pendingType, change)}
+          onClose={() => setPendingType(null)}
+          onKeepOffset={() => applyType(pendingType, null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import { isSameDay } from "date-fns/isSameDay";
+
+import type { HumidifierText } from "@/content/equipment";
+import { usesSoakTimer } from "@/domain/equipment";
+import { type CareContext, REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
+import { findCurrentTemperature } from "@/domain/guidance/detectors/excess";
+import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
+import { getFirstAidTopicRoute } from "@/utils/adviceRoutes";
+import { formatCount } from "@/utils/plainText";
+import { getSoakRoute } from "@/utils/routes";
+
+import {
+  createAdviceLink,
+  createGuideLink,
+  createReadingLink,
+  type RemedyTable,
+} from "./remedyText";
+
+/** From this temperature on, the steps include looking for beetles. */
+const BEETLE_RISK_TEMP_C = 27;
+
+export const PAPER_STRIP_TEST =
+  "Try the paper strip test: close the lid on a strip on each side. Where it slides out freely, the lid leaks.";
+
+export function describeRemeasuring(
+  { humidor }: CareContext,
+  { restorePhrase }: HumidifierText,
+): string {
+  const restoring = restorePhrase ? ` ${restorePhrase} at ${humidor.targetMax}% or less.` : "";
+  return `Measure again tomorrow.${restoring}`;
+}
+
+export const HUMIDITY_REMEDIES = {
+  refill(context, { whenDry, refilledLabel, adviceEntryId }) {
+    const { humidor } = context;
+    return usesSoakTimer(humidor)
+      ? {
+          ...whenDry,
+          refilledLabel,
+          action: { label: "Start soaking", route: getSoakRoute(humidor.id) },
+        }
+      : { ...whenDry, refilledLabel, links: [createAdviceLink(context, adviceEntryId)] };
+  },
+
+  waitForRefill(context) {
+    const { now, refilledAt, currentReading } = context;
+    const isTooEarly = [refilledAt, currentReading?.takenAt].some(
+      (time) => time && isSameDay(time, now),
+    );
+    const instruction = isTooEarly ? "Measure again tomorrow." : "Measure again today.";
+    return {
+      summary: `Give it time. ${instruction}`,
+      steps: [
+        `Keep the lid closed. Your last care can take ${formatCount(REFILL_EFFECT_DAYS, "day")} to show.`,
+        instruction,
+      ],
+      action: isTooEarly ? undefined : createReadingLink(context),
+    };
+  },
+
+  checkSeal(context, { moreCapacity }) {
+    const canSeason =
+      context.humidor.boxType === "wood" && !isSeasoningInProgress(context.seasoning);
+    return {
+      summary: "Your last care did not help. Check the seal.",
+      steps: [
+        PAPER_STRIP_TEST,
+        `If it seals, ${moreCapacity}.`,
+        ...(canSeason ? ["If it stays low, the wood has dried out: season the box again."] : []),
+      ],
+      links: [
+        createAdviceLink(context, "lid-seal"),
+        ...(canSeason ? [{ ...createGuideLink(context), label: "Season the box" }] : []),
+      ],
+    };
+  },
+
+  addNoWater({ humidor, freshReadings }, { restorePhrase }) {
+    const wasTooHumid = freshReadings
+      .slice(0, -1)
+      .some(({ correctedRh }) => correctedRh > humidor.targetMax);
+    return {
+      summary: "Add no water yet.",
+      steps: [
+        "Add no water yet: the box is humid enough.",
+        ...(wasTooHumid && restorePhrase
+          ? [`Did you take anything out? ${restorePhrase} at ${humidor.targetMax}% or less.`]
+          : []),
+        "Measure again in two or three days.",
+      ],
+    };
+  },
+
+  measureWhenSettled({ humidor, currentReading }, { refillPhrase }) {
+    const isHumid = currentReading !== null && currentReading.correctedRh > humidor.targetMax;
+    return {
+      summary: "But it is warmer: measure again first.",
+      steps: [
+        `Warmer air reads lower at first. Measure again once the temperature has settled${isHumid ? "" : `, before you ${refillPhrase}`}.`,
+      ],
+    };
+  },
+
+  removeMoisture(context, humidifier) {
+    const { humidor, seasoning } = context;
+    const source = seasoning.method === "packs" ? "seasoning packs" : "water dish";
+    const [firstStep, ...otherSteps] = humidifier.whenHumid.steps;
+    return {
+      summary: humidifier.whenHumid.summary,
+      steps: [
+        seasoning.state === "paused" ? `${firstStep} Take out the ${source} too.` : firstStep,
+        ...otherSteps,
+        describeRemeasuring(context, humidifier),
+      ],
+      links: [
+        createAdviceLink(context, "humidity-too-high"),
+        { label: "I see mould", route: getFirstAidTopicRoute("mould", humidor.id) },
+      ],
+    };
+  },
+
+  lowerTemperature(context) {
+    const { id, boxType } = context.humidor;
+    const hasBeetleRisk = (findCurrentTemperature(context) ?? 0) >= BEETLE_RISK_TEMP_C;
+    const [summary, firstStep] =
+      boxType === "electric"
+        ? ["Cool it down", "Lower the cabinet’s temperature setting, or move it to a cooler room."]
+        : [
+            "Move it somewhere cooler",
+            "Move the box to a cooler, dark place, away from sun and heating.",
+          ];
+    return {
+      summary: hasBeetleRisk ? `${summary}, and look for pinholes.` : `${summary}.`,
+      steps: [
+        firstStep,
+        ...(hasBeetleRisk ? ["Look for pinholes and fine dust: beetles hatch in the warmth."] : []),
+        "Measure again tomorrow, with the temperature.",
+      ],
+      links: [
+        createAdviceLink(context, "temperature"),
+        ...(hasBeetleRisk
+          ? [{ label: "I see pinholes", route: getFirstAidTopicRoute("beetles", id) }]
+          : []),
+      ],
+    };
+  },
+} satisfies Partial<RemedyTable>;

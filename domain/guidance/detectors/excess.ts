@@ -1,0 +1,87 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
+import { getElapsedDays } from "@/domain/dates";
+import { type CareContext, REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
+import type { Finding } from "@/domain/guidance/findings";
+import { roundToDecimals } from "@/domain/numbers";
+import { getRangeDistance, listPastReadings } from "@/domain/readings/history";
+import { detectRisingTrend, takeLastWhile } from "@/domain/readings/trends";
+import type { Reading } from "@/domain/records";
+
+export const MOULD_RISK_RH = 75;
+const MAX_SLIGHT_EXCESS = 2;
+/** A refill can raise the humidity for this long. */
+const SETTLING_DAYS = 7;
+
+/** Returns the first reading of the unbroken run above `thresholdRh` that ends the history. */
+function findFirstAbove(
+  { readings, currentReading, seasoning }: CareContext,
+  thresholdRh: number,
+): Reading | undefined {
+  // An active guide raises the humidity on purpose, and has its own limits.
+  if (!currentReading || seasoning.state === "active") return undefined;
+  return takeLastWhile(readings, ({ correctedRh }) => correctedRh > thresholdRh)[0];
+}
+
+export function detectMouldRisk(context: CareContext): Finding | null {
+  const first = findFirstAbove(context, Math.max(MOULD_RISK_RH, context.humidor.targetMax));
+  return first
+    ? { type: "mouldRisk", evidence: { since: first.takenAt }, remedy: "removeMoisture" }
+    : null;
+}
+
+export function detectHighHumidity(context: CareContext): Finding | null {
+  const { humidor, currentReading: latest } = context;
+  const first = findFirstAbove(context, humidor.targetMax);
+  if (!first || !latest || detectMouldRisk(context)) return null;
+
+  const evidence = {
+    distance: getRangeDistance(latest.correctedRh, humidor),
+    since: first.takenAt,
+  };
+  const dayCount = differenceInCalendarDays(latest.takenAt, first.takenAt);
+  return evidence.distance <= MAX_SLIGHT_EXCESS && dayCount < SETTLING_DAYS
+    ? { type: "slightlyHigh", evidence, remedy: "addNoWater" }
+    : { type: "tooHumid", evidence, remedy: "removeMoisture" };
+}
+
+/** A rise is expected after a refill or a seasoning, and welcome below the range. */
+export function detectRise({
+  humidor,
+  seasoning,
+  readings,
+  currentReading,
+  refilledAt,
+}: CareContext): Finding | null {
+  if (
+    !currentReading ||
+    currentReading.correctedRh < humidor.targetMin ||
+    seasoning.state === "active"
+  )
+    return null;
+  const trend = detectRisingTrend(readings);
+  if (!trend) return null;
+
+  const isExplained = [refilledAt, seasoning.finishedAt].some(
+    (timestamp) =>
+      timestamp !== null && getElapsedDays(timestamp, trend.startedAt) < REFILL_EFFECT_DAYS,
+  );
+  return isExplained ? null : { type: "rising", evidence: trend, remedy: "addNoWater" };
+}
+
+/** Temperature is optional and unaffected by seasoning, so the last fresh one counts. */
+export function findCurrentTemperature({
+  recentReadings,
+  freshSince,
+  now,
+}: CareContext): number | null {
+  const reading = listPastReadings(recentReadings, now).findLast(({ tempC }) => tempC !== null);
+  return reading && reading.takenAt >= freshSince ? reading.tempC : null;
+}
+
+export function detectHighTemperature(context: CareContext): Finding | null {
+  const tempC = findCurrentTemperature(context);
+  // Rounding removes the error of a conversion from °F.
+  if (tempC === null || roundToDecimals(tempC - context.humidor.maxTempC, 2) <= 0) return null;
+  return { type: "tooWarm", evidence: { tempC }, remedy: "lowerTemperature" };
+}
