@@ -74,19 +74,29 @@ function loadSharedModules() {
   modulesCore.requireNativeModule = (name) => nativeModules[name] ?? requirePresetMock(name);
 
   // Jest has no `require.context`, so the `require` of App.tsx inherits one while it is evaluated.
-  Object.assign(Function.prototype, { context: getMockContext });
+  const requirePrototype = Object.getPrototypeOf(require);
+  requirePrototype.context = getMockContext;
   for (const name of SHARED_MODULES) {
     const sharedModule = name === "expo-modules-core" ? modulesCore : jest.requireActual(name);
     jest.doMock(name, () => sharedModule);
   }
-  delete Function.prototype.context;
+  delete requirePrototype.context;
+}
+
+/** Evaluates index.tsx, and returns the component that it registers. */
+function loadRootComponent() {
+  let rootComponent;
+  jest.isolateModules(() => {
+    jest.spyOn(AppRegistry, "registerComponent").mockImplementation((_name, getComponent) => {
+      rootComponent = getComponent();
+    });
+    jest.requireActual("@/index");
+  });
+  return rootComponent;
 }
 
 export async function launchApp() {
-  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
-  jest.isolateModules(() => jest.requireActual("@/index"));
-  const [, getRootComponent] = registerComponent.mock.lastCall;
-  render(createElement(getRootComponent()));
+  render(createElement(loadRootComponent()));
   await advanceTimers({ seconds: 1 });
 }
 
