@@ -1,6 +1,7 @@
+import { router } from "expo-router";
 import { useState } from "react";
 
-import { ExactAlarmNotice } from "@/components/soak/ExactAlarmNotice";
+import { ExactAlarmOffer } from "@/components/soak/ExactAlarmOffer";
 import { SoakRow } from "@/components/soak/SoakRow";
 import { SoakTimerCard } from "@/components/soak/SoakTimerCard";
 import { PermissionNotice } from "@/components/tasks/PermissionNotice";
@@ -8,26 +9,29 @@ import { ActionBar } from "@/components/ui/ActionBar";
 import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { HumidorChips } from "@/components/ui/HumidorChips";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { QueryStatus } from "@/components/ui/QueryStatus";
-import { ListScreen } from "@/components/ui/Screen";
+import { ListScreen, Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { findNextToSoak } from "@/domain/humidorOrder";
+import { usesSoakTimer } from "@/domain/equipment";
 import type { HumidorOverview, SoakSession } from "@/domain/records";
-import { isFullSoak } from "@/domain/soak";
+import { isFullSoak, SOAK_WARNING_MINUTES } from "@/domain/soak";
 import { useAction } from "@/hooks/useAction";
+import { useConfirm } from "@/hooks/useConfirm";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { usePagedHistory } from "@/hooks/usePagedHistory";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { selectOverviews } from "@/store/humidors/selectors";
-import { startSoak, stopSoak } from "@/store/soak/thunks";
-import { selectTasks } from "@/store/tasks/selectors";
+import { selectNextHumidorIdToSoak } from "@/store/soak/selectors";
+import { discardSoak, startSoak, stopSoak } from "@/store/soak/thunks";
 import { goBack } from "@/utils/navigation";
+import { getEditHumidorRoute } from "@/utils/routes";
 
-function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOverview }) {
+function TimerScreen({ overview: { humidor, openSoak } }: { overview: HumidorOverview }) {
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
+  const requestConfirmation = useConfirm();
   const { runAction, showSuccessFeedback, isPending } = useAction();
   const { query, records, loadMore } = usePagedHistory("soakSessions", humidor.id);
   const earlierSoaks = records.filter((soak) => soak.stoppedAt !== null);
@@ -46,10 +50,26 @@ function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOver
       setLastFullSoak(soak);
       showSuccessFeedback();
     } else {
-      showSuccessFeedback("Stopped early. A soak under 10 minutes does not count as a refill.");
+      showSuccessFeedback(
+        `Stopped early. A soak under ${SOAK_WARNING_MINUTES} minutes does not count as a refill.`,
+      );
     }
   }
 
+  function confirmDiscard() {
+    requestConfirmation({
+      title: "Discard this timer?",
+      body: "No soak and no refill are recorded.",
+      confirmLabel: "Discard timer",
+      actionName: "discard the timer",
+      successMessage: "Timer discarded",
+      onConfirm: () => dispatch(discardSoak(humidor.id)),
+    });
+  }
+
+  const discardButton = openSoak && (
+    <Button label="Discard" variant="surface" onPress={confirmDiscard} />
+  );
   const timerButton = (
     <Button
       label={openSoak ? "Stop" : "Start"}
@@ -70,16 +90,22 @@ function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOver
   return (
     <ListScreen
       header={<BackHeader title="Soak timer" subtitle={humidor.name} />}
-      footer={finishedSoak ? finishedFooter : timerButton}
+      footer={
+        finishedSoak ? (
+          finishedFooter
+        ) : (
+          <ActionBar secondary={discardButton}>{timerButton}</ActionBar>
+        )
+      }
       data={earlierSoaks}
       renderItem={({ item }) => <SoakRow soak={item} now={now} />}
       initialNumToRender={4}
       onEndReached={loadMore}
     >
-      <HumidorChips humidorId={humidor.id} />
+      <HumidorChips humidorId={humidor.id} filter={usesSoakTimer} />
       <PermissionNotice body="The timer still runs. Keep the app open to be alerted." />
       <SoakTimerCard soak={openSoak ?? finishedSoak} />
-      <ExactAlarmNotice />
+      <ExactAlarmOffer isTimerRunning={!!openSoak} />
       <SectionHeading title="Earlier soaks" />
       <QueryStatus query={query} subject="earlier soaks" />
       {query.data && earlierSoaks.length === 0 && (
@@ -91,7 +117,31 @@ function SoakScreen({ overview: { humidor, openSoak } }: { overview: HumidorOver
   );
 }
 
+function SoakScreen({ overview }: { overview: HumidorOverview }) {
+  const { humidor, openSoak } = overview;
+  // A timer that was started before the equipment changed can still be stopped.
+  if (usesSoakTimer(humidor) || openSoak) return <TimerScreen overview={overview} />;
+  return (
+    <Screen header={<BackHeader title="Soak timer" subtitle={humidor.name} />}>
+      <EmptyState
+        icon="timer"
+        title="Nothing to soak here"
+        body="This timer is only for a humidifier that is put in water. Packs, beads, gel and electronic units never are."
+        action={
+          <Button
+            label="Edit humidor"
+            variant="tonal"
+            shape="pill"
+            onPress={() => router.navigate(getEditHumidorRoute(humidor.id))}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
 export default function SoakRoute() {
-  const overview = findNextToSoak(useAppSelector(selectOverviews), useAppSelector(selectTasks));
-  return <HumidorGate screen={SoakScreen} defaultHumidorId={overview?.humidor.id} />;
+  const now = useCurrentTime();
+  const humidorId = useAppSelector((state) => selectNextHumidorIdToSoak(state, now));
+  return <HumidorGate screen={SoakScreen} defaultHumidorId={humidorId} />;
 }

@@ -1,19 +1,37 @@
+import { secondsInMinute } from "date-fns/constants";
+
 import type { SoakSession } from "@/domain/records";
 import {
   getSoakPhase,
   hasCautionMark,
+  SOAK_ALARM_MINUTES,
   SOAK_ALARM_SECONDS,
   SOAK_WARNING_SECONDS,
 } from "@/domain/soak";
 import type { Tone } from "@/styles/palettes";
-import { formatDuration } from "@/utils/plainText";
+import { formatDuration, splitElapsedTime } from "@/utils/plainText";
 
-export const BURST_WARNING = "Soaking longer than 15 minutes risks bursting it.";
+export const BURST_WARNING = `Soaking longer than ${SOAK_ALARM_MINUTES} minutes risks bursting it.`;
 
 export interface SoakDescription {
   tone: Tone;
   label: string;
   advice: string;
+}
+
+/** Returns the duration in its largest whole unit. A soak with a caution mark never shows the limit. */
+export function splitSoakDuration(soak: SoakSession): { value: number; unit: string } {
+  const seconds = soak.durationSec ?? 0;
+  if (seconds < secondsInMinute) return { value: seconds, unit: "s" };
+  return splitElapsedTime(
+    hasCautionMark(soak) ? Math.max(seconds, SOAK_ALARM_SECONDS + secondsInMinute) : seconds,
+  );
+}
+
+/** "12 min". */
+export function formatSoakDuration(soak: SoakSession): string {
+  const { value, unit } = splitSoakDuration(soak);
+  return `${value} ${unit}`;
 }
 
 export function describeFinishedSoak(soak: SoakSession): SoakDescription {

@@ -1,18 +1,21 @@
 import type { ReminderTask } from "@/domain/records";
-import { completeTask, undoTaskAction } from "@/store/tasks/thunks";
+import { selectTaskLabel } from "@/store/tasks/selectors";
+import { completeTask, type CompletionOptions, undoTaskAction } from "@/store/tasks/thunks";
 
 import { useAction } from "./useAction";
-import { useAppDispatch } from "./useStore";
+import { useAppStore } from "./useStore";
 
 /** Marks a task as done and offers Undo. */
 export function useCompleteTask() {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const { runAction, showSuccessFeedback, isPending } = useAction();
 
-  async function completeWithUndo(task: ReminderTask, cycleStartedAt?: string): Promise<void> {
-    const undo = await dispatch(completeTask(task, { cycleStartedAt }));
+  async function completeWithUndo(task: ReminderTask, options?: CompletionOptions): Promise<void> {
+    const undo = await dispatch(completeTask(task, options));
     if (!undo) return;
-    showSuccessFeedback(`Marked as done: ${task.title}`, () => dispatch(undoTaskAction(undo)));
+    showSuccessFeedback(`Marked as done: ${selectTaskLabel(getState(), task)}`, () =>
+      dispatch(undoTaskAction(undo)),
+    );
   }
 
   return {

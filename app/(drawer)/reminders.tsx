@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import { MainHeader } from "@/components/shell/MainHeader";
 import { HumidorTasks } from "@/components/tasks/HumidorTasks";
-import { ReminderNotices } from "@/components/tasks/ReminderNotices";
+import { ScheduleOptions } from "@/components/tasks/ScheduleOptions";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListScreen } from "@/components/ui/Screen";
@@ -29,7 +29,7 @@ export default function RemindersRoute() {
       initialNumToRender={2}
     >
       <SectionHeading title="Reminders" action={addTaskButton} />
-      <ReminderNotices />
+      <ScheduleOptions />
       {humidors.length === 0 && (
         <EmptyState
           icon="alarm"

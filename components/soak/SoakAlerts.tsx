@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { describeSoak } from "@/content/soakTexts";
 import { useServices } from "@/context/ServicesContext";
@@ -7,7 +6,6 @@ import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
 import { useElapsedSeconds } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
-import { selectIsPermissionRefused } from "@/store/notifications/selectors";
 import { showToast } from "@/utils/toast";
 
 const THRESHOLDS = [
@@ -21,7 +19,6 @@ const MAX_KEEP_AWAKE_SECONDS = 60 * 60;
 
 function SoakAlert({ startedAt, humidorName }: { startedAt: string; humidorName: string }) {
   const { display, haptics } = useServices();
-  const isPermissionRefused = useAppSelector(selectIsPermissionRefused);
   const elapsedSeconds = useElapsedSeconds(startedAt);
   const shouldKeepAwake = elapsedSeconds < MAX_KEEP_AWAKE_SECONDS;
   const reachedThreshold = THRESHOLDS.find(
@@ -31,11 +28,9 @@ function SoakAlert({ startedAt, humidorName }: { startedAt: string; humidorName:
 
   const raiseAlert = useEffectEvent(
     ({ seconds, feedback, toastType }: (typeof THRESHOLDS)[number]) => {
-      const message = `${humidorName}: ${describeSoak(seconds).label}`;
       haptics.playFeedback(feedback);
-      // With the permission, the notification's banner shows the same message.
-      if (isPermissionRefused) showToast(toastType, message);
-      else AccessibilityInfo.announceForAccessibility(message);
+      // The notification may be refused, and on Android it can be minutes late.
+      showToast(toastType, `${humidorName}: ${describeSoak(seconds).label}`);
     },
   );
 

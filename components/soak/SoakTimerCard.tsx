@@ -9,6 +9,7 @@ import {
   type SoakDescription,
 } from "@/content/soakTexts";
 import type { SoakSession } from "@/domain/records";
+import { SOAK_ALARM_MINUTES, SOAK_WARNING_MINUTES } from "@/domain/soak";
 import { useElapsedSeconds } from "@/hooks/useCurrentTime";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { TONES } from "@/styles/palettes";
@@ -18,7 +19,7 @@ import { SoakRing } from "./SoakRing";
 
 const IDLE_DESCRIPTION: SoakDescription = {
   tone: "neutral",
-  label: "10 to 15 minutes",
+  label: `${SOAK_WARNING_MINUTES} to ${SOAK_ALARM_MINUTES} minutes`,
   advice: `Put the humidifier in distilled water and start the timer. ${BURST_WARNING}`,
 };
 

@@ -15,7 +15,7 @@ import { useTaskAgenda } from "./useTaskAgenda";
 const MAX_UPCOMING_COUNT = 5;
 
 export function DuePanel({ onClose }: { onClose: () => void }) {
-  const { today, dueTasks, upcomingTasks } = useTaskAgenda();
+  const { now, dueTasks, upcomingTasks } = useTaskAgenda();
 
   function openReminders() {
     onClose();
@@ -28,7 +28,7 @@ export function DuePanel({ onClose }: { onClose: () => void }) {
         title="Due now"
         action={<IconButton icon="close" label="Close" onPress={onClose} />}
       />
-      <DueTaskCards tasks={dueTasks} today={today} onNavigate={onClose} />
+      <DueTaskCards tasks={dueTasks} now={now} onNavigate={onClose} />
       {dueTasks.length === 0 && (
         <EmptyState
           icon="checkmark"
@@ -46,7 +46,7 @@ export function DuePanel({ onClose }: { onClose: () => void }) {
           <SectionHeading title="Coming up" />
           <RowGroup>
             {upcomingTasks.slice(0, MAX_UPCOMING_COUNT).map((task) => (
-              <ScheduledTaskRow key={task.id} task={task} today={today} onNavigate={onClose} />
+              <ScheduledTaskRow key={task.id} task={task} now={now} onNavigate={onClose} />
             ))}
           </RowGroup>
         </>

@@ -1,33 +1,34 @@
 import Animated, { LinearTransition } from "react-native-reanimated";
 
 import { StripedCard } from "@/components/ui/StripedCard";
-import type { LocalDate } from "@/domain/dates";
+import { toLocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { isTaskOverdue } from "@/domain/reminders/tasks";
-import { useCompleteTask } from "@/hooks/useCompleteTask";
+import { isTaskDue } from "@/domain/reminders/tasks";
 import { TRANSITION_MS } from "@/styles/metrics";
 
-import { DoneButton } from "./DoneButton";
-import { ScheduledTaskRow } from "./ScheduledTaskRow";
+import { DueTaskButton } from "./DueTaskButton";
+import { type ScheduledTaskProps, ScheduledTaskRow } from "./ScheduledTaskRow";
+import { useTaskStatus } from "./useTaskStatus";
 
-interface DueTaskCardsProps {
-  tasks: ReminderTask[];
-  today: LocalDate;
-  onNavigate?: () => void;
-}
-
-export function DueTaskCards({ tasks, today, onNavigate }: DueTaskCardsProps) {
-  const completion = useCompleteTask();
-  return tasks.map((task) => (
-    <Animated.View key={task.id} layout={LinearTransition.duration(TRANSITION_MS)}>
-      <StripedCard stripeColor={isTaskOverdue(task, today) ? "danger" : "primary"}>
+function DueTaskCard(props: ScheduledTaskProps) {
+  const { task, now } = props;
+  const { tone } = useTaskStatus(task, now);
+  return (
+    <Animated.View layout={LinearTransition.duration(TRANSITION_MS)}>
+      <StripedCard stripeColor={tone}>
         <ScheduledTaskRow
-          task={task}
-          today={today}
-          onNavigate={onNavigate}
-          accessory={<DoneButton task={task} completion={completion} size="regular" />}
+          {...props}
+          accessory={isTaskDue(task, toLocalDate(now)) && <DueTaskButton {...props} />}
         />
       </StripedCard>
     </Animated.View>
-  ));
+  );
+}
+
+interface DueTaskCardsProps extends Omit<ScheduledTaskProps, "task"> {
+  tasks: ReminderTask[];
+}
+
+export function DueTaskCards({ tasks, ...props }: DueTaskCardsProps) {
+  return tasks.map((task) => <DueTaskCard key={task.id} task={task} {...props} />);
 }

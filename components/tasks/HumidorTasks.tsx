@@ -1,35 +1,55 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import type { Humidor } from "@/domain/records";
+import type { Humidor, ReminderTask } from "@/domain/records";
 import { useAction } from "@/hooks/useAction";
-import { useToday } from "@/hooks/useCurrentTime";
-import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { selectTasks } from "@/store/tasks/selectors";
-import { enableAllTasks } from "@/store/tasks/thunks";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppSelector, useAppStore } from "@/hooks/useStore";
+import type { AppThunk } from "@/store/createStore";
+import { selectIsSecondReadingReminder, selectTasks } from "@/store/tasks/selectors";
+import { enableAllTasks, updateTask } from "@/store/tasks/thunks";
 import { layout } from "@/styles/layout";
 
+import { ReadingGroupOffer } from "./ReadingGroupOffer";
 import { TaskCard } from "./TaskCard";
 
 export function HumidorTasks({ humidor }: { humidor: Humidor }) {
-  const dispatch = useAppDispatch();
-  const today = useToday();
+  const { dispatch, getState } = useAppStore();
+  const now = useCurrentTime();
   const { runAction, showSuccessFeedback } = useAction();
-  const tasks = useAppSelector(selectTasks).filter((task) => task.humidorId === humidor.id);
+  const tasks = useAppSelector(selectTasks).filter(
+    (task) => task.humidorId === humidor.id && !task.isGrouped,
+  );
+  const hasDisabledTask = tasks.some((task) => !task.enabled);
+  // Fixed at mount, so that no row moves when a switch is flipped.
+  const [showsEnableAll] = useState(hasDisabledTask);
+  const [isOfferOpen, setIsOfferOpen] = useState(false);
+
+  /** Runs `write`, which switches `changedTasks`, and offers the reading group when it applies. */
+  async function switchTasks(changedTasks: ReminderTask[], write: AppThunk) {
+    const shouldOffer = changedTasks.some((task) =>
+      selectIsSecondReadingReminder(getState(), task),
+    );
+    await dispatch(write);
+    setIsOfferOpen(shouldOffer);
+  }
 
   async function enableAll() {
-    await dispatch(enableAllTasks(humidor.id));
+    await switchTasks(tasks, enableAllTasks(humidor.id));
     showSuccessFeedback();
   }
 
-  const enableAllButton = tasks.some((task) => !task.enabled) && (
+  const enableAllButton = showsEnableAll && (
     <Button
-      label="Turn on all"
+      label={hasDisabledTask ? "Turn on all" : "All are on"}
       accessibilityHint={humidor.name}
       icon="notifications"
       variant="surface"
       shape="pill"
+      tone={hasDisabledTask ? "primary" : "neutral"}
+      disabled={!hasDisabledTask}
       onPress={() => runAction("turn on the reminders", enableAll)}
     />
   );
@@ -38,8 +58,14 @@ export function HumidorTasks({ humidor }: { humidor: Humidor }) {
     <View style={layout.stack}>
       <SectionHeading title={humidor.name} variant="title" action={enableAllButton} />
       {tasks.map((task) => (
-        <TaskCard key={task.id} task={task} today={today} />
+        <TaskCard
+          key={task.id}
+          task={task}
+          now={now}
+          onToggle={(enabled) => switchTasks([task], updateTask(task, { enabled }))}
+        />
       ))}
+      {isOfferOpen && <ReadingGroupOffer onClose={() => setIsOfferOpen(false)} />}
     </View>
   );
 }

@@ -1,88 +1,68 @@
-import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
-import { memo } from "react";
+import { useState } from "react";
 
-import { AppText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
 import { StripedCard } from "@/components/ui/StripedCard";
 import { Toggle } from "@/components/ui/Toggle";
-import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
-import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
 import { getShiftDays } from "@/domain/reminders/staggering";
-import { isTaskOverdue } from "@/domain/reminders/tasks";
 import { useAction } from "@/hooks/useAction";
-import { useCompleteTask } from "@/hooks/useCompleteTask";
-import { useAppDispatch } from "@/hooks/useStore";
-import { updateTask } from "@/store/tasks/thunks";
-import { type Formatters, parseTimeOfDay } from "@/utils/localeFormatters";
-import { formatCount, formatInterval, joinDetails } from "@/utils/plainText";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAwayUntil } from "@/store/settings/slice";
+import { selectTaskTitle } from "@/store/tasks/selectors";
+import { formatCount, joinDetails } from "@/utils/plainText";
 import { getEditTaskRoute } from "@/utils/routes";
 
-import { DoneButton } from "./DoneButton";
+import { describeSchedule } from "./describeSchedule";
+import { DueLine } from "./DueLine";
+import { TaskSheet } from "./TaskSheet";
 import { useDeleteTask } from "./useDeleteTask";
+import { useTaskStatus } from "./useTaskStatus";
 
-function describeShift(task: ReminderTask, { formatDay }: Formatters): string | null {
-  const shiftDays = getShiftDays(task, null);
-  if (!task.enabled || shiftDays <= 0) return null;
-  const baseDay = formatDay(parseISO(task.baseDate));
-  return `moved ${formatCount(shiftDays, "day")} later, as ${baseDay} was taken by another task`;
+interface TaskCardProps {
+  task: ReminderTask;
+  now: Date;
+  onToggle: (enabled: boolean) => Promise<unknown>;
 }
 
-export const TaskCard = memo(function TaskCard({
-  task,
-  today,
-}: {
-  task: ReminderTask;
-  today: LocalDate;
-}) {
-  const dispatch = useAppDispatch();
-  const formatters = useFormatters();
-  const { runAction } = useAction();
-  const completion = useCompleteTask();
+export function TaskCard({ task, now, onToggle }: TaskCardProps) {
   const confirmDeletion = useDeleteTask();
-
-  const isOverdue = isTaskOverdue(task, today);
-  const tone = isOverdue ? "danger" : "primary";
-  const time = formatters.formatTime(parseTimeOfDay(task.timeOfDay));
-  const schedule = `Every ${formatInterval(task.intervalDays)} at ${time}`;
-  const dueText = task.enabled ? formatters.formatDueDate(task.nextDueDate, today) : "Off";
-  const shift = describeShift(task, formatters);
-  const editTask = () => router.navigate(getEditTaskRoute(task.id));
-  const toggleTask = () => dispatch(updateTask(task, { enabled: !task.enabled }));
+  const { runAction } = useAction();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { title, icon, tone, dueText, isUnneeded } = useTaskStatus(task, now);
+  const switchLabel = useAppSelector((state) => selectTaskTitle(state, task));
+  const shiftDays = getShiftDays(task, useAppSelector(selectAwayUntil));
+  const schedule = describeSchedule(task, useFormatters());
+  const isShifted = task.enabled && !isUnneeded && shiftDays > 0;
+  const shift = isShifted ? `moved ${formatCount(shiftDays, "day")} later` : undefined;
 
   return (
-    <StripedCard
-      stripeColor={task.enabled ? tone : "outline"}
-      onEdit={editTask}
-      onDelete={task.kind === "custom" ? () => confirmDeletion(task) : undefined}
-    >
-      <ListRow
-        icon={TASK_ICONS[task.kind]}
-        tone={tone}
-        title={task.title}
-        subtitle={schedule}
-        label={joinDetails(task.title, schedule, dueText, shift)}
-        onPress={editTask}
-        accessory={
-          <>
-            <Toggle
-              label={task.title}
-              isOn={task.enabled}
-              onChange={() => runAction("change the reminder", toggleTask)}
-            />
-            {task.enabled && <DoneButton task={task} completion={completion} size="small" />}
-          </>
-        }
+    <>
+      <StripedCard
+        stripeColor={task.enabled ? tone : "outline"}
+        onEdit={() => router.navigate(getEditTaskRoute(task.id))}
+        onDelete={task.kind === "custom" ? () => confirmDeletion(task) : undefined}
       >
-        <AppText variant="caption" color="textMuted">
-          <AppText variant="captionStrong" color={isOverdue ? "danger" : "textMuted"}>
-            {dueText}
-          </AppText>
-          {shift && ` · ${shift}`}
-        </AppText>
-      </ListRow>
-    </StripedCard>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={title}
+          subtitle={schedule}
+          label={joinDetails(title, schedule, dueText, shift)}
+          onPress={() => setIsSheetOpen(true)}
+          accessory={
+            <Toggle
+              label={switchLabel}
+              isOn={task.enabled}
+              onChange={(enabled) => runAction("change the reminder", () => onToggle(enabled))}
+            />
+          }
+        >
+          <DueLine dueText={dueText} tone={tone} suffix={shift} />
+        </ListRow>
+      </StripedCard>
+      {isSheetOpen && <TaskSheet task={task} now={now} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
-});
+}

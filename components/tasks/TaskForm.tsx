@@ -1,5 +1,7 @@
 import { format } from "date-fns/format";
+import { useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
@@ -12,20 +14,27 @@ import { PickerField } from "@/components/ui/PickerField";
 import { KeyboardScreen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { NumberField, TextField } from "@/components/ui/TextField";
+import { Toggle } from "@/components/ui/Toggle";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
-import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
 import { taskFormSchema } from "@/domain/forms/taskForm";
 import type { HumidorOverview, ReminderTask } from "@/domain/records";
 import { DEFAULT_TIME_OF_DAY } from "@/domain/reminders/tasks";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useSaveForm } from "@/hooks/useSaveForm";
-import { useAppDispatch } from "@/hooks/useStore";
+import { useAppSelector, useAppStore } from "@/hooks/useStore";
+import {
+  selectIsSecondReadingReminder,
+  selectTaskIcon,
+  selectTaskTitle,
+} from "@/store/tasks/selectors";
 import { addTask, updateTask } from "@/store/tasks/thunks";
+import { layout } from "@/styles/layout";
 import { parseTimeOfDay } from "@/utils/localeFormatters";
 import { goBack } from "@/utils/navigation";
 import { showToast } from "@/utils/toast";
 
+import { ReadingGroupOffer } from "./ReadingGroupOffer";
 import { useDeleteTask } from "./useDeleteTask";
 
 const DEFAULT_INTERVAL_DAYS = 30;
@@ -38,12 +47,14 @@ const INTERVAL_PRESETS = [7, 14, 30, 90].map((days) => ({
 function BuiltInTaskSummary({ task }: { task: ReminderTask }) {
   const { formatDateTime } = useFormatters();
   const now = useCurrentTime();
+  const title = useAppSelector((state) => selectTaskTitle(state, task));
+  const icon = useAppSelector((state) => selectTaskIcon(state, task));
   const subtitle = task.lastDoneAt
     ? `Last done: ${formatDateTime(task.lastDoneAt, now)}`
     : "Not done yet";
   return (
     <Card isFlush>
-      <ListRow icon={TASK_ICONS[task.kind]} title={task.title} subtitle={subtitle} />
+      <ListRow icon={icon} title={title} subtitle={task.isGrouped ? undefined : subtitle} />
     </Card>
   );
 }
@@ -55,7 +66,8 @@ interface TaskFormProps {
 
 /** Edits `task`, or adds a custom task without it. */
 export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
+  const [isOfferOpen, setIsOfferOpen] = useState(false);
   const { formatTime } = useFormatters();
   const confirmDeletion = useDeleteTask();
   const { control, submitForm, setValue, isSaved } = useSaveForm({
@@ -68,11 +80,16 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
       enabled: task?.enabled ?? true,
     },
     actionName: "save the task",
-    saveInput: ({ humidorId, ...changes }) =>
-      dispatch(task ? updateTask(task, changes) : addTask({ humidorId, ...changes })),
-    onSaved() {
+    async saveInput({ humidorId, ...changes }) {
+      const shouldOfferGroup =
+        !!task && changes.enabled && selectIsSecondReadingReminder(getState(), task);
+      await dispatch(task ? updateTask(task, changes) : addTask({ humidorId, ...changes }));
+      return { shouldOfferGroup };
+    },
+    onSaved({ shouldOfferGroup }) {
       showToast("success", task ? "Task updated" : "Task added");
-      goBack();
+      if (shouldOfferGroup) setIsOfferOpen(true);
+      else goBack();
     },
   });
   const intervalText = useWatch({ control, name: "intervalDays" });
@@ -80,7 +97,10 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
   return (
     <KeyboardScreen
       header={
-        <BackHeader title={task ? "Edit task" : "Add task"} subtitle={task && humidor.name} />
+        <BackHeader
+          title={task ? "Edit task" : "Add task"}
+          subtitle={task && !task.isGrouped ? humidor.name : undefined}
+        />
       }
       footer={<Button label="Save" onPress={submitForm} />}
     >
@@ -105,6 +125,16 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
         </Card>
       )}
       <Card>
+        <Controller
+          control={control}
+          name="enabled"
+          render={({ field }) => (
+            <View style={layout.spreadRow}>
+              <AppText variant="bodyStrong">Remind me</AppText>
+              <Toggle label="Remind me" isOn={field.value} onChange={field.onChange} />
+            </View>
+          )}
+        />
         <NumberField
           control={control}
           name="intervalDays"
@@ -141,6 +171,7 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
       {task?.kind === "custom" && (
         <DeleteButton label="Delete task" onPress={() => confirmDeletion(task)} />
       )}
+      {isOfferOpen && <ReadingGroupOffer onClose={goBack} />}
       <UnsavedChangesGuard control={control} isSaved={isSaved} />
     </KeyboardScreen>
   );

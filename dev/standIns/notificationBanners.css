@@ -81,8 +81,13 @@
   font-size: 22px;
 }
 
-.banner .banner-action {
+.banner-actions {
+  display: flex;
   grid-column: span 2;
+}
+
+.banner .banner-action {
+  flex: 1;
   height: 44px;
   border-top: 1px solid rgb(127 144 158 / 35%);
   color: light-dark(#0a5cb8, #a5ceff);

@@ -1,7 +1,10 @@
-import type { PlannedNotification } from "@/domain/reminders/notifications";
-import type { NotificationResponse } from "@/services/types";
-
 import "./notificationBanners.css";
+import {
+  ACTION_LABELS,
+  CATEGORY_ACTIONS,
+  type PlannedNotification,
+} from "@/domain/reminders/notifications";
+import type { NotificationResponse } from "@/services/types";
 
 const MAX_BANNER_COUNT = 3;
 
@@ -52,7 +55,7 @@ interface BannerHandlers {
 }
 
 function createBanner(
-  { title, body, target }: PlannedNotification,
+  { title, body, category }: PlannedNotification,
   { onAction, onClose }: BannerHandlers,
 ): HTMLElement {
   const banner = createElement("div", "banner");
@@ -74,11 +77,15 @@ function createBanner(
   closeButton.addEventListener("click", onClose);
   banner.append(openButton, closeButton);
 
-  if (target.type === "task") {
-    const doneButton = createElement("button", "banner-action", "Done");
-    doneButton.addEventListener("click", () => onAction("done"));
-    banner.append(doneButton);
+  if (!category) return banner;
+
+  const actionRow = createElement("div", "banner-actions");
+  for (const action of CATEGORY_ACTIONS[category]) {
+    const button = createElement("button", "banner-action", ACTION_LABELS[action]);
+    button.addEventListener("click", () => onAction(action));
+    actionRow.append(button);
   }
+  banner.append(actionRow);
   return banner;
 }
 

@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { isSameDay } from "date-fns/isSameDay";
 
 import { countDaysBetween, type LocalDate, toLocalDate } from "@/domain/dates";
-import type { TaskCompletion } from "@/domain/records";
+import type { Calibration, SoakSession, TaskCompletion } from "@/domain/records";
 
 /** Returns the timestamp of care that was done on `date`: the current time of day, on that date. */
 export function getTimeOnDate(date: LocalDate, now: Date): string {
@@ -19,4 +19,29 @@ export function isSameCare(first: TaskCompletion, second: TaskCompletion): boole
   return (
     getTaskKey(first) === getTaskKey(second) && isSameDay(first.completedAt, second.completedAt)
   );
+}
+
+/** A care history entry, with the soak or calibration behind it. */
+export interface CareEntry {
+  completion: TaskCompletion;
+  soak: SoakSession | undefined;
+  calibration: Calibration | undefined;
+}
+
+export interface CareMonth {
+  /** `yyyy-MM`, in local time. */
+  month: string;
+  entries: CareEntry[];
+}
+
+/** Keeps the order of `entries`, which must be sorted by time. */
+export function groupByMonth(entries: CareEntry[]): CareMonth[] {
+  const months: CareMonth[] = [];
+  for (const entry of entries) {
+    const month = toLocalDate(new Date(entry.completion.completedAt)).slice(0, "yyyy-MM".length);
+    const current = months.at(-1);
+    if (current?.month === month) current.entries.push(entry);
+    else months.push({ month, entries: [entry] });
+  }
+  return months;
 }

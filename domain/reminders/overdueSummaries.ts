@@ -1,11 +1,9 @@
-import { max } from "date-fns/max";
-
 import { addLocalDays, combineDateAndTime, toLocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
 
 import type { PlannedNotification } from "./notifications";
 import { createDateAllocator } from "./staggering";
-import { getDueTime, isTaskOverdue } from "./tasks";
+import { getNextActionTime, isTaskOverdue } from "./tasks";
 
 const FIRST_SUMMARY_DELAY_DAYS = 3;
 const SUMMARY_INTERVAL_DAYS = 7;
@@ -46,7 +44,7 @@ export function planOverdueSummaries(
   now: Date,
 ): PlannedNotification[] {
   const firstTask =
-    scheduledTasks.find((task) => !isUnneeded(task, max([now, getDueTime(task)]))) ??
+    scheduledTasks.find((task) => !isUnneeded(task, getNextActionTime(task, now))) ??
     scheduledTasks[0];
   if (!firstTask) return [];
 

@@ -32,7 +32,3 @@ export function updateGroupMembership(tasks: ReminderTask[]): ReminderTask[] {
     return { ...task, isGrouped, enabled: true, intervalDays, timeOfDay, baseDate };
   });
 }
-
-export function countSeparateReadingReminders(tasks: ReminderTask[]): number {
-  return tasks.filter((task) => task.kind === "reading" && task.enabled && !task.isGrouped).length;
-}

@@ -1,3 +1,5 @@
+import { max } from "date-fns/max";
+
 import { addLocalDays, combineDateAndTime, type LocalDate, toLocalDate } from "@/domain/dates";
 import { type Equipment, getDefaultRefillInterval } from "@/domain/equipment";
 import { BUILT_IN_TASK_KINDS, type Humidor, type ReminderTask } from "@/domain/records";
@@ -8,6 +10,7 @@ import { getBuiltInTitle } from "./taskTitles";
 export const DEFAULT_TIME_OF_DAY = "18:00";
 
 const DEFAULT_INTERVAL_DAYS = { reading: 7, cleaning: 90, hygrometerCheck: 180 };
+const UNNEEDED_REFILL_DELAY_DAYS = 3;
 
 export type BuiltInTaskKind = (typeof BUILT_IN_TASK_KINDS)[number];
 export type TaskSettings = Pick<ReminderTask, "title" | "intervalDays" | "timeOfDay" | "enabled">;
@@ -74,6 +77,16 @@ export function getBuiltInTask(
 /** Returns the instant of `nextDueDate` and `timeOfDay` in the current time zone. */
 export function getDueTime(task: ReminderTask): Date {
   return combineDateAndTime(task.nextDueDate, task.timeOfDay);
+}
+
+/** Returns the time at which `task` would be done: its due time, or `now` once that has passed. */
+export function getNextActionTime(task: ReminderTask, now: Date): Date {
+  return max([now, getDueTime(task)]);
+}
+
+/** Returns the date for a "Later" button that offers no choice. */
+export function getDefaultLaterDate(isUnneededRefill: boolean, today: LocalDate): LocalDate {
+  return addLocalDays(today, isUnneededRefill ? UNNEEDED_REFILL_DELAY_DAYS : 1);
 }
 
 /** True for a task that is due today or overdue. */

@@ -15,4 +15,17 @@ export const CARE_HISTORY_STATES: ScreenState[] = [
     data: SAMPLE_SEED,
     expectedText: "Humidifier refilled",
   },
+  {
+    name: "care-history-entry",
+    url: "/humidors/study/history",
+    data: SAMPLE_SEED,
+    runSteps: (app) => app.pressButton(/soaked too long/),
+    expectedText: "Change the day",
+  },
+  {
+    name: "care-history-add",
+    url: "/humidors/study/care",
+    data: SAMPLE_SEED,
+    expectedText: "Humidor cleaned",
+  },
 ];

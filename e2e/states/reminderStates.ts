@@ -1,4 +1,4 @@
-import { buildTask } from "@/test/support/builders";
+import { buildHumidor, buildTask } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
 
 import {
@@ -12,9 +12,10 @@ import {
 
 import type { ScreenState } from "./screenState";
 
+const TODAY = "2027-03-10";
 const OVERLOADED_SEED = {
-  ...buildHumidorSeed(),
-  reminderTasks: [buildTask({ intervalDays: 1 }), buildTask({ kind: "humidifier" })],
+  humidors: [buildHumidor(), buildHumidor({ id: "cabinet", name: "Cabinet" })],
+  reminderTasks: [buildTask({ intervalDays: 1 }), buildTask({ humidorId: "cabinet" })],
 };
 const MANY_DUE_SEED = {
   ...buildHumidorSeed([68]),
@@ -22,6 +23,26 @@ const MANY_DUE_SEED = {
     (kind, index) =>
       buildTask({ kind, intervalDays: 14, lastDoneAt: getTimestamp({ days: -14 - index }) }),
   ),
+};
+const GROUPED_SEED = {
+  ...SAMPLE_SEED,
+  reminderTasks: SAMPLE_SEED.reminderTasks.map((task) =>
+    task.kind === "reading"
+      ? {
+          ...task,
+          isGrouped: true,
+          enabled: true,
+          intervalDays: 7,
+          baseDate: TODAY,
+          nextDueDate: TODAY,
+        }
+      : task,
+  ),
+};
+const AWAY_SEED = { ...NEW_HUMIDOR_SEED, settings: { awayUntil: "2027-03-28" } };
+const UNNEEDED_REFILL_SEED = {
+  ...buildHumidorSeed([74, 75, 76]),
+  reminderTasks: [buildTask({ kind: "humidifier", lastDoneAt: getTimestamp({ days: -16 }) })],
 };
 const DUE_PANEL = { url: "/", runSteps: (app) => app.pressButton(/^Due tasks/) };
 const CUSTOM_TASK = { url: "/tasks/study-task-5", data: LONG_NAMES_SEED };
@@ -53,6 +74,35 @@ export const REMINDER_STATES: ScreenState[] = [
     url: "/reminders",
     data: OVERLOADED_SEED,
     expectedText: "less often than set",
+  },
+  { name: "reminders-grouped", url: "/reminders", data: GROUPED_SEED, expectedText: "Going away" },
+  {
+    name: "reminders-group-offer",
+    url: "/reminders",
+    data: SAMPLE_SEED,
+    runSteps: (app) => app.pressButton("Read all together"),
+    expectedText: "Keep them separate",
+  },
+  {
+    name: "reminders-away-form",
+    url: "/away",
+    data: SAMPLE_SEED,
+    expectedText: "Before you leave",
+  },
+  { name: "home-tasks-away", url: "/", data: AWAY_SEED, expectedText: "Reminders are paused" },
+  {
+    name: "home-tasks-grouped",
+    url: "/",
+    data: GROUPED_SEED,
+    expectedText: /Read all \d+ humidors/,
+  },
+  { name: "home-tasks-unneeded", url: "/", data: UNNEEDED_REFILL_SEED, expectedText: "Can wait" },
+  {
+    name: "task-sheet",
+    url: "/",
+    data: SAMPLE_SEED,
+    runSteps: (app) => app.pressButton(/^Refill the humidifier · Study/),
+    expectedText: "Done earlier",
   },
   { name: "home-many-due", url: "/", data: MANY_DUE_SEED, expectedText: "Show 2 more" },
   {

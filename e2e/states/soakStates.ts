@@ -1,4 +1,9 @@
-import { buildRunningSoakSeed, NEW_HUMIDOR_SEED, SAMPLE_SEED } from "@/e2e/support/seeds";
+import {
+  buildHumidorSeed,
+  buildRunningSoakSeed,
+  NEW_HUMIDOR_SEED,
+  SAMPLE_SEED,
+} from "@/e2e/support/seeds";
 
 import type { ScreenState } from "./screenState";
 
@@ -19,6 +24,11 @@ export const SOAK_STATES: ScreenState[] = [
     url: "/soak?permission=denied",
     data: buildRunningSoakSeed(30),
     expectedText: "Keep the app open",
+  },
+  {
+    name: "soak-other-equipment",
+    data: buildHumidorSeed([], { humidifierType: "packs" }),
+    expectedText: "Nothing to soak here",
   },
   { name: "soak-earlier-soaks", data: SAMPLE_SEED, expectedText: "Over 15 min" },
   {

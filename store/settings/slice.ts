@@ -15,8 +15,10 @@ export const settingsSlice = createSlice({
     selectTemperatureUnit: (settings) => settings.tempUnit,
     selectThemeMode: (settings) => settings.themeMode,
     selectAwayUntil: (settings) => settings.awayUntil,
+    selectExactAlarmsOffered: (settings) => settings.exactAlarmsOffered,
   },
 });
 
 export const { settingsWritten } = settingsSlice.actions;
-export const { selectAwayUntil, selectTemperatureUnit, selectThemeMode } = settingsSlice.selectors;
+export const { selectAwayUntil, selectExactAlarmsOffered, selectTemperatureUnit, selectThemeMode } =
+  settingsSlice.selectors;

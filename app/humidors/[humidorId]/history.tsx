@@ -1,59 +1,67 @@
-import { AppText } from "@/components/ui/AppText";
-import { BackHeader } from "@/components/ui/BackHeader";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { HistoryRow } from "@/components/ui/HistoryRow";
-import { HumidorGate } from "@/components/ui/HumidorGate";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { QueryStatus } from "@/components/ui/QueryStatus";
-import { ListScreen } from "@/components/ui/Screen";
-import { describeCompletion } from "@/content/careTexts";
-import { TASK_ICONS } from "@/content/taskIcons";
-import { useFormatters } from "@/context/FormattersContext";
-import type { HumidorOverview, TaskCompletion } from "@/domain/records";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
-import { usePagedHistory } from "@/hooks/usePagedHistory";
-import { useAppDispatch } from "@/hooks/useStore";
-import { deleteHistoryRecord } from "@/store/history/thunks";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
+import { router } from "expo-router";
+import { View } from "react-native";
 
-function CompletionRow({ completion, now }: { completion: TaskCompletion; now: Date }) {
-  const dispatch = useAppDispatch();
-  const { formatDateTime } = useFormatters();
+import { CareEntryRow } from "@/components/care/CareEntryRow";
+import { BackHeader } from "@/components/ui/BackHeader";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { HumidorGate } from "@/components/ui/HumidorGate";
+import { QueryStatus } from "@/components/ui/QueryStatus";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { ListScreen } from "@/components/ui/Screen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import type { HumidorOverview } from "@/domain/records";
+import { type CareMonth, groupByMonth } from "@/domain/reminders/careHistory";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useQuery } from "@/hooks/useQuery";
+import { loadCareEntries } from "@/store/history/thunks";
+import { layout } from "@/styles/layout";
+import { getAddCareRoute } from "@/utils/remindersRoutes";
+
+function MonthSection({ month, entries, now }: CareMonth & { now: Date }) {
+  const firstDay = parseISO(month);
   return (
-    <HistoryRow
-      stripeColor="accent"
-      leading={<IconCircle name={TASK_ICONS[completion.kind]} tone="accent" />}
-      title={describeCompletion(completion)}
-      subtitle={formatDateTime(completion.completedAt, now)}
-      deletion={{
-        subject: "entry",
-        consequence: "It leaves the care history and the chart. Your reminders keep their dates.",
-        onConfirm: () => dispatch(deleteHistoryRecord("taskCompletions", completion)),
-      }}
-    />
+    <View style={layout.stack}>
+      <SectionHeading
+        variant="title"
+        title={format(firstDay, isSameYear(firstDay, now) ? "MMMM" : "MMMM yyyy")}
+      />
+      <RowGroup>
+        {entries.map((entry) => (
+          <CareEntryRow key={entry.completion.id} entry={entry} />
+        ))}
+      </RowGroup>
+    </View>
   );
 }
 
 function CareHistoryScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
   const now = useCurrentTime();
-  const { query, records, loadMore } = usePagedHistory("taskCompletions", humidor.id);
+  const query = useQuery({ humidorId: humidor.id }, () => loadCareEntries(humidor.id));
   return (
     <ListScreen
       header={<BackHeader title="Care history" subtitle={humidor.name} />}
-      data={records}
-      renderItem={({ item }) => <CompletionRow completion={item} now={now} />}
-      onEndReached={loadMore}
+      footer={
+        <Button
+          label="Add care"
+          icon="add"
+          onPress={() => router.navigate(getAddCareRoute(humidor.id))}
+        />
+      }
+      data={groupByMonth(query.data ?? [])}
+      keyExtractor={({ month }) => month}
+      renderItem={({ item }) => <MonthSection {...item} now={now} />}
+      initialNumToRender={6}
     >
       <QueryStatus query={query} subject="the care history" />
-      {records.length > 0 && (
-        <AppText variant="small" color="textMuted">
-          The same icons mark your care on the chart.
-        </AppText>
-      )}
       {query.data?.length === 0 && (
         <EmptyState
           icon="time"
           title="No care recorded yet"
-          body="A full soak, a salt test and every task you mark as done appear here and on the chart."
+          body="A full soak, a salt test and every task you mark as done appear here and on the chart. You can add earlier care too."
         />
       )}
     </ListScreen>

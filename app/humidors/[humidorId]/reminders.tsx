@@ -1,15 +1,22 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 
 import { HumidorTasks } from "@/components/tasks/HumidorTasks";
-import { ReminderNotices } from "@/components/tasks/ReminderNotices";
+import { ScheduleOptions } from "@/components/tasks/ScheduleOptions";
+import { TaskSheet } from "@/components/tasks/TaskSheet";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { Screen } from "@/components/ui/Screen";
 import type { HumidorOverview } from "@/domain/records";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectTask } from "@/store/tasks/selectors";
 import { getAddTaskRoute } from "@/utils/routes";
 
 function HumidorRemindersScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
+  const now = useCurrentTime();
+  const { taskId } = useLocalSearchParams<{ taskId?: string }>();
+  const linkedTask = useAppSelector((state) => selectTask(state, taskId));
   return (
     <Screen
       header={<BackHeader title="Reminders" />}
@@ -21,8 +28,15 @@ function HumidorRemindersScreen({ overview: { humidor } }: { overview: HumidorOv
         />
       }
     >
-      <ReminderNotices />
+      <ScheduleOptions />
       <HumidorTasks humidor={humidor} />
+      {linkedTask && (
+        <TaskSheet
+          task={linkedTask}
+          now={now}
+          onClose={() => router.setParams({ taskId: undefined })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,21 @@
+import { AppText } from "@/components/ui/AppText";
+
+import type { TaskStatus } from "./useTaskStatus";
+
+interface DueLineProps extends Pick<TaskStatus, "dueText" | "tone"> {
+  prefix?: string;
+  suffix?: string;
+}
+
+/** A line of details in which the due date stands out, in red when it is overdue. */
+export function DueLine({ prefix, dueText, tone, suffix }: DueLineProps) {
+  return (
+    <AppText variant="caption" color="textMuted">
+      {prefix && `${prefix} · `}
+      <AppText variant="captionStrong" color={tone === "danger" ? "danger" : "textMuted"}>
+        {dueText}
+      </AppText>
+      {suffix && ` · ${suffix}`}
+    </AppText>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { shallowEqual } from "react-redux";
+
+import { AppText } from "@/components/ui/AppText";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useFormatters } from "@/context/FormattersContext";
+import { type LocalDate, toLocalDate } from "@/domain/dates";
+import type { ReminderTask } from "@/domain/records";
+import { listRefillsBeforeReturn } from "@/domain/reminders/absence";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectIsTaskUnneeded, selectTasks } from "@/store/tasks/selectors";
+import { joinDetails } from "@/utils/plainText";
+
+import { TaskSheet } from "./TaskSheet";
+import { useTaskStatus } from "./useTaskStatus";
+
+function RefillRow({ task, now }: { task: ReminderTask; now: Date }) {
+  const { formatDate } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { title, icon, humidorName } = useTaskStatus(task, now);
+  const lastDone = task.lastDoneAt
+    ? `last done ${formatDate(task.lastDoneAt, now)}`
+    : "not done yet";
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={joinDetails(humidorName, lastDone)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <TaskSheet task={task} now={now} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+/** The refills that would fall due before `returnDate`, except those that would be wrong now. */
+export function RefillsBeforeLeaving({ returnDate, now }: { returnDate: LocalDate; now: Date }) {
+  const refills = useAppSelector(
+    (state) =>
+      listRefillsBeforeReturn(selectTasks(state), returnDate, toLocalDate(now)).filter(
+        (task) => !selectIsTaskUnneeded(state, task, now),
+      ),
+    shallowEqual,
+  );
+  return (
+    <>
+      <SectionHeading title="Before you leave" />
+      {refills.length === 0 ? (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          title="Nothing to refill"
+          body="No humidor needs more water before you go."
+        />
+      ) : (
+        <>
+          <AppText variant="small" color="textMuted">
+            {refills.length === 1 ? "This" : "These"} would be due before you are back.
+          </AppText>
+          <RowGroup>
+            {refills.map((task) => (
+              <RefillRow key={task.id} task={task} now={now} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

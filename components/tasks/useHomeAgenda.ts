@@ -1,0 +1,26 @@
+import { toLocalDate } from "@/domain/dates";
+import { isAway } from "@/domain/reminders/absence";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAwayUntil } from "@/store/settings/slice";
+
+import { useTaskAgenda } from "./useTaskAgenda";
+
+/** More would push the humidors off the screen. */
+const MAX_DUE_COUNT = 3;
+
+/** Divides the enabled tasks between the top of Home and its list of later tasks. */
+export function useHomeAgenda() {
+  const { now, dueTasks, upcomingTasks } = useTaskAgenda();
+  const isAbsent = isAway(useAppSelector(selectAwayUntil), toLocalDate(now));
+  const shownUpcomingCount = dueTasks.length === 0 && !isAbsent ? 1 : 0;
+  return {
+    now,
+    isAbsent,
+    shownTasks: [
+      ...dueTasks.slice(0, MAX_DUE_COUNT),
+      ...upcomingTasks.slice(0, shownUpcomingCount),
+    ],
+    hiddenDueCount: dueTasks.length - MAX_DUE_COUNT,
+    laterTasks: upcomingTasks.slice(shownUpcomingCount),
+  };
+}
