@@ -147,7 +147,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await terminateApp();
+  await sqlite.closeDatabases();
   reinstallApp();
   externalDirectory.delete();
 });
