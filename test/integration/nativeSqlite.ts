@@ -27,7 +27,8 @@ export function createNativeSqlite() {
     }
 
     async closeAsync() {
-      this.file.write(this.database.exportFile());
+      // sql.js cannot export a file that it failed to read.
+      if (this.database.readRowCount > 0) this.file.write(this.database.exportFile());
       openDatabases.delete(this);
     }
 
