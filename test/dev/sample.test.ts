@@ -1,7 +1,7 @@
 import { createSampleData } from "@/dev/scenarios/sample";
 import { countDaysBetween, toLocalDate } from "@/domain/dates";
-import { getRecommendedAction } from "@/domain/guidance/recommendedAction";
-import { estimateRefillDays } from "@/domain/guidance/refillDuration";
+import { assessHumidor } from "@/domain/guidance/assessment";
+import { estimateRefillDuration } from "@/domain/guidance/refillDuration";
 import { getSetupChecklist } from "@/domain/guidance/setupChecklist";
 import { getShiftDays } from "@/domain/reminders/staggering";
 import { getBuiltInTask, isTaskDue } from "@/domain/reminders/tasks";
@@ -33,13 +33,13 @@ describe.each([
   }
 
   it.each([
-    ["study", { type: "falling", dropPoints: 4, readingCount: 3, temperatureHint: null }],
-    ["cabinet", { type: "slowDecline" }],
+    ["study", { type: "falling", remedy: "refill" }],
+    ["cabinet", { type: "slowlyDrying", remedy: "refill" }],
     ["travel-case", { type: "saltTestRunning" }],
   ])("recommends for %s: %j", (humidorId, expected) => {
-    const readingTask = getBuiltInTask(data.reminderTasks, humidorId, "reading");
+    const { findings } = assessHumidor(getOverview(humidorId), data.reminderTasks, now);
 
-    expect(getRecommendedAction(getOverview(humidorId), readingTask, now)).toMatchObject(expected);
+    expect(findings[0]).toMatchObject(expected);
   });
 
   it("ends Study at 66% and 20.5 °C with an offset of +5", () => {
@@ -71,9 +71,12 @@ describe.each([
 
   it("estimates 11 days for a refill of Study", () => {
     const { humidor, recentReadings } = getOverview("study");
-    const completions = listRecords("taskCompletions", "study");
+    const refillTimes = listRecords("soakSessions", "study").map(({ startedAt }) => startedAt);
 
-    expect(estimateRefillDays(completions, recentReadings, humidor)).toBe(11);
+    expect(estimateRefillDuration(refillTimes, recentReadings, humidor)).toEqual({
+      precision: "about",
+      days: 11,
+    });
   });
 
   it("moves Study's cleaning by a day", () => {
@@ -104,7 +107,7 @@ describe.each([
 
   it("has an open setup checklist for Travel case only", () => {
     const humidors = data.humidors.filter(({ id }) =>
-      getSetupChecklist(getOverview(id), data.reminderTasks),
+      getSetupChecklist(getOverview(id), data.reminderTasks).some(({ isDone }) => !isDone),
     );
 
     expect(humidors).toMatchObject([{ name: "Travel case" }]);

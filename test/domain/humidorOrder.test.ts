@@ -42,7 +42,7 @@ describe("findLeastRecentlyRead", () => {
     ["a humidor without readings first", { study: YESTERDAY, cabinet: null }],
     ["the older humidor on a tie", { cabinet: null, study: null }],
   ])("returns %s", (_description, readingTimesById) => {
-    expect(findLeastRecentlyRead(buildOverviews(readingTimesById)).humidor.id).toBe("cabinet");
+    expect(findLeastRecentlyRead(buildOverviews(readingTimesById), NOW).humidor.id).toBe("cabinet");
   });
 });
 

@@ -44,8 +44,28 @@ it("rejects an offset beyond ±10 at the field", async () => {
   await fillField("Hygrometer shows", "64");
   await pressButton("Save");
 
-  expect(screen.getByRole("alert", { name: /within 10 points/ })).toBeOnTheScreen();
+  expect(screen.getByRole("alert", { name: /Adjust or replace/ })).toBeOnTheScreen();
   expect((await app.loadData()).calibrations).toEqual([]);
+});
+
+it("stores no offset for a result that was adjusted on the hygrometer", async () => {
+  const app = await renderApp({ route, humidors });
+  await fillField("Hygrometer shows", "60");
+
+  await pressButton("I adjusted it to 75");
+
+  expect((await app.loadData()).humidors).toMatchObject([
+    { offset: 0, offsetCalibratedAt: expect.any(String) },
+  ]);
+});
+
+it("removes the offset for a new hygrometer", async () => {
+  const app = await renderApp({ route, humidors: [buildHumidor({ offset: 7 })] });
+
+  await pressButton("I changed the hygrometer");
+  await pressButton(/^A new one/);
+
+  expect((await app.loadData()).humidors[0].offset).toBe(0);
 });
 
 it("returns to Detail after saving", async () => {

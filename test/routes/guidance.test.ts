@@ -13,54 +13,49 @@ import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 
-describe("the recommended action", () => {
+describe("the next step", () => {
+  const readings = buildDailyReadings([70, 68, 66]);
+
   it.each([
-    [[], "Start here. Take your first reading.", "/readings/new"],
-    [[70, 68, 66], "Falling. The humidifier may be dry.", "/soak"],
-    [[70, 68, 68, 66, 66], "Slowly drying. Refill the humidifier.", "/soak"],
-    [[60], "Too dry. See what to do today.", "/advice/humidity-too-low"],
-    [[75], "Too humid. See what to do today.", "/advice/humidity-too-high"],
-    [[68], "Hygrometer untested. Try a salt test.", `${DETAIL_ROUTE}/calibration`],
-  ])("for readings %j is %j and opens %s", async (values, expectedText, expectedPathname) => {
+    [[], "Open the salt test", `${DETAIL_ROUTE}/calibration`],
+    [[70, 68, 66], "Start soaking", "/soak"],
+    [[45], "Open the guide", `${DETAIL_ROUTE}/seasoning`],
+    [[80], "I see mould", "/first-aid/mould"],
+  ])("for readings %j leads from %j to %s", async (values, label, expectedPathname) => {
     const app = await renderApp({ humidors, readings: buildDailyReadings(values) });
 
-    await pressButton(expectedText);
+    await pressButton(label);
 
     expect(app.getPathname()).toBe(expectedPathname);
   });
 
-  it("stops asking for a refill once the humidifier is soaked", async () => {
-    await renderApp({ humidors, readings: buildDailyReadings([70, 68, 68, 66, 66]) });
+  it("stops asking for new packs once they are recorded", async () => {
+    await renderApp({
+      route: DETAIL_ROUTE,
+      humidors: [buildHumidor({ humidifierType: "packs", createdAt: getTimestamp({ days: -9 }) })],
+      readings,
+    });
 
-    await pressButton(/^Slowly drying/);
-    await pressButton("Start");
-    await returnFromBackground({ minutes: 12 });
-    await pressButton("Stop");
-    await pressButton("Close");
+    await pressButton("I put in new packs");
 
-    expect(
-      getButton("Slowly drying. Refilled since. Measure again a day later."),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Keep the lid closed/)).toBeOnTheScreen();
   });
 
-  it("adds the temperature hint to a falling trend in Detail", async () => {
-    const [first, second, third] = buildDailyReadings([70, 68, 66], { tempC: 18 });
-
+  it("marks a reading dated after now in the list", async () => {
     await renderApp({
       route: DETAIL_ROUTE,
       humidors,
-      readings: [first, second, { ...third, tempC: 21 }],
+      readings: [buildReading({ takenAt: getTimestamp({ years: 1 }) })],
     });
 
-    expect(getButton(/^Down 4 points.*2 points lower — but also 3 °C warmer/)).toBeOnTheScreen();
+    expect(getButton(/^Edit reading.*Dated in the future/)).toBeOnTheScreen();
   });
 
-  it("asks for a reading, with a neutral badge, once the last one is old", async () => {
+  it("has a neutral badge once the last reading is stale", async () => {
     await renderApp({ humidors, readings: [buildReading()] });
 
     await returnFromBackground({ days: 15 });
 
-    expect(getButton("It has been a while. Take a reading.")).toBeOnTheScreen();
     expect(screen.getByText("Old reading")).toBeOnTheScreen();
   });
 
@@ -74,14 +69,13 @@ describe("the recommended action", () => {
 });
 
 describe("the setup checklist", () => {
-  it("ticks an item once its work is done", async () => {
+  it("moves on to the next open item", async () => {
     await renderApp({ route: DETAIL_ROUTE, humidors });
 
-    await pressButton(/^Turn on reminders/);
-    await pressButton("Turn on all");
-    await pressButton("Back");
+    await pressButton(/^Test the hygrometer/);
+    await pressButton("No test / reset");
 
-    expect(getButton("Turn on reminders, Completed")).toBeOnTheScreen();
+    expect(getButton(/^Season the box/)).toBeOnTheScreen();
   });
 
   it("stays dismissed after a restart", async () => {
@@ -128,35 +122,5 @@ describe("the refill estimate", () => {
     await pressButton("Remind me every 10 days");
 
     expect(screen.getByText("Your reminder comes every 10 days")).toBeOnTheScreen();
-  });
-});
-
-describe("the care history", () => {
-  it.each([
-    ["humidifier", "Humidifier refilled"],
-    ["cleaning", "Humidor cleaned"],
-    ["hygrometerCheck", "Hygrometer checked"],
-    ["custom", "Air the box"],
-  ])("lists a completed %s task as %j", async (kind, expectedTitle) => {
-    await renderApp({ humidors, reminderTasks: [buildTask({ kind })] });
-    await pressButton("Done");
-
-    await pressButton(/^Desktop · No reading/);
-    await pressButton(/^Care history/);
-
-    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-  });
-
-  it("deletes an entry after a confirmation", async () => {
-    await renderApp({
-      route: `${DETAIL_ROUTE}/history`,
-      humidors,
-      taskCompletions: [buildCompletion()],
-    });
-
-    await pressButton("Delete entry");
-    await pressButton("Delete");
-
-    expect(screen.getByText("No care recorded yet")).toBeOnTheScreen();
   });
 });

@@ -29,6 +29,10 @@ describe("adding a humidor", () => {
 
     await fillField("Minimum humidity", " 62% ");
     await pressRadio("Digital");
+    await pressButton("Airtight");
+    await pressButton("Two-way packs");
+    await pressButton("More options");
+    await fillField("Temperature limit", "22");
     await pressRadio("Walnut");
     await fillField("Note", "By the window");
     await pressButton("Save");
@@ -40,6 +44,9 @@ describe("adding a humidor", () => {
         targetMax: 70,
         hygrometerType: "digital",
         cardColor: "walnut",
+        boxType: "airtight",
+        humidifierType: "packs",
+        maxTempC: 22,
         note: "By the window",
       },
     ]);
@@ -125,6 +132,22 @@ it("shows an edited range in Detail", async () => {
   await pressButton("Save");
 
   expect(screen.getByText(/^Target 65–72%/)).toBeOnTheScreen();
+});
+
+it.each([
+  [/^A new one/, 0],
+  [/^It is the same one/, 7],
+])("after another hygrometer type and %s, has the offset %i", async (answer, expectedOffset) => {
+  const app = await renderApp({
+    route: `${DETAIL_ROUTE}/edit`,
+    humidors: [buildHumidor({ offset: 7 })],
+  });
+
+  await pressRadio("Digital");
+  await pressButton(answer);
+  await pressButton("Save");
+
+  expect((await app.loadData()).humidors[0].offset).toBe(expectedOffset);
 });
 
 describe("the delete confirmation", () => {

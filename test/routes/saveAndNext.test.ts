@@ -19,14 +19,13 @@ it("preselects the humidor that was read longest ago", async () => {
   expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName("Cabinet");
 });
 
-it("saves the typed humidity for the humidor chosen afterwards", async () => {
+it("clears the typed humidity when another humidor is chosen", async () => {
   const app = await renderApp({ route: "/readings/new", humidors });
 
   await fillField("Humidity", "66");
   await pressButton("Cellar");
-  await pressButton("Save");
 
-  expect((await app.loadData()).readings).toMatchObject([{ humidorId: "Cellar", rawRh: 66 }]);
+  expect(screen.getByLabelText("Humidity")).toHaveDisplayValue("");
 });
 
 it("reads four humidors in five taps and their digits", async () => {
@@ -61,7 +60,7 @@ describe("the form for the next humidor", () => {
   });
 
   it("shows no error while a number is still being typed", async () => {
-    await pressButton("Change sign");
+    await fillField("Temperature", "200");
 
     expect(screen.queryByRole("alert", { name: /^Enter/ })).toBeNull();
   });

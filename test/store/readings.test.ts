@@ -35,6 +35,7 @@ describe("addReading", () => {
     ["20,5", "C", 20.5],
     ["0", "C", 0],
     ["", "C", null],
+    ["−", "C", null],
     ["14", "F", -10],
     ["122", "F", 50],
   ])("stores temperature %p °%s as tempC %p", async (tempC, unit, expected) => {
@@ -100,7 +101,7 @@ describe("the hints of addReading", () => {
       rawRh: "65",
     });
 
-    expect(hints.warning).toMatchObject({ type: "falling", dropPoints: 5 });
+    expect(hints.findings).toMatchObject([{ type: "falling", evidence: { points: 5 } }]);
   });
 
   it("are null for a back-dated reading that completes a falling trend", async () => {

@@ -34,13 +34,19 @@ describe("a seasoning in step 2", () => {
     });
   });
 
+  it("ignores an event that was meant for another step", async () => {
+    await app.dispatchThunk(updateSeasoning(HUMIDOR_ID, "completeStep", 1));
+
+    expect(app.getOverview().seasoning.currentStep).toBe(2);
+  });
+
   it("stalls on readings that are back-dated to before the step", async () => {
     await addReadingAt(-72, 62);
     await addReadingAt(-36, 62);
 
     const { hints } = await addReadingAt(0, 63);
 
-    expect(hints.warning).toEqual({ type: "stalled" });
+    expect(hints.findings).toMatchObject([{ type: "stalled" }]);
   });
 
   it("has a back-dated reading in its curve", async () => {

@@ -1,15 +1,36 @@
-import { humidorFormSchema } from "@/domain/forms/humidorForm";
+import { createHumidorFormSchema } from "@/domain/forms/humidorForm";
 
 import { createForm } from "./createForm";
 
 describe("the humidor form", () => {
-  const { parseFields, getErrors } = createForm(humidorFormSchema, {
+  const { parseFields, getErrors } = createForm(createHumidorFormSchema("F", ["Glass top"]), {
+    boxType: "wood",
+    humidifierType: "soaked",
+    hygrometerChange: null,
+    maxTempC: "75.2",
     name: "Study",
     targetMin: "65",
     targetMax: "70",
     hygrometerType: "analog",
     cardColor: "cedar",
     note: "",
+  });
+
+  it.each(["Glass top", " glass  TOP"])("rejects %j as another humidor's name", (name) => {
+    expect(getErrors({ name })).toEqual({ name: ["Another humidor has this name."] });
+  });
+
+  it.each([
+    ["59", 15],
+    ["95", 35],
+  ])("stores a temperature limit of %s °F as %i °C", (maxTempC, expected) => {
+    expect(parseFields({ maxTempC }).maxTempC).toBe(expected);
+  });
+
+  it.each(["", "58", "96"])("rejects the temperature limit %j", (maxTempC) => {
+    expect(getErrors({ maxTempC })).toEqual({
+      maxTempC: ["Enter 59 to 95 °F, with one decimal at most."],
+    });
   });
 
   it("trims the name", () => {

@@ -1,5 +1,5 @@
 import { calculateStatistics, getRangeDistance, getRangeStatus } from "@/domain/readings/history";
-import { buildDailyReadings } from "@/test/domain/readingSeries";
+import { buildDailyReadings } from "@/test/support/builders";
 
 const RANGE = { targetMin: 65, targetMax: 70 };
 
