@@ -1,6 +1,6 @@
 import type { HygrometerType } from "@/domain/calibration";
 import { type BoxType, type HumidifierType, HYGROMETER_TYPES } from "@/domain/records";
-import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
+import { SOAK_ALARM_MINUTES, SOAK_WARNING_MINUTES } from "@/domain/soak";
 
 export const BOX_LABELS: Record<BoxType, string> = {
   wood: "Wood",
@@ -52,7 +52,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
     whenDry: {
       summary: "The humidifier may be dry. Soak it.",
       steps: [
-        `Soak the humidifier in distilled water for ${SOAK_WARNING_SECONDS / 60} to ${SOAK_ALARM_SECONDS / 60} minutes.`,
+        `Soak the humidifier in distilled water for ${SOAK_WARNING_MINUTES} to ${SOAK_ALARM_MINUTES} minutes.`,
         "Let it drain, dry its outside and put it back.",
       ],
     },

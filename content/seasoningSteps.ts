@@ -1,7 +1,7 @@
 import type { HumidifierType, Humidor, SeasoningStep } from "@/domain/records";
 import { DISH_STEP_MIN_DAY, DISH_STEP_TARGET_RH } from "@/domain/seasoning/progress";
 import { STEPS } from "@/domain/seasoning/transitions";
-import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
+import { SOAK_ALARM_MINUTES, SOAK_WARNING_MINUTES } from "@/domain/soak";
 import { formatRange } from "@/utils/plainText";
 
 interface StepFigure {
@@ -19,7 +19,7 @@ interface StepText {
   metMessage?: string;
 }
 
-const SOAK_MINUTES = [SOAK_WARNING_SECONDS / 60, SOAK_ALARM_SECONDS / 60];
+const SOAK_MINUTES = [SOAK_WARNING_MINUTES, SOAK_ALARM_MINUTES];
 const QUICK_STEP = { target: { value: "In place" }, duration: { value: "5", unit: "min" } };
 
 const HUMIDIFIER_STEPS: Record<HumidifierType, StepText> = {

@@ -2,9 +2,8 @@ import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
 
 import { listPastReadings } from "@/domain/readings/history";
-import { listScheduledTasks } from "@/domain/reminders/tasks";
 
-import type { HumidorOverview, ReminderTask } from "./records";
+import type { HumidorOverview } from "./records";
 
 /** A humidor without readings comes first. */
 export function findLeastRecentlyRead(
@@ -29,17 +28,4 @@ export function findNextUnread(
     const latest = listPastReadings(overview.recentReadings, now).at(-1);
     return !latest || !isSameDay(parseISO(latest.takenAt), now);
   });
-}
-
-/** Returns the humidor with a running soak, or else the one whose refill reminder is due first. */
-export function findNextToSoak(
-  overviews: HumidorOverview[],
-  tasks: ReminderTask[],
-): HumidorOverview | undefined {
-  const nextRefill = listScheduledTasks(tasks).find((task) => task.kind === "humidifier");
-  return (
-    overviews.find(({ openSoak }) => openSoak) ??
-    overviews.find(({ humidor }) => humidor.id === nextRefill?.humidorId) ??
-    overviews[0]
-  );
 }

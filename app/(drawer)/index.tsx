@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import { HomeTasks } from "@/components/home/HomeTasks";
 import { HumidorSections } from "@/components/home/HumidorSections";
 import { QuickActions } from "@/components/home/QuickActions";
 import { ExportOffer } from "@/components/settings/ExportOffer";
 import { RestoreFlow } from "@/components/settings/RestoreFlow";
 import { MainHeader } from "@/components/shell/MainHeader";
+import { HomeTasks } from "@/components/tasks/HomeTasks";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";

@@ -50,7 +50,8 @@ export function EarlierCalibrations({ humidor }: { humidor: Humidor }) {
             badge={isLarge ? { tone: "warning", icon: "alert-circle", label: "Large" } : undefined}
             deletion={{
               subject: "test",
-              consequence: "It leaves this list. Your offset and your readings stay as they are.",
+              consequence:
+                "It leaves this list and the care history. Your offset and your readings stay as they are.",
               onConfirm: () => dispatch(deleteHistoryRecord("calibrations", calibration)),
             }}
           />

@@ -1,5 +1,6 @@
 import { HumidorCard } from "@/components/humidors/HumidorCard";
 import { HumidorRow } from "@/components/humidors/HumidorRow";
+import { UpcomingTasks } from "@/components/tasks/UpcomingTasks";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import {
@@ -25,6 +26,7 @@ function SingleHumidor({ assessment }: { assessment: Assessment }) {
     <>
       <SectionHeading title="Your humidor" />
       <HumidorCard assessment={assessment} isExpanded />
+      <UpcomingTasks humidorId={assessment.context.humidor.id} />
     </>
   );
 }

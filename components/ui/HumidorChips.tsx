@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { memo } from "react";
 import { shallowEqual } from "react-redux";
 
+import type { Humidor } from "@/domain/records";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHumidors } from "@/store/humidors/selectors";
 
@@ -9,6 +9,7 @@ import { ChoiceChips } from "./ChoiceChips";
 
 interface HumidorChipsProps {
   humidorId: string;
+  filter?: (humidor: Humidor) => boolean;
   /** By default, a choice replaces the route's `humidorId` parameter. */
   onChange?: (humidorId: string) => void;
 }
@@ -18,12 +19,13 @@ function setRouteHumidor(humidorId: string): void {
 }
 
 /** Renders nothing when there is only one humidor to choose. */
-export const HumidorChips = memo(function HumidorChips({
+export function HumidorChips({
   humidorId,
+  filter = () => true,
   onChange = setRouteHumidor,
 }: HumidorChipsProps) {
-  const humidors = useAppSelector(selectHumidors, shallowEqual);
+  const humidors = useAppSelector(selectHumidors, shallowEqual).filter(filter);
   if (humidors.length < 2) return null;
   const options = humidors.map(({ id, name }) => ({ value: id, label: name }));
   return <ChoiceChips label="Humidor" options={options} value={humidorId} onChange={onChange} />;
-});
+}

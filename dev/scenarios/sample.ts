@@ -149,7 +149,8 @@ function generateTravelCase(generators: Generators, now: Date): HumidorHistory {
       name: "Travel case",
       cardColor: "slate",
       hygrometerType: "digital",
-      note: "Holds one two-way pack.",
+      boxType: "airtight",
+      humidifierType: "packs",
       saltTestStartedAt: sub(now, { hours: 5, minutes: 20 }).toISOString(),
     },
     createdAt: generators.getPastTime(114, 20, 15),
@@ -177,5 +178,7 @@ export function createSampleData(now: Date): AppData {
     generateCabinet(generators),
     generateTravelCase(generators, now),
   ];
-  return deriveAppData(histories, now);
+  const data = deriveAppData(histories, now);
+  const lastExportedAt = generators.getPastTime(20, 20, 30).toISOString();
+  return { ...data, settings: { ...data.settings, lastExportedAt } };
 }

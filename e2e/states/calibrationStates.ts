@@ -15,7 +15,7 @@ export const CALIBRATION_STATES: ScreenState[] = [
   {
     name: "calibration-rejected",
     runSteps: (app) => app.submitForm({ "Hygrometer shows": "64" }),
-    expectedText: "Stay within",
+    expectedText: "Too far off to save",
   },
   {
     name: "calibration-test-running",
@@ -38,5 +38,14 @@ export const CALIBRATION_STATES: ScreenState[] = [
     name: "calibration-reset",
     runSteps: (app) => app.pressButton("No test / reset"),
     expectedText: "Reset the offset",
+  },
+  {
+    ...SAMPLE_CALIBRATION,
+    name: "calibration-hygrometer-source",
+    runSteps: async (app) => {
+      await app.pressButton("I changed the hygrometer");
+      await app.pressButton(/^One from another/);
+    },
+    expectedText: "From which humidor?",
   },
 ].map((state) => ({ url: `${DETAIL_URL}/calibration`, data: NEW_HUMIDOR_SEED, ...state }));

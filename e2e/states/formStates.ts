@@ -1,4 +1,5 @@
 import {
+  COLLECTION_SEED,
   buildHumidorSeed,
   buildSeasoningSeed,
   FAHRENHEIT_SEED,
@@ -7,7 +8,7 @@ import {
   NEW_HUMIDOR_SEED,
   SAMPLE_SEED,
   TEN_HUMIDORS_SEED,
-} from "../support/seeds";
+} from "@/e2e/support/seeds";
 
 import type { ScreenState } from "./screenState";
 
@@ -32,7 +33,15 @@ const HUMIDOR_FORM_STATES: ScreenState[] = [
     name: "humidor-edit",
     url: "/humidors/study/edit",
     data: SAMPLE_SEED,
+    runSteps: (app) => app.pressButton("More options"),
     expectedText: "Delete humidor",
+  },
+  {
+    name: "humidor-hygrometer-change",
+    url: "/humidors/study/edit",
+    data: SAMPLE_SEED,
+    runSteps: (app) => app.selectOption("Digital"),
+    expectedText: "It is the same one",
   },
   {
     name: "humidor-delete",
@@ -122,6 +131,23 @@ const READING_FORM_STATES: ScreenState[] = [
     data: buildHumidorSeed([70, 68]),
     runSteps: (app) => app.submitForm({ Humidity: "66", Temperature: "22" }),
     expectedText: "4 °C warmer",
+  },
+  {
+    name: "reading-sequence",
+    url: "/readings/all",
+    data: COLLECTION_SEED,
+    runSteps: async (app) => {
+      await app.pressButton("Skip");
+      await app.fillFields({ Humidity: "64" });
+    },
+    expectedText: "2 of 6",
+  },
+  {
+    name: "reading-far-value",
+    url: "/readings/new",
+    data: buildHumidorSeed([68]),
+    runSteps: (app) => app.fillFields({ Humidity: "86" }),
+    expectedText: "Far from",
   },
   {
     name: "reading-stall-hint",

@@ -1,6 +1,22 @@
-import { buildSeasoningSeed, DETAIL_URL, NEW_HUMIDOR_SEED, SAMPLE_SEED } from "@/e2e/support/seeds";
+import {
+  buildHumidorSeed,
+  buildSeasoningSeed,
+  DETAIL_URL,
+  NEW_HUMIDOR_SEED,
+  SAMPLE_SEED,
+} from "@/e2e/support/seeds";
+import { buildSeasoning } from "@/test/support/builders";
+import { getTimestamp } from "@/test/support/fakeClock";
 
 import type { ScreenState } from "./screenState";
+
+function buildPackSeed(elapsedDays: number) {
+  const stepStartedAt = getTimestamp({ days: -elapsedDays });
+  return {
+    ...buildHumidorSeed([], { humidifierType: "packs" }),
+    seasonings: [buildSeasoning({ state: "active", method: "packs", stepStartedAt })],
+  };
+}
 
 export const SEASONING_STATES: ScreenState[] = [
   { name: "seasoning-not-started", data: NEW_HUMIDOR_SEED, expectedText: "What you need" },
@@ -31,7 +47,7 @@ export const SEASONING_STATES: ScreenState[] = [
   {
     name: "seasoning-step-4-above-range",
     data: buildSeasoningSeed(4, [73, 74, 74]),
-    expectedText: "Take the dish out early",
+    expectedText: "Take the dish out",
   },
   { name: "seasoning-step-5", data: buildSeasoningSeed(5, [69]), expectedText: "Step 5 of 5" },
   {
@@ -43,7 +59,7 @@ export const SEASONING_STATES: ScreenState[] = [
   {
     name: "seasoning-paused",
     data: buildSeasoningSeed(2, [56, 60], { state: "paused" }),
-    expectedText: "Seasoning is paused",
+    expectedText: "Seasoning paused",
   },
   {
     name: "seasoning-done",
@@ -52,9 +68,15 @@ export const SEASONING_STATES: ScreenState[] = [
     expectedText: "at the end",
   },
   {
-    name: "seasoning-restart",
-    data: buildSeasoningSeed(5, [], { state: "done" }),
-    runSteps: (app) => app.pressButton("Season again"),
-    expectedText: "Start over",
+    name: "seasoning-packs-intro",
+    data: buildHumidorSeed([], { humidifierType: "packs" }),
+    expectedText: "How it goes",
+  },
+  { name: "seasoning-packs-day-6", data: buildPackSeed(5), expectedText: "Keep the lid closed" },
+  { name: "seasoning-packs-complete", data: buildPackSeed(14), expectedText: "Ended on" },
+  {
+    name: "seasoning-airtight",
+    data: buildHumidorSeed([], { boxType: "airtight" }),
+    expectedText: "No seasoning needed",
   },
 ].map((state) => ({ url: `${DETAIL_URL}/seasoning`, ...state }));

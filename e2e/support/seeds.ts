@@ -1,4 +1,5 @@
 import { createBulkData } from "@/dev/scenarios/bulk";
+import { createCollectionData } from "@/dev/scenarios/collection";
 import { createSampleData } from "@/dev/scenarios/sample";
 import {
   buildHumidor,
@@ -56,6 +57,8 @@ export function buildRunningSoakSeed(elapsedSeconds: number) {
 export const NEW_HUMIDOR_SEED = { humidors: [buildHumidor()] };
 
 export const SAMPLE_SEED = createSampleData(DEFAULT_NOW);
+
+export const COLLECTION_SEED = createCollectionData(DEFAULT_NOW);
 
 export const TEN_HUMIDORS_SEED = createBulkData({
   humidorCount: 10,

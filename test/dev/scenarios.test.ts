@@ -1,4 +1,5 @@
 import { createBulkData } from "@/dev/scenarios/bulk";
+import { createCollectionData } from "@/dev/scenarios/collection";
 import { createSampleData } from "@/dev/scenarios/sample";
 import { parseExport, serializeExport } from "@/domain/exports/exportFile";
 
@@ -7,6 +8,7 @@ const MIDNIGHT = new Date("2027-01-08T00:00");
 
 describe.each([
   ["sample", createSampleData],
+  ["collection", createCollectionData],
   ["bulk 1 × 30", (now) => createBulkData({ humidorCount: 1, readingsPerHumidor: 30, now })],
   ["bulk 4 × 1,250", (now) => createBulkData({ humidorCount: 4, readingsPerHumidor: 1250, now })],
 ])("the %s scenario", (_name, createData) => {

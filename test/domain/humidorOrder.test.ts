@@ -1,11 +1,5 @@
-import { findLeastRecentlyRead, findNextToSoak, findNextUnread } from "@/domain/humidorOrder";
-import {
-  buildHumidor,
-  buildOverview,
-  buildReading,
-  buildSoakSession,
-  buildTask,
-} from "@/test/support/builders";
+import { findLeastRecentlyRead, findNextUnread } from "@/domain/humidorOrder";
+import { buildHumidor, buildOverview, buildReading } from "@/test/support/builders";
 
 import { getLocalTimestamp } from "./localTime";
 
@@ -43,29 +37,5 @@ describe("findLeastRecentlyRead", () => {
     ["the older humidor on a tie", { cabinet: null, study: null }],
   ])("returns %s", (_description, readingTimesById) => {
     expect(findLeastRecentlyRead(buildOverviews(readingTimesById), NOW).humidor.id).toBe("cabinet");
-  });
-});
-
-describe("findNextToSoak", () => {
-  const [study, cabinet] = buildOverviews({ study: null, cabinet: null });
-  const tasks = [
-    buildTask({ humidorId: "study", kind: "humidifier", nextDueDate: "2027-03-20" }),
-    buildTask({ humidorId: "cabinet", kind: "humidifier", nextDueDate: "2027-03-12" }),
-  ];
-
-  it("returns the humidor whose refill is due first", () => {
-    expect(findNextToSoak([study, cabinet], tasks)).toBe(cabinet);
-  });
-
-  it("ignores the date of a disabled refill reminder", () => {
-    const disabledTask = { ...tasks[1], enabled: false };
-
-    expect(findNextToSoak([cabinet, study], [tasks[0], disabledTask])).toBe(study);
-  });
-
-  it("prefers a humidor with a running soak", () => {
-    const soakingStudy = { ...study, openSoak: buildSoakSession({ stoppedAt: null }) };
-
-    expect(findNextToSoak([cabinet, soakingStudy], tasks)).toBe(soakingStudy);
   });
 });

@@ -20,7 +20,7 @@ it("preselects the humidor that was read longest ago", async () => {
 });
 
 it("clears the typed humidity when another humidor is chosen", async () => {
-  const app = await renderApp({ route: "/readings/new", humidors });
+  await renderApp({ route: "/readings/new", humidors });
 
   await fillField("Humidity", "66");
   await pressButton("Cellar");

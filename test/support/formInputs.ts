@@ -30,6 +30,7 @@ export function buildTaskInput(overrides: Partial<TaskInput> = {}): TaskInput {
     title: "Air the box",
     intervalDays: 30,
     timeOfDay: "09:00",
+    enabled: true,
     ...overrides,
   };
 }

@@ -15,7 +15,7 @@ describe("the calibration form", () => {
 
   it.each(["64", "86"])("rejects %s, which is 11 points from the reference", (displayedRh) => {
     expect(getErrors({ displayedRh })).toEqual({
-      displayedRh: ["Stay within 10 points of the reference."],
+      displayedRh: ["Too far off to save. Adjust or replace the hygrometer."],
     });
   });
 

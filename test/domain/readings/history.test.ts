@@ -1,5 +1,5 @@
 import { calculateStatistics, getRangeDistance, getRangeStatus } from "@/domain/readings/history";
-import { buildDailyReadings } from "@/test/support/builders";
+import { buildReadingSeries } from "@/test/support/situations";
 
 const RANGE = { targetMin: 65, targetMax: 70 };
 
@@ -22,7 +22,7 @@ it.each([
 
 describe("calculateStatistics", () => {
   it("summarizes the corrected values", () => {
-    const readings = buildDailyReadings([{ rawRh: 60, offsetApplied: 5 }, 70, 74]);
+    const readings = buildReadingSeries([{ rawRh: 60, offsetApplied: 5 }, 70, 74]);
 
     expect(calculateStatistics(readings, RANGE)).toEqual({
       readingCount: 3,

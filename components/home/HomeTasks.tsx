@@ -1,3 +1,0 @@
-import { HomeTasks } from "@/components/tasks/HomeTasks";
-
-export { HomeTasks } from "@/components/tasks/HomeTasks";
