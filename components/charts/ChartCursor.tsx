@@ -4,25 +4,18 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Line } from "react-native-svg";
 
 import { AppText } from "@/components/ui/AppText";
-import { useFormatters } from "@/context/FormattersContext";
+import type { SeriesPoint } from "@/domain/readings/chartSeries";
 import { useColors } from "@/hooks/useColors";
 import { spacing } from "@/styles/metrics";
-import { joinDetails } from "@/utils/plainText";
+import type { Scale } from "@/utils/linearScale";
 
-import type { ChartPoint, PlotArea } from "./chartScales";
+import type { Point } from "./chartPaths";
+import type { PlotArea } from "./chartScales";
 
 const DRAG_THRESHOLD = 8;
 
-function findNearestPoint(points: ChartPoint[], x: number): ChartPoint {
-  return points.reduce((nearest, point) =>
-    Math.abs(point.x - x) <= Math.abs(nearest.x - x) ? point : nearest,
-  );
-}
-
-function Selection({ point, area }: { point: ChartPoint; area: PlotArea }) {
+function Selection({ x, y, label, area }: Point & { label: string; area: PlotArea }) {
   const colors = useColors();
-  const { formatDay, formatTemperature, formatTime } = useFormatters();
-  const { x, y, reading } = point;
   return (
     <>
       <Svg width="100%" height="100%">
@@ -40,12 +33,13 @@ function Selection({ point, area }: { point: ChartPoint; area: PlotArea }) {
       <View style={styles.labelRow}>
         <View style={{ flex: x - area.left }} />
         <View style={[styles.label, { backgroundColor: colors.text }]}>
-          <AppText variant="captionStrong" color="surface" maxFontSizeMultiplier={1.3}>
-            {joinDetails(
-              `${reading.correctedRh}%`,
-              formatTemperature(reading.tempC),
-              `${formatDay(reading.takenAt)}, ${formatTime(reading.takenAt)}`,
-            )}
+          <AppText
+            variant="captionStrong"
+            color="surface"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={5}
+          >
+            {label}
           </AppText>
         </View>
         <View style={{ flex: area.right - x }} />
@@ -54,35 +48,66 @@ function Selection({ point, area }: { point: ChartPoint; area: PlotArea }) {
   );
 }
 
-/** Covers the chart and holds the selection, so that a drag renders nothing else. */
-export function ChartCursor({ points, area }: { points: ChartPoint[]; area: PlotArea }) {
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedPoint = points.find((point) => point.reading.id === selectedId);
-  const findReadingId = (x: number) => findNearestPoint(points, x).reading.id;
+interface ChartCursorProps {
+  series: SeriesPoint[];
+  scaleX: Scale;
+  scaleY: Scale;
+  area: PlotArea;
+  describePoint: (point: SeriesPoint) => string;
+}
 
-  // A vertical movement fails the drag, which leaves it to the surrounding scroll view.
+/** Overlays the chart and owns the selection state, so that a drag renders nothing else. */
+export function ChartCursor({ series, scaleX, scaleY, area, describePoint }: ChartCursorProps) {
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedPoint = series.find((point) => point.firstReading.id === selectedId);
+
+  function findNearestId(x: number): string {
+    const getDistance = (point: SeriesPoint) => Math.abs(scaleX(point.timeMs) - x);
+    const nearestPoint = series.reduce((nearest, point) =>
+      getDistance(point) <= getDistance(nearest) ? point : nearest,
+    );
+    return nearestPoint.firstReading.id;
+  }
+
+  // A vertical movement fails the pan gesture, so the parent scroll view receives it.
   const drag = Gesture.Pan()
     .withTestId("chart-drag")
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => setSelectedId(findReadingId(x)));
+    .onUpdate(({ x }) => setSelectedId(findNearestId(x)));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onEnd(({ x }) => setSelectedId(findReadingId(x) === selectedId ? null : findReadingId(x)));
+    .onEnd(({ x }) => setSelectedId(findNearestId(x) === selectedId ? null : findNearestId(x)));
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {selectedPoint && <Selection point={selectedPoint} area={area} />}
+        {selectedPoint && (
+          <Selection
+            x={scaleX(selectedPoint.timeMs)}
+            y={scaleY(selectedPoint.mean)}
+            label={describePoint(selectedPoint)}
+            area={area}
+          />
+        )}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  labelRow: { position: "absolute", top: -spacing.xs, left: 0, right: 0, flexDirection: "row" },
+  /** Anchored at its bottom edge, so that further lines extend upwards and cover no data. */
+  labelRow: {
+    position: "absolute",
+    bottom: "100%",
+    left: 0,
+    right: 0,
+    marginBottom: -spacing.xl,
+    flexDirection: "row",
+    pointerEvents: "none",
+  },
   label: {
     flexShrink: 1,
     paddingVertical: 3,

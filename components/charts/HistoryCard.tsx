@@ -1,55 +1,45 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Figure, FigureRow } from "@/components/ui/Figure";
-import { Icon } from "@/components/ui/Icon";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Toggle } from "@/components/ui/Toggle";
-import { TASK_ICONS } from "@/content/taskIcons";
 import { useFormatters } from "@/context/FormattersContext";
 import {
-  calculateStatistics,
-  getWindowStart,
-  LONGEST_WINDOW_DAYS,
-  type ReadingStatistics,
-} from "@/domain/readings/history";
+  chooseInitialPeriod,
+  filterReadingsSince,
+  PERIOD_DAYS,
+} from "@/domain/readings/chartPeriods";
+import { getWindowStart } from "@/domain/readings/history";
+import { calculateStatistics, type ReadingStatistics } from "@/domain/readings/statistics";
 import type { Humidor } from "@/domain/records";
 import type { YearHistory } from "@/store/history/yearHistory";
-import { layout } from "@/styles/layout";
-import { spacing } from "@/styles/metrics";
 
+import { formatExtremes } from "./chartTexts";
 import { HumidityChart } from "./HumidityChart";
 
-const SHORTEST_WINDOW_DAYS = 7;
-const DEFAULT_WINDOW_DAYS = 30;
-const WINDOW_OPTIONS = [
-  { value: SHORTEST_WINDOW_DAYS, label: "7 d" },
-  { value: DEFAULT_WINDOW_DAYS, label: "30 d" },
-  { value: 90, label: "90 d" },
-  { value: LONGEST_WINDOW_DAYS, label: "1 y" },
+const PERIOD_OPTIONS = [
+  { value: PERIOD_DAYS.week, label: `${PERIOD_DAYS.week} d` },
+  { value: PERIOD_DAYS.month, label: `${PERIOD_DAYS.month} d` },
+  { value: PERIOD_DAYS.quarter, label: `${PERIOD_DAYS.quarter} d` },
+  { value: PERIOD_DAYS.year, label: "1 y" },
 ];
 
-/** A history of a few days would be squeezed against the right edge of a longer window. */
-function chooseInitialWindow({ readings: [oldest] }: YearHistory, now: Date): number {
-  const fitsShortest = oldest && oldest.takenAt >= getWindowStart(now, SHORTEST_WINDOW_DAYS);
-  return fitsShortest ? SHORTEST_WINDOW_DAYS : DEFAULT_WINDOW_DAYS;
-}
-
-function formatExtremes({ lowestRh, highestRh }: ReadingStatistics): string {
-  return lowestRh === highestRh ? String(lowestRh) : `${lowestRh}–${highestRh}`;
-}
-
 function StatisticsRow({ statistics }: { statistics: ReadingStatistics | null }) {
+  const { formatInteger } = useFormatters();
   const readingCount = statistics?.readingCount ?? 0;
   const unit = statistics ? "%" : undefined;
   return (
     <FigureRow>
       <Figure value={statistics?.inRangePercent ?? "—"} unit={unit} caption="in range" />
-      <Figure value={readingCount} caption={readingCount === 1 ? "reading" : "readings"} />
+      <Figure
+        value={formatInteger(readingCount)}
+        caption={readingCount === 1 ? "reading" : "readings"}
+      />
       <Figure value={statistics?.averageRh ?? "—"} unit={unit} caption="average" />
-      <Figure value={statistics ? formatExtremes(statistics) : "—"} caption="low–high" />
+      <Figure
+        value={statistics ? formatExtremes(statistics.lowestRh, statistics.highestRh) : "—"}
+        caption="low–high"
+      />
     </FigureRow>
   );
 }
@@ -61,49 +51,32 @@ interface HistoryCardProps {
 }
 
 export function HistoryCard({ humidor, history, now }: HistoryCardProps) {
-  const { temperatureUnit } = useFormatters();
-  const [windowDays, setWindowDays] = useState(() => chooseInitialWindow(history, now));
-  const [isTemperatureOn, setIsTemperatureOn] = useState(false);
-
-  const start = getWindowStart(now, windowDays);
-  const readings = history.readings.filter((reading) => reading.takenAt >= start);
-  const hasTemperatureLine = readings.filter((reading) => reading.tempC !== null).length >= 2;
-  const markers = history.completions
-    .filter((completion) => completion.completedAt >= start)
-    .map(({ id, kind, completedAt }) => ({ id, timestamp: completedAt, icon: TASK_ICONS[kind] }));
+  const [selectedDayCount, setSelectedDayCount] = useState<number>();
+  const dayCount = selectedDayCount ?? chooseInitialPeriod(history.readings, now);
+  const start = getWindowStart(now, dayCount);
+  const readings = filterReadingsSince(history.readings, start);
 
   return (
     <Card>
       <SegmentedControl
         label="Period"
-        options={WINDOW_OPTIONS}
-        value={windowDays}
-        onChange={setWindowDays}
+        options={PERIOD_OPTIONS}
+        value={dayCount}
+        onChange={setSelectedDayCount}
       />
       <HumidityChart
+        // A change of period resets the cursor.
+        key={dayCount}
         readings={readings}
         range={humidor}
         height={176}
         start={start}
         end={now.toISOString()}
-        markers={markers}
-        showsTemperature={hasTemperatureLine && isTemperatureOn}
+        completions={history.completions.filter((completion) => completion.completedAt >= start)}
+        maxTempC={humidor.maxTempC}
         emptyMessage="No readings in this period"
       />
       <StatisticsRow statistics={calculateStatistics(readings, humidor)} />
-      {hasTemperatureLine && (
-        <View style={[layout.row, styles.temperatureRow]}>
-          <Icon name="thermometer-outline" color="accent" />
-          <AppText aria-hidden variant="small" color="textMuted" style={layout.fill}>
-            Show temperature (°{temperatureUnit})
-          </AppText>
-          <Toggle label="Show temperature" isOn={isTemperatureOn} onChange={setIsTemperatureOn} />
-        </View>
-      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  temperatureRow: { gap: spacing.sm, marginTop: -spacing.xs, marginBottom: -spacing.sm },
-});

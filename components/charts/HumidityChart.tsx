@@ -1,117 +1,73 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
+import Svg from "react-native-svg";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Inset } from "@/components/ui/Inset";
-import { SvgLabel } from "@/components/ui/SvgLabel";
 import { useFormatters } from "@/context/FormattersContext";
-import { getElapsedHours } from "@/domain/dates";
-import { isInRange } from "@/domain/readings/history";
-import type { Reading, TargetRange } from "@/domain/records";
+import { MIN_CHART_POINT_COUNT } from "@/domain/readings/chartPeriods";
+import {
+  buildSeries,
+  groupReadings,
+  isWeeklySpan,
+  type SeriesPoint,
+} from "@/domain/readings/chartSeries";
+import type { Reading, TargetRange, TaskCompletion } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
-import { formatCount, formatRange } from "@/utils/plainText";
+import { formatRange } from "@/utils/plainText";
 
 import { ChartCursor } from "./ChartCursor";
-import { type ChartMarker, ChartMarkers } from "./ChartMarkers";
-import {
-  buildLinePath,
-  type ChartPoint,
-  createTimeScale,
-  createValueAxis,
-  getHumidityDomain,
-  type PlotArea,
-  toChartPoints,
-} from "./chartScales";
-import { TemperatureLine } from "./TemperatureLine";
+import { ChartMarkers } from "./ChartMarkers";
+import { createHumidityAxis, createTimeScale, getHumidityDomain } from "./chartScales";
+import { describeReadingPoint, describeTemperatures, describeWeekPoint } from "./chartTexts";
+import { HumidityGrid } from "./HumidityGrid";
+import { ReadingDots, ReadingLine, WeeklyLine } from "./SeriesLines";
+import { TemperaturePlot } from "./TemperaturePlot";
+import { DayAxis, MonthAxis } from "./TimeAxes";
 
-const AXIS_WIDTH = 28;
-const AXIS_HEIGHT = 24;
+const VALUE_AXIS_WIDTH = 30;
+const TIME_AXIS_HEIGHT = 24;
 const EDGE_INSET = 8;
-const MARGIN_POINTS = 4;
-const MAX_DOT_COUNT = 45;
-/** Below this span the time axis shows times of day. */
-const MIN_DATE_AXIS_HOURS = 24;
+/** Extends the humidity axis. A chart of single readings needs more space, for its markers. */
+const MARGIN_POINTS = { weekly: 1, ungrouped: 2 };
+/** The distance between the two plots, which contains the caption of the lower one. */
+const PLOT_GAP = 44;
+const TEMPERATURE_PLOT_HEIGHT = 48;
 
 interface HumidityChartProps {
+  /** Oldest first. */
   readings: Reading[];
   range: TargetRange;
+  /** The height of the humidity plot with its axes. */
   height: number;
   /** ISO timestamps. By default the time axis runs from the first reading to the last. */
   start?: string;
   end?: string;
-  markers?: ChartMarker[];
-  showsTemperature?: boolean;
+  /** Drawn as markers, or listed by the cursor of a weekly chart. */
+  completions?: TaskCompletion[];
+  /** Adds a temperature plot with this limit, if `readings` has temperatures. */
+  maxTempC?: number;
   /** Shown when there is no reading at all. */
   emptyMessage: string;
 }
 
-function TimeAxis({ start, end, area }: { start: string; end: string; area: PlotArea }) {
-  const { formatDay, formatDate, formatTime } = useFormatters();
-  const spanHours = getElapsedHours(start, end);
-  const formatTick = spanHours < MIN_DATE_AXIS_HOURS ? formatTime : formatDay;
-  const middleLabel = formatTick(new Date((Date.parse(start) + Date.parse(end)) / 2));
-  const endLabel = formatTick(end);
-  // A year-long axis starts and ends on the same day of the year.
-  const needsYear = formatTick === formatDay && formatDay(start) === endLabel;
-  const startLabel = needsYear ? formatDate(start, new Date(end)) : formatTick(start);
-  const y = area.bottom + 16;
-  return (
-    <>
-      <SvgLabel x={area.left} y={y} textAnchor="start">
-        {startLabel}
-      </SvgLabel>
-      {!needsYear && middleLabel !== startLabel && middleLabel !== endLabel && (
-        <SvgLabel x={(area.left + area.right) / 2} y={y}>
-          {middleLabel}
-        </SvgLabel>
-      )}
-      <SvgLabel x={area.right} y={y} textAnchor="end">
-        {endLabel}
-      </SvgLabel>
-    </>
-  );
-}
-
-function HumidityLine({ points, range }: { points: ChartPoint[]; range: TargetRange }) {
-  const colors = useColors();
-  const showsDots = points.length <= MAX_DOT_COUNT;
-  const inRangeDot = { r: 3, fill: colors.primary };
-  const outOfRangeDot = { r: 3.2, fill: colors.surface, stroke: colors.warning, strokeWidth: 1.8 };
-  return (
-    <>
-      <Path
-        d={buildLinePath(points)}
-        fill="none"
-        stroke={colors.primary}
-        strokeWidth={showsDots ? 2.4 : 1.5}
-        strokeLinejoin="round"
-      />
-      {showsDots &&
-        points.map(({ x, y, reading }) => (
-          <Circle
-            key={reading.id}
-            cx={x}
-            cy={y}
-            {...(isInRange(reading, range) ? inRangeDot : outOfRangeDot)}
-          />
-        ))}
-    </>
-  );
-}
-
+/** Plots each reading, or weekly means when the time axis is long. */
 export function HumidityChart(props: HumidityChartProps) {
-  const { readings, range, height, markers = [], showsTemperature } = props;
+  const { readings, range, height, completions = [], maxTempC } = props;
   const colors = useColors();
-  const { formatDay } = useFormatters();
+  const formatters = useFormatters();
+  const now = useCurrentTime();
+  const isNarrow = useIsNarrow();
   // Until it is measured, the width is that of a card's content.
   const [width, setWidth] = useState(useWindowDimensions().width - 4 * spacing.lg);
 
   const first = readings[0];
   const latest = readings.at(-1);
-  if (!first || !latest || first === latest) {
+  if (!first || !latest || readings.length < MIN_CHART_POINT_COUNT) {
     return (
       <Inset style={styles.empty}>
         <Icon name="analytics-outline" size={28} color="textMuted" />
@@ -122,61 +78,81 @@ export function HumidityChart(props: HumidityChartProps) {
     );
   }
 
-  const { start = first.takenAt, end = latest.takenAt } = props;
-  const right = width - EDGE_INSET - (showsTemperature ? AXIS_WIDTH : 0);
-  const area = { left: AXIS_WIDTH, right, top: EDGE_INSET, bottom: height - AXIS_HEIGHT };
+  const start = props.start ?? first.takenAt;
+  const end = props.end ?? latest.takenAt;
+  const isWeekly = isWeeklySpan(start, end);
+  const groups = groupReadings(readings, isWeekly);
+  const series = buildSeries(groups, "correctedRh");
+  const temperatures = buildSeries(groups, "tempC");
+  const hasTemperaturePlot = maxTempC !== undefined && temperatures.length >= MIN_CHART_POINT_COUNT;
+
+  const area = {
+    left: VALUE_AXIS_WIDTH,
+    right: width - EDGE_INSET,
+    top: EDGE_INSET,
+    bottom: height - TIME_AXIS_HEIGHT,
+  };
+  const extraHeight = hasTemperaturePlot ? PLOT_GAP + TEMPERATURE_PLOT_HEIGHT : 0;
+  const totalArea = { ...area, bottom: area.bottom + extraHeight };
   const scaleX = createTimeScale(start, end, area);
-  const { scaleY, tickValues } = createValueAxis(
-    getHumidityDomain(readings, range, MARGIN_POINTS),
-    area,
+  const domain = getHumidityDomain(
+    readings,
+    range,
+    MARGIN_POINTS[isWeekly ? "weekly" : "ungrouped"],
   );
-  const points = toChartPoints(readings, scaleX, scaleY);
+  const { scaleY, tickValues } = createHumidityAxis(domain, area);
+  const scales = { scaleX, scaleY };
+  const Line = isWeekly ? WeeklyLine : ReadingLine;
+  const TimeAxis = isWeekly ? MonthAxis : DayAxis;
+
   const summary =
-    `Chart of ${formatCount(readings.length, "reading")}, ` +
-    `from ${first.correctedRh}% on ${formatDay(first.takenAt)} ` +
-    `to ${latest.correctedRh}% on ${formatDay(latest.takenAt)}. Target ${formatRange(range)}%.`;
+    `Chart of ${formatters.formatLargeCount(readings.length, "reading")}, ` +
+    `from ${first.correctedRh}% on ${formatters.formatDate(first.takenAt, now)} ` +
+    `to ${latest.correctedRh}% on ${formatters.formatDate(latest.takenAt, now)}. ` +
+    `Target ${formatRange(range)}%.` +
+    (hasTemperaturePlot ? ` ${describeTemperatures(temperatures, maxTempC, formatters)}` : "");
+  const describePoint = (point: SeriesPoint) =>
+    isWeekly
+      ? describeWeekPoint(point, completions, formatters, now)
+      : describeReadingPoint(point.firstReading, formatters, now);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      // A screen that is covered by another reports a width of 0.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
-      <Svg width="100%" height={height}>
-        <Rect
-          x={area.left}
-          y={scaleY(range.targetMax)}
-          width={area.right - area.left}
-          height={scaleY(range.targetMin) - scaleY(range.targetMax)}
-          fill={colors.success}
-          opacity={0.16}
-        />
-        {tickValues.map((tick) => (
-          <G key={tick}>
-            <Line
-              x1={area.left}
-              x2={area.right}
-              y1={scaleY(tick)}
-              y2={scaleY(tick)}
-              stroke={colors.divider}
+    <View style={styles.container}>
+      {isWeekly && (
+        <AppText variant="caption" color="textMuted">
+          Weekly average, {!isNarrow && "with each week’s "}low and high
+        </AppText>
+      )}
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        // A screen below the top of the stack reports a width of 0.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        <Svg width="100%" height={height + extraHeight}>
+          <HumidityGrid range={range} tickValues={tickValues} scaleY={scaleY} area={area} />
+          <Line series={series} scales={scales} color={colors.primary} />
+          {!isWeekly && <ReadingDots series={series} scales={scales} range={range} />}
+          {hasTemperaturePlot && (
+            <TemperaturePlot
+              series={temperatures}
+              isWeekly={isWeekly}
+              maxTempC={maxTempC}
+              scaleX={scaleX}
+              area={{ ...totalArea, top: area.bottom + PLOT_GAP }}
             />
-            <SvgLabel x={0} y={scaleY(tick)} textAnchor="start">
-              {String(tick)}
-            </SvgLabel>
-          </G>
-        ))}
-        <TimeAxis start={start} end={end} area={area} />
-        {showsTemperature && <TemperatureLine points={points} area={area} />}
-        <HumidityLine points={points} range={range} />
-      </Svg>
-      <ChartMarkers markers={markers} scaleX={scaleX} area={area} />
-      <ChartCursor points={points} area={area} />
+          )}
+          <TimeAxis start={start} end={end} area={totalArea} />
+        </Svg>
+        {!isWeekly && <ChartMarkers completions={completions} scaleX={scaleX} area={area} />}
+        <ChartCursor series={series} {...scales} area={totalArea} describePoint={describePoint} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
   empty: { alignItems: "center", paddingVertical: spacing.xl },
 });

@@ -3,13 +3,8 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import type { Reading, TargetRange } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
 
-import {
-  buildLinePath,
-  createTimeScale,
-  createValueScale,
-  getHumidityDomain,
-  toChartPoints,
-} from "./chartScales";
+import { buildLinePath } from "./chartPaths";
+import { createTimeScale, createValueScale, getHumidityDomain } from "./chartScales";
 
 const HEIGHT = 44;
 const INSET = 5;
@@ -31,6 +26,10 @@ export function Sparkline({ readings, range, width }: SparklineProps) {
   const area = { left: INSET, right: width - INSET, top: INSET, bottom: HEIGHT - INSET };
   const scaleX = createTimeScale(first.takenAt, latest.takenAt, area);
   const scaleY = createValueScale(getHumidityDomain(shownReadings, range, 1), area);
+  const points = shownReadings.map((reading) => ({
+    x: scaleX(Date.parse(reading.takenAt)),
+    y: scaleY(reading.correctedRh),
+  }));
   return (
     <Svg width={width} height={HEIGHT}>
       <Rect
@@ -41,7 +40,7 @@ export function Sparkline({ readings, range, width }: SparklineProps) {
         fill={colors.onDarkHighlight}
       />
       <Path
-        d={buildLinePath(toChartPoints(shownReadings, scaleX, scaleY))}
+        d={buildLinePath(points)}
         fill="none"
         stroke={colors.onDark}
         strokeWidth={2}

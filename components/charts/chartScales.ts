@@ -1,26 +1,17 @@
-import { nice, ticks } from "d3-array";
-
 import { clampToLimits, HUMIDITY_LIMITS } from "@/domain/limits";
+import { summarizeValues } from "@/domain/readings/statistics";
 import type { Reading, TargetRange } from "@/domain/records";
 import { createLinearScale, type Interval, type Scale } from "@/utils/linearScale";
 
-/** A hint: the axis takes the round step that comes nearest to this count. */
-const TICK_COUNT = 4;
+const MAX_TICK_COUNT = 6;
+const HUMIDITY_TICK_STEPS = [5, 10];
+const FALLBACK_TICK_STEP = 20;
 
 export interface PlotArea {
   left: number;
   right: number;
   top: number;
   bottom: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface ChartPoint extends Point {
-  reading: Reading;
 }
 
 /** Maps milliseconds between two ISO timestamps to x. */
@@ -32,36 +23,32 @@ export function createValueScale(domain: Interval, area: PlotArea): Scale {
   return createLinearScale(domain, [area.bottom, area.top]);
 }
 
-/** Widens `domain` to round values, and returns its scale and ticks. */
-export function createValueAxis(domain: Interval, area: PlotArea) {
-  const roundedDomain = nice(...domain, TICK_COUNT);
-  return {
-    scaleY: createValueScale(roundedDomain, area),
-    tickValues: ticks(...roundedDomain, TICK_COUNT),
-  };
-}
-
-/** Returns the interval that holds `readings` and `range`, plus `margin` points on each side. */
+/** Returns the interval that contains `readings` and `range`, plus `margin` on each side. */
 export function getHumidityDomain(
   readings: Reading[],
   range: TargetRange,
   margin: number,
 ): Interval {
-  const values = readings.map((reading) => reading.correctedRh);
+  const { min, max } = summarizeValues(readings.map((reading) => reading.correctedRh));
   return [
-    clampToLimits(Math.min(range.targetMin, ...values) - margin, HUMIDITY_LIMITS),
-    clampToLimits(Math.max(range.targetMax, ...values) + margin, HUMIDITY_LIMITS),
+    clampToLimits(Math.min(range.targetMin, min) - margin, HUMIDITY_LIMITS),
+    clampToLimits(Math.max(range.targetMax, max) + margin, HUMIDITY_LIMITS),
   ];
 }
 
-export function toChartPoints(readings: Reading[], scaleX: Scale, scaleY: Scale): ChartPoint[] {
-  return readings.map((reading) => ({
-    reading,
-    x: scaleX(Date.parse(reading.takenAt)),
-    y: scaleY(reading.correctedRh),
-  }));
+/** Returns the shortest sequence of multiples of `step` that encloses the interval. */
+function listEnclosingMultiples([min, max]: Interval, step: number): number[] {
+  const firstIndex = Math.floor(min / step);
+  const length = Math.ceil(max / step) - firstIndex + 1;
+  return Array.from({ length }, (_, index) => (firstIndex + index) * step);
 }
 
-export function buildLinePath(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(" L")}`;
+/** Extends `domain` to round values, and returns its scale and ticks. */
+export function createHumidityAxis(domain: Interval, area: PlotArea) {
+  const tickValues =
+    HUMIDITY_TICK_STEPS.map((step) => listEnclosingMultiples(domain, step)).find(
+      (multiples) => multiples.length <= MAX_TICK_COUNT,
+    ) ?? listEnclosingMultiples(domain, FALLBACK_TICK_STEP);
+  const scaleY = createValueScale([Math.min(...tickValues), Math.max(...tickValues)], area);
+  return { scaleY, tickValues };
 }
