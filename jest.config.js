@@ -30,6 +30,11 @@ function createProject(platform, testDirectories) {
         "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     transform: {
+      // Applies the React Compiler to the project's sources, with the caller flag that Metro sets.
+      "^(?!.*node_modules).*\\.tsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
       "\\.md$": "<rootDir>/tooling/jestMarkdownTransformer.js",
       "\\.mjs$": "babel-jest",
     },
