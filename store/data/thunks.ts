@@ -31,9 +31,12 @@ import {
   replaceAppData,
 } from "./operations";
 
+/** Runs no query without a loaded humidor, which includes an unreadable database. */
 export function countReadings(): AppThunk<number> {
-  return (_dispatch, _getState, { repository }) =>
-    repository.runQuery((reader) => reader.countRecords("readings"));
+  return async (_dispatch, getState, { repository }) => {
+    if (selectHumidors(getState()).length === 0) return 0;
+    return repository.runQuery((reader) => reader.countRecords("readings"));
+  };
 }
 
 export interface ExportOptions {
