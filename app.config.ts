@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   primaryColor: PRIMARY_COLORS.light,
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
   ios: {
     ...(isDevelopmentVariant ? IOS_DEVELOPMENT_SIGNING : IOS_RELEASE_SIGNING),
     config: { usesNonExemptEncryption: false },

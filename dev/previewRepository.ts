@@ -5,6 +5,8 @@ import type { Services } from "@/services/types";
 import { replaceAppData } from "@/store/data/operations";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
+import { createCollectionData } from "@/dev/scenarios/collection";
+
 import { createBulkData } from "./scenarios/bulk";
 import { createSampleData } from "./scenarios/sample";
 
@@ -17,6 +19,7 @@ declare global {
 
 const SCENARIOS: Record<string, (now: Date) => AppData> = {
   sample: createSampleData,
+  collection: createCollectionData,
   large: (now) => createBulkData({ humidorCount: 10, readingsPerHumidor: 5000, now }),
 };
 

@@ -14,21 +14,17 @@ export interface ProgressState {
 export function useProgress() {
   const [progress, setProgress] = useState<ProgressState | null>(null);
 
-  async function trackProgress<Result>(
+  function trackProgress<Result>(
     title: string,
     operation: (onProgress: ProgressListener) => Promise<Result>,
   ): Promise<Result> {
     let shownStep = 0;
     setProgress({ title, fraction: 0 });
-    try {
-      return await operation((fraction) => {
-        const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
-        if (step > shownStep) setProgress({ title, fraction });
-        shownStep = step;
-      });
-    } finally {
-      setProgress(null);
-    }
+    return operation((fraction) => {
+      const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
+      if (step > shownStep) setProgress({ title, fraction });
+      shownStep = step;
+    }).finally(() => setProgress(null));
   }
 
   return { progress, trackProgress };

@@ -71,7 +71,10 @@ export interface Repository {
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Closes the database and runs `operation`. The next query or transaction opens it again. */
   runWhileClosed(operation: () => Promise<void>): Promise<void>;
-  /** Rebuilds the file without its free pages, in which version 1 left deleted content. */
+  /**
+   * Rebuilds the file without the deleted content that `secure_delete` misses: copies left by moving
+   * a record between pages, and deletions by version 1.
+   */
   purgeDeletedContent(): Promise<void>;
 }
 
