@@ -3,7 +3,7 @@ import type { FirstAidGuide, IllustratedItem } from "./adviceTypes";
 const MOULD_GUIDE: FirstAidGuide = {
   id: "mould",
   title: "Furry or musty patches",
-  diagnosis: "Probably mould. Act today.",
+  diagnosis: "Probably mould. Act today.",
   drawing: "mouldyCigar",
   color: "slate",
   keywords:
@@ -54,7 +54,7 @@ const MOULD_GUIDE: FirstAidGuide = {
 const BEETLE_GUIDE: FirstAidGuide = {
   id: "beetles",
   title: "Pinholes or fine dust",
-  diagnosis: "Probably tobacco beetles. Act today.",
+  diagnosis: "Probably tobacco beetles. Act today.",
   drawing: "beetle",
   color: "mahogany",
   keywords:
@@ -95,7 +95,7 @@ const BEETLE_GUIDE: FirstAidGuide = {
 const DRIED_OUT_GUIDE: FirstAidGuide = {
   id: "dried-out",
   title: "Hard or cracking cigars",
-  diagnosis: "Probably a dried-out box. Go slowly.",
+  diagnosis: "Probably a dried-out box. Go slowly.",
   drawing: "crackedCigar",
   color: "walnut",
   keywords:

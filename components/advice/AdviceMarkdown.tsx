@@ -7,7 +7,7 @@ import { useColors } from "@/hooks/useColors";
 import { useGuardedPress } from "@/hooks/useGuardedPress";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
-import { fontFamilies } from "@/styles/typography";
+import { fontFamilies, textVariants } from "@/styles/typography";
 
 import { useAdviceLinks } from "./useAdviceLinks";
 
@@ -73,7 +73,7 @@ export function AdviceMarkdown({ body }: { body: string }) {
 }
 
 const styles = StyleSheet.create({
-  text: { lineHeight: 25 },
+  text: { lineHeight: 1.5 * textVariants.body.fontSize },
   link: { fontFamily: fontFamilies.semiBold, textDecorationLine: "underline" },
   listItem: { flexDirection: "row", gap: spacing.xs, marginVertical: spacing.xs },
   marker: { minWidth: spacing.lg },

@@ -17,7 +17,7 @@ interface DrawingRowProps {
   title: string;
   body: string;
   onPress?: () => void;
-  /** A formatted version of `body`, shown in its stead. */
+  /** Replaces `body` on screen, but not in the accessible name. */
   children?: ReactNode;
 }
 

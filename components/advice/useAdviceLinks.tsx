@@ -5,6 +5,7 @@ import { type HumidorScreen, listTargetHumidors, parseAdviceLink } from "@/domai
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHumidors } from "@/store/humidors/selectors";
 import { getFirstAidTopicRoute } from "@/utils/adviceRoutes";
+import { ABSENCE_ROUTE } from "@/utils/remindersRoutes";
 import {
   getAdviceEntryRoute,
   getCalibrationRoute,
@@ -13,7 +14,6 @@ import {
   getNewReadingRoute,
   getSeasoningRoute,
   getSoakRoute,
-  REMINDERS_ROUTE,
 } from "@/utils/routes";
 
 import { HumidorChoiceSheet } from "./HumidorChoiceSheet";
@@ -26,12 +26,6 @@ const ROUTE_BUILDERS: Record<HumidorScreen, (humidorId: string) => Href> = {
   seasoning: getSeasoningRoute,
   soak: getSoakRoute,
 };
-
-/** Reminders is a menu screen, below every pushed screen. */
-function openReminders(): void {
-  if (router.canDismiss()) router.dismissTo(REMINDERS_ROUTE);
-  else router.navigate(REMINDERS_ROUTE);
-}
 
 /**
  * Opens the links of advice texts, for the humidor that the route's `humidorId` parameter names.
@@ -64,8 +58,8 @@ export function useAdviceLinks() {
         return () => router.navigate(getFirstAidTopicRoute(link.topic, humidorId));
       case "humidor":
         return getScreenHandler(link.screen);
-      case "reminders":
-        return openReminders;
+      case "absence":
+        return () => router.navigate(ABSENCE_ROUTE);
       default:
         return undefined;
     }

@@ -15,11 +15,12 @@ export function MouldyCigar() {
       <Cigar x={49} y={51} degrees={-35} length={88} />
       <Path
         d={`M10 72${MOULD_PATCH_PATH}M31 52${MOULD_PATCH_PATH}`}
-        fill={colors.successContainer}
+        fill={colors.onDark}
         strokeWidth={DETAIL_STROKE_WIDTH}
       />
+      <Path d="M16 69h.1M22 66h.1M23 72h.1M37 49h.1M43 46h.1M44 52h.1" stroke={colors.outline} />
       <Path
-        d="M16 69h.1M22 66h.1M23 72h.1M37 49h.1M43 46h.1M44 52h.1M14 50h.1M23 42h.1M33 31h.1M44 28h.1M19 31h.1M42 78h.1M53 71h.1M33 86h.1"
+        d="M14 50h.1M23 42h.1M33 31h.1M44 28h.1M19 31h.1M42 78h.1M53 71h.1M33 86h.1"
         stroke={colors.success}
         strokeWidth={3.5}
       />

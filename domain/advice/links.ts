@@ -18,11 +18,11 @@ export type AdviceLink =
   | { kind: "entry"; entryId: string }
   | { kind: "firstAid"; topic: FirstAidTopic }
   | { kind: "humidor"; screen: HumidorScreen }
-  | { kind: "reminders" };
+  | { kind: "absence" };
 
-/** Accepts `advice/<entryId>`, `first-aid/<topic>`, `humidor/<screen>` and `reminders`. */
+/** Accepts `advice/<entryId>`, `first-aid/<topic>`, `humidor/<screen>` and `away`. */
 export function parseAdviceLink(href: string): AdviceLink | null {
-  if (href === "reminders") return { kind: "reminders" };
+  if (href === "away") return { kind: "absence" };
   const topic = FIRST_AID_TOPICS.find((name) => href === `first-aid/${name}`);
   if (topic) return { kind: "firstAid", topic };
   const screen = HUMIDOR_SCREENS.find((name) => href === `humidor/${name}`);

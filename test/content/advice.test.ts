@@ -5,8 +5,11 @@ import { FIRST_AID_GUIDES, READING_PROBLEMS } from "@/content/firstAid";
 import { parseAdviceLink } from "@/domain/advice/links";
 import { SALT_TEST_HOURS, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { DEFAULT_MAX_TEMP_C } from "@/domain/equipment";
+import { REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
+import { MOULD_RISK_RH } from "@/domain/guidance/detectors/excess";
 import { HUMIDIFIER_TYPES } from "@/domain/records";
-import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
+import { PACK_SEASONING_DAYS } from "@/domain/seasoning/packs";
+import { SOAK_ALARM_MINUTES, SOAK_WARNING_MINUTES } from "@/domain/soak";
 
 const WORD_COUNT_LIMITS = { qa: { min: 50, max: 110 }, article: { min: 400, max: 600 } };
 const TEMPERATURE_PAIR = /(−?\d+)\s°C \((\d+)\s°F\)/g;
@@ -64,8 +67,11 @@ describe("ADVICE_ENTRIES", () => {
   });
 
   it.each([
-    ["refilling", `${SOAK_WARNING_SECONDS / 60} to ${SOAK_ALARM_SECONDS / 60} minutes`],
+    ["refilling", `${SOAK_WARNING_MINUTES} to ${SOAK_ALARM_MINUTES} minutes`],
     ["salt-test", `${SALT_TEST_REFERENCE_RH}% humidity`],
+    ["refilling", `Give a refill ${REFILL_EFFECT_DAYS} days`],
+    ["too-humid", `Above about ${MOULD_RISK_RH}%`],
+    ["seasoning", `closed for ${PACK_SEASONING_DAYS} days`],
     ["salt-test", `${SALT_TEST_HOURS} hours`],
     ["temperature", `From about ${DEFAULT_MAX_TEMP_C}`],
   ])("states the domain constant in %s as %j", (entryId, expectedText) => {

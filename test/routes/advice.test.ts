@@ -118,12 +118,12 @@ describe("a link", () => {
     expect(app.getPathname()).toBe("/advice/analog-or-digital");
   });
 
-  it("opens the Reminders screen from a pushed entry", async () => {
+  it("opens the absence screen", async () => {
     const app = await renderApp({ route: "/advice/going-away", humidors });
 
-    await pressLink("Reminders");
+    await pressLink("Going away");
 
-    expect(app.getPathname()).toBe("/reminders");
+    expect(app.getPathname()).toBe("/away");
   });
 
   it("renders as plain text if the origin humidor has no soak timer", async () => {

@@ -6,7 +6,7 @@ describe("parseAdviceLink", () => {
     ["advice/lid-seal", { kind: "entry", entryId: "lid-seal" }],
     ["first-aid/dried-out", { kind: "firstAid", topic: "dried-out" }],
     ["humidor/soak", { kind: "humidor", screen: "soak" }],
-    ["reminders", { kind: "reminders" }],
+    ["away", { kind: "absence" }],
   ])("parses %j", (href, expected) => {
     expect(parseAdviceLink(href)).toEqual(expected);
   });
