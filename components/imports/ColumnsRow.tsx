@@ -6,7 +6,12 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Overlay } from "@/components/ui/Overlay";
 import { Touchable } from "@/components/ui/Touchable";
-import { COLUMN_ROLES, type ColumnRole, listEligibleColumns } from "@/domain/imports/columnMapping";
+import {
+  COLUMN_ROLES,
+  type ColumnRole,
+  detectUnit,
+  listEligibleColumns,
+} from "@/domain/imports/columnMapping";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
@@ -40,6 +45,9 @@ function ColumnsSheet({ onClose, ...editorProps }: ChoiceEditorProps & { onClose
   const { table, choices, onChange } = editorProps;
   const [editedRole, setEditedRole] = useState<ColumnRole | null>(null);
   const roles = COLUMN_ROLES.filter((role) => listEligibleColumns(table, role).length > 0);
+  // Without a detected unit, the preview itself has the control.
+  const hasDetectedUnit =
+    !!choices.mapping.temperature && !!detectUnit(choices.mapping.temperature);
 
   return (
     <Overlay edge="bottom" label="Columns" onDismiss={onClose}>
@@ -71,7 +79,7 @@ function ColumnsSheet({ onClose, ...editorProps }: ChoiceEditorProps & { onClose
               />
             );
           })}
-          {choices.mapping.temperature && <UnitControl {...editorProps} />}
+          {hasDetectedUnit && <UnitControl {...editorProps} />}
           <Button label="Done" onPress={onClose} />
         </>
       )}

@@ -88,7 +88,8 @@ export function DaysSummary(props: DaysSummaryProps) {
       </AppText>
       {!!skipReason && (
         <AppText variant="caption" color="warning">
-          {skippedRowCount === 1 ? "Left out" : "First left out"} · {skipReason}
+          {skipReason}{" "}
+          {skippedRowCount === 1 ? "That row is left out." : "It is the first row left out."}
         </AppText>
       )}
     </>

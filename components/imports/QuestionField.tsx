@@ -96,7 +96,7 @@ function DateOrderField({ scan, choices, onChange }: FieldProps) {
 
 function UnitField(props: FieldProps) {
   return (
-    <Field title="Which unit are the temperatures in?">
+    <Field title="Are the temperatures in °C or °F?">
       <UnitControl {...props} />
     </Field>
   );

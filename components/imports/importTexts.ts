@@ -67,15 +67,17 @@ export function describeColumns({ mapping, unit }: ImportChoices): string {
   return joinDetails(...names);
 }
 
-/** "Dec 9 to Jan 7", or null without days. */
+/** "Nov 9 to Dec 7, 2026", or null without days. */
 export function describeDateRange(days: ImportedDay[], formatters: Formatters, now: Date) {
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return null;
-  const start = formatters.formatDate(first.takenAt, now);
-  return first === last ? start : `${start} to ${formatters.formatDate(last.takenAt, now)}`;
+  const end = formatters.formatDate(last.takenAt, now);
+  return first === last
+    ? end
+    : `${formatters.formatDate(first.takenAt, new Date(last.takenAt))} to ${end}`;
 }
 
-/** "Row 12 has a humidity of “168”, outside 0 to 100%." */
+/** "In row 12, the humidity “168” is outside 0 to 100%." */
 export function describeSkippedRow(row: SkippedRow, unit: TemperatureUnit = "C"): string {
   const cell = trimCell(row.cell);
   const describeInvalid = (noun: string) =>
@@ -92,5 +94,5 @@ export function describeSkippedRow(row: SkippedRow, unit: TemperatureUnit = "C")
     temperatureOutOfLimits: `the temperature “${cell}” is outside ${formatLimit(CELSIUS_LIMITS.min)} to ${formatLimit(CELSIUS_LIMITS.max)} °${unit}`,
     extraCells: "there are more numbers than columns, perhaps because of a decimal comma",
   }[row.code];
-  return `Row ${row.rowNumber}: ${reason}.`;
+  return `In row ${row.rowNumber}, ${reason}.`;
 }

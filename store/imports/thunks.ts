@@ -8,6 +8,9 @@ import type { ProgressListener } from "../data/operations";
 import { getRecord } from "../snapshot";
 import { writeHumidor } from "../writeHumidor";
 
+/** How long a scan runs before it yields to the UI, at the end of the current chunk. */
+const TIME_SLICE_MS = 50;
+
 /** A timer, because rendering and touch events do not run between microtasks. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -21,11 +24,14 @@ export function scanImportTable(
 ): AppThunk<ScanResult | null> {
   return async (_dispatch, _getState, { clock }) => {
     const scan = scanTable(table, options, clock.getNow());
+    let sliceEndMs = 0;
     while (!signal.aborted) {
       const step = scan.next();
       if (step.done) return step.value;
+      if (performance.now() < sliceEndMs) continue;
       onProgress(step.value);
       await yieldToEventLoop();
+      sliceEndMs = performance.now() + TIME_SLICE_MS;
     }
     return null;
   };

@@ -49,7 +49,9 @@ it("disables the import until the offset question is answered", async () => {
 it("shows the cause when no row is usable", async () => {
   await openFile("Date,RH,Temp (°C)\n2027-03-01,68,70");
 
-  expect(screen.getByText(/Row 2: the temperature “70” is outside −10 to 50.°C/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/In row 2, the temperature “70” is outside −10 to 50.°C/),
+  ).toBeOnTheScreen();
 });
 
 it("scans again after a column is changed", async () => {
