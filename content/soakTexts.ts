@@ -51,13 +51,13 @@ export function describeSoak(elapsedSeconds: number): SoakDescription {
       return {
         tone: "primary",
         label: "Leave it in the water",
-        advice: `The humidifier is ready in ${formatDuration(SOAK_WARNING_SECONDS - elapsedSeconds)}. ${BURST_WARNING}`,
+        advice: `The humidifier is ready in ${formatDuration(SOAK_WARNING_SECONDS - elapsedSeconds)} min. ${BURST_WARNING}`,
       };
     case "warning":
       return {
         tone: "warning",
         label: "You can remove it",
-        advice: `Take it out within ${formatDuration(SOAK_ALARM_SECONDS - elapsedSeconds)}. ${BURST_WARNING}`,
+        advice: `Take it out within ${formatDuration(SOAK_ALARM_SECONDS - elapsedSeconds)} min. ${BURST_WARNING}`,
       };
     case "alarm":
       return {

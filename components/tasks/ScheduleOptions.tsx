@@ -32,7 +32,7 @@ function OverloadNotice() {
   return (
     <Banner
       {...OVERLOAD_NOTICE}
-      actions={[{ label: "Read all together", onPress: groupReadings }]}
+      actions={[{ label: "Read them together", onPress: groupReadings }]}
     />
   );
 }

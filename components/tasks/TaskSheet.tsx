@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import { getPastDateRange } from "@/domain/forms/dateForms";
+import { listPastReadings } from "@/domain/readings/history";
 import type { ReminderTask } from "@/domain/records";
 import { useAction } from "@/hooks/useAction";
 import { useCompleteTask } from "@/hooks/useCompleteTask";
@@ -41,11 +42,8 @@ export function TaskSheet({ task, now, onClose, onNavigate }: TaskSheetProps) {
     (state) => selectTaskLink(state, task, now),
     (first, second) => first?.label === second?.label,
   );
-  const latestReading = useAppSelector((state) =>
-    selectOverview(state, task.humidorId)?.recentReadings.findLast(
-      ({ takenAt }) => takenAt <= now.toISOString(),
-    ),
-  );
+  const overview = useAppSelector((state) => selectOverview(state, task.humidorId));
+  const latestReading = listPastReadings(overview?.recentReadings ?? [], now).at(-1);
   const today = toLocalDate(now);
   const lastRead = humidorName && latestReading && `last read ${latestReading.correctedRh}%`;
 

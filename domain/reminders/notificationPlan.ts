@@ -3,6 +3,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { toLocalDate } from "@/domain/dates";
 import { isRefillUnneeded } from "@/domain/guidance/refillNeed";
 import type { Humidor, HumidorOverview, ReminderTask, Settings } from "@/domain/records";
+import { planSeasoningNotifications } from "@/domain/seasoning/notifications";
 
 import { isAway } from "./absence";
 import { getEarlier } from "./chronology";
@@ -95,7 +96,12 @@ type ReminderContent = Pick<PlannedNotification, "title" | "body" | "category">;
 /** Derives every notification from the stored records. */
 export function planNotifications(input: PlanInput, now: Date): NotificationPlan {
   const { reminders, summaries } = planTaskNotifications(input, now);
-  const notifications = [...planTimerAlerts(input.overviews), ...summaries, ...reminders].filter(
+  const notifications = [
+    ...planTimerAlerts(input.overviews),
+    ...summaries,
+    ...input.overviews.flatMap((overview) => planSeasoningNotifications(overview, now)),
+    ...reminders,
+  ].filter(
     ({ channel, fireAt }) =>
       channel === "timers" || !isAway(input.settings.awayUntil, toLocalDate(new Date(fireAt))),
   );

@@ -1,6 +1,7 @@
 import { usesSoakTimer } from "@/domain/equipment";
 
 import type { RootState } from "../createStore";
+import { selectHumidorIdNeedingSoak } from "../guidance/selectors";
 import { selectOverviews } from "../humidors/selectors";
 import { selectIsTaskUnneeded, selectScheduledTasks } from "../tasks/selectors";
 
@@ -18,6 +19,7 @@ export function selectNextHumidorIdToSoak(state: RootState, now: Date): string |
   );
   return (
     overviews.find(({ openSoak }) => openSoak)?.humidor.id ??
+    selectHumidorIdNeedingSoak(state, now) ??
     nextRefill?.humidorId ??
     humidorIds[0] ??
     overviews[0]?.humidor.id

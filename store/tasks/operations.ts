@@ -107,26 +107,3 @@ export async function updateDefaultRefillInterval(
   if (task.intervalDays !== previousDefault) return;
   await saveTasks(context, [applySettings(task, { intervalDays }, context.now)]);
 }
-
-// Transitional: removed once their callers are gone.
-export const restaggerTasks = refreshTasks;
-export async function recordCompletion(
-  context: WriteContext,
-  task: ReminderTask,
-  completedAt: string,
-) {
-  const { humidorId, kind, title } = task;
-  if (kind === "reading") return;
-  await context.transaction.saveRecords("taskCompletions", [
-    {
-      id: context.createId(),
-      humidorId,
-      kind,
-      title,
-      completedAt,
-      taskId: null,
-      sourceId: null,
-      humidifierType: "soaked",
-    },
-  ]);
-}

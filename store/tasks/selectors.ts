@@ -29,10 +29,6 @@ export function selectBuiltInTask(
   return getBuiltInTask(state.tasks, humidorId, kind);
 }
 
-export function selectRefilledAt(state: RootState, humidorId: string): string | null {
-  return selectBuiltInTask(state, humidorId, "humidifier").lastDoneAt;
-}
-
 export const selectScheduledTasks = createSelector([selectTasks], listScheduledTasks);
 
 /** Returns the task that represents "Read all together" while that is on. */

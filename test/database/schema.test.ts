@@ -32,6 +32,9 @@ describe("constraints", () => {
     ["humidors", { offset: 11 }],
     ["humidors", { hygrometerType: "hair" }],
     ["humidors", { cardColor: "purple" }],
+    ["humidors", { boxType: "glass" }],
+    ["humidors", { humidifierType: "sponge" }],
+    ["humidors", { maxTempC: 35.1 }],
     ["readings", { rawRh: 101, correctedRh: 100 }],
     ["readings", { rawRh: 60, offsetApplied: 2, correctedRh: 63 }],
     ["readings", { rawRh: 71, offsetApplied: -11, correctedRh: 60 }],
@@ -40,12 +43,14 @@ describe("constraints", () => {
     ["calibrations", { referenceRh: 75, displayedRh: 64, offset: 11 }],
     ["seasonings", { currentStep: 6 }],
     ["seasonings", { state: "stalled" }],
+    ["seasonings", { method: "steam" }],
     ["soakSessions", { durationSec: -1 }],
     ["soakSessions", { durationSec: null }],
     ["reminderTasks", { intervalDays: 0 }],
     ["reminderTasks", { intervalDays: 366 }],
     ["reminderTasks", { title: "" }],
     ["taskCompletions", { kind: "reading" }],
+    ["taskCompletions", { humidifierType: "sponge" }],
   ])("reject a record in %s with %j", async (table, changes) => {
     const record = { ...data[table][0], ...changes };
 
@@ -90,7 +95,7 @@ describe("query plans", () => {
       const query = { humidorId: HUMIDOR_ID, since, limit: 10 };
 
       expect(await explainQuery((reader) => reader.listHistory(table, query))).toEqual([
-        `SEARCH ${table} USING INDEX ${table}ByTime (humidorId=? AND ${timeField}>?)`,
+        `SEARCH ${table} USING INDEX ${table}ByTime (humidorId=? AND ${timeField}>? AND ${timeField}<?)`,
       ]);
     },
   );
@@ -99,6 +104,17 @@ describe("query plans", () => {
     const plan = await explainQuery((reader) => reader.listSeasoningReadings(HUMIDOR_ID, since));
 
     expect(plan).toEqual(["SEARCH readings USING INDEX seasoningReadingsByTime (humidorId=?)"]);
+  });
+
+  it("read each task's latest record from an index", async () => {
+    const plan = await explainQuery((reader) => reader.findLatestRecordTimes(since));
+
+    expect(new Set(plan.filter((step) => /readings|taskCompletions/.test(step)))).toEqual(
+      new Set([
+        "SEARCH readings USING COVERING INDEX readingsByTime (humidorId=? AND takenAt<?)",
+        "SEARCH taskCompletions USING COVERING INDEX taskCompletionsByTask (humidorId=? AND kind=? AND taskId=? AND completedAt<?)",
+      ]),
+    );
   });
 
   it("read the running soak from its partial index", async () => {

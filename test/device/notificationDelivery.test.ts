@@ -84,6 +84,7 @@ describe("subscribeToResponses", () => {
   it.each([
     [Notifications.DEFAULT_ACTION_IDENTIFIER, "open"],
     ["done", "done"],
+    ["later", "later"],
   ])("reports the action identifier %s as %s", (actionIdentifier, action) => {
     library.dismissNotificationAsync.mockResolvedValue();
     const { listener } = subscribeListener();
@@ -93,14 +94,17 @@ describe("subscribeToResponses", () => {
     expect(listener).toHaveBeenCalledWith({ action, target: TASK_TARGET });
   });
 
-  it("dismisses the notification after its Done action", () => {
-    library.dismissNotificationAsync.mockResolvedValue();
-    subscribeListener();
+  it.each(["done", "later"])(
+    "dismisses the notification after its %s action",
+    (actionIdentifier) => {
+      library.dismissNotificationAsync.mockResolvedValue();
+      subscribeListener();
 
-    emitResponse(buildResponse({ actionIdentifier: "done" }));
+      emitResponse(buildResponse({ actionIdentifier }));
 
-    expect(library.dismissNotificationAsync).toHaveBeenCalledWith("task-1");
-  });
+      expect(library.dismissNotificationAsync).toHaveBeenCalledWith("task-1");
+    },
+  );
 
   it("reports a second response with the same request identifier", () => {
     const { listener } = subscribeListener();

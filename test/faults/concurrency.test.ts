@@ -16,8 +16,8 @@ const task = buildTask({ kind: "cleaning" });
 const calibrationInput = { referenceRh: 75, displayedRh: 70 };
 let app;
 
-const dispatchTogether = (...thunks) => Promise.all(thunks.map(app.dispatchThunk));
-const dispatchTwice = (thunk) => dispatchTogether(thunk, thunk);
+const dispatchConcurrently = (...thunks) => Promise.all(thunks.map(app.dispatchThunk));
+const dispatchTwice = (thunk) => dispatchConcurrently(thunk, thunk);
 
 beforeEach(async () => {
   app = await startStore({
@@ -56,7 +56,7 @@ describe("a double tap", () => {
     ["skipStep", 4],
     ["undoStep", 2],
   ])("applies %s once, from step 3 to step %i", async (event, expectedStep) => {
-    await dispatchTwice(updateSeasoning(HUMIDOR_ID, event));
+    await dispatchTwice(updateSeasoning(HUMIDOR_ID, event, 3));
 
     expect(app.getOverview().seasoning.currentStep).toBe(expectedStep);
   });
@@ -70,7 +70,7 @@ describe("a double tap", () => {
 
 describe("concurrent writes", () => {
   it("keep both changes to one humidor", async () => {
-    await dispatchTogether(
+    await dispatchConcurrently(
       saveCalibration(HUMIDOR_ID, calibrationInput),
       updateHumidor(HUMIDOR_ID, buildHumidorInput({ name: "Cabinet" })),
     );
@@ -79,7 +79,7 @@ describe("concurrent writes", () => {
   });
 
   it("keep both changes to one task", async () => {
-    await dispatchTogether(
+    await dispatchConcurrently(
       updateTask(task, { intervalDays: 30 }),
       updateTask(task, { timeOfDay: "08:00" }),
     );
@@ -88,7 +88,7 @@ describe("concurrent writes", () => {
   });
 
   it("keep both changes to the settings", async () => {
-    await dispatchTogether(
+    await dispatchConcurrently(
       updateSettings({ tempUnit: "F" }),
       updateSettings({ themeMode: "dark" }),
     );
@@ -97,7 +97,7 @@ describe("concurrent writes", () => {
   });
 
   it("apply to each reading the offset in effect at its dispatch", async () => {
-    await dispatchTogether(
+    await dispatchConcurrently(
       addReading(HUMIDOR_ID, buildReadingInput({ rawRh: 60 })),
       saveCalibration(HUMIDOR_ID, calibrationInput),
       addReading(HUMIDOR_ID, buildReadingInput({ rawRh: 60 })),
@@ -117,8 +117,8 @@ describe("concurrent writes", () => {
     ["startSoak", startSoak(HUMIDOR_ID)],
     ["addTask", addTask(buildTaskInput())],
     ["completeTask", completeTask(task)],
-  ])("reject %s behind the deletion of its humidor", async (_name, write) => {
-    await expect(dispatchTogether(deleteHumidor(HUMIDOR_ID), write)).rejects.toThrow();
+  ])("reject %s after the deletion of its humidor", async (_name, write) => {
+    await expect(dispatchConcurrently(deleteHumidor(HUMIDOR_ID), write)).rejects.toThrow();
 
     expect(await app.loadSnapshot()).toMatchObject({ overviews: [], tasks: [] });
     await expectInvariants(app);

@@ -1,21 +1,37 @@
 import { subHours } from "date-fns/subHours";
 import * as fc from "fast-check";
 
+import { addLocalDays, toLocalDate } from "@/domain/dates";
+import { HUMIDIFIER_TYPES } from "@/domain/records";
 import * as calibration from "@/store/calibration/thunks";
 import { deleteAllData, exportAllData, pickExportFile, restoreData } from "@/store/data/thunks";
-import { deleteHistoryRecord, loadHistory } from "@/store/history/thunks";
+import { addCare, deleteHistoryRecord, loadHistory, moveCompletion } from "@/store/history/thunks";
 import { addHumidor, deleteHumidor, dismissSetup, updateHumidor } from "@/store/humidors/thunks";
-import { syncNotifications } from "@/store/notifications/thunks";
 import { addReading, updateReading } from "@/store/readings/thunks";
-import { updateSeasoning } from "@/store/seasoning/thunks";
+import { setSeasoningReminder, updateSeasoning } from "@/store/seasoning/thunks";
 import { updateSettings } from "@/store/settings/thunks";
-import { startSoak, stopSoak } from "@/store/soak/thunks";
+import { discardSoak, startSoak, stopSoak } from "@/store/soak/thunks";
+import {
+  finishReadingSequence,
+  setAbsence,
+  setReadingsGrouped,
+} from "@/store/tasks/scheduleThunks";
 import * as tasks from "@/store/tasks/thunks";
+import { enterForeground } from "@/test/store/reminderHelpers";
 import { buildHumidorInput, buildTaskInput } from "@/test/support/formInputs";
 import type { TestStore } from "@/test/support/startStore";
 
 const MAX_HUMIDOR_COUNT = 4;
-const SEASONING_EVENTS = ["start", "pause", "resume", "completeStep", "skipStep", "undoStep"];
+const SEASONING_EVENTS = [
+  "start",
+  "startWithPacks",
+  "cancel",
+  "pause",
+  "resume",
+  "completeStep",
+  "skipStep",
+  "undoStep",
+];
 
 /** The expected content of the database, by humidor id. It is computed without the app's code. */
 type Model = Record<string, { offset: number; readings: Record<string, ModelReading> }>;
@@ -31,13 +47,14 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
   const pickItem = (items) => items[pickInteger(0, Math.max(0, items.length - 1))];
   const pickInterval = () => pickItem([1, 2, 3, 7, 14, 365]);
   const pickTask = () => pickItem(app.getState().tasks);
+  const pickDate = (minDays, maxDays) =>
+    addLocalDays(toLocalDate(clock.getNow()), pickInteger(minDays, maxDays));
   const pickRecord = async (table, humidorId) =>
     pickItem(await dispatchThunk(loadHistory(table, { humidorId })));
-  const enterForeground = () => dispatchThunk(syncNotifications({ rescheduleAll: true }));
 
   function moveClock(duration) {
     clock.advanceTime(duration);
-    return enterForeground();
+    return enterForeground(app);
   }
 
   const appActions = {
@@ -48,10 +65,13 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
     setClockBack: () => moveClock({ hours: -pickInteger(1, 72) }),
     updateSettings: () => dispatchThunk(updateSettings({ tempUnit: pickItem(["C", "F"]) })),
     undoTaskAction: () => pendingUndo && dispatchThunk(tasks.undoTaskAction(pendingUndo)),
+    startAbsence: () => dispatchThunk(setAbsence(pickDate(1, 21))),
+    endAbsence: () => dispatchThunk(setAbsence(toLocalDate(clock.getNow()))),
+    setReadingsGrouped: () => dispatchThunk(setReadingsGrouped(pickItem([true, true, false]))),
     changePermission() {
       notifications.setPermission({ granted: pickInteger(0, 3) > 0, canAskAgain: true });
       notifications.setPromptResult(pickInteger(0, 3) > 0);
-      return enterForeground();
+      return enterForeground(app);
     },
     async addHumidor() {
       if (Object.keys(model).length === MAX_HUMIDOR_COUNT) return;
@@ -65,12 +85,24 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
   };
 
   const humidorActions = {
-    renameHumidor: (id) =>
-      dispatchThunk(updateHumidor(id, buildHumidorInput({ name: `Box ${pickInteger(1, 9)}` }))),
+    updateHumidor: (id) =>
+      dispatchThunk(
+        updateHumidor(
+          id,
+          buildHumidorInput({
+            name: `Box ${pickInteger(1, 9)}`,
+            humidifierType: pickItem(HUMIDIFIER_TYPES),
+          }),
+        ),
+      ),
     dismissSetup: (id) => dispatchThunk(dismissSetup(id)),
     updateSeasoning: (id) => dispatchThunk(updateSeasoning(id, pickItem(SEASONING_EVENTS))),
     startSoak: (id) => dispatchThunk(startSoak(id)),
     stopSoak: (id) => dispatchThunk(stopSoak(id)),
+    discardSoak: (id) => dispatchThunk(discardSoak(id)),
+    setSeasoningReminder: (id) =>
+      dispatchThunk(setSeasoningReminder(id, pickItem(["09:00", null]))),
+    finishReadingSequence: (id) => dispatchThunk(finishReadingSequence([id])),
     startSaltTest: (id) => dispatchThunk(calibration.startSaltTest(id)),
     cancelSaltTest: (id) => dispatchThunk(calibration.cancelSaltTest(id)),
     enableAllTasks: (id) => dispatchThunk(tasks.enableAllTasks(id)),
@@ -86,6 +118,28 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
       ),
     async completeTask() {
       pendingUndo = await dispatchThunk(tasks.completeTask(pickTask()));
+    },
+    async completeTaskEarlier() {
+      pendingUndo = await dispatchThunk(
+        tasks.completeTask(pickTask(), { date: pickDate(-10, -1) }),
+      );
+    },
+    async postponeTask() {
+      pendingUndo = await dispatchThunk(tasks.postponeTask(pickTask(), pickDate(1, 14)));
+    },
+    addCare() {
+      const { id, humidorId } = pickTask();
+      return dispatchThunk(addCare(humidorId, id, pickDate(-30, 0)));
+    },
+    async moveCompletion(id) {
+      const completion = await pickRecord("taskCompletions", id);
+      if (completion) await dispatchThunk(moveCompletion(completion, pickDate(-30, 0)));
+    },
+    changeHygrometer(id) {
+      model[id].offset = 0;
+      return dispatchThunk(
+        calibration.changeHygrometer(id, { type: pickItem(["new", "adjusted"]) }, "digital"),
+      );
     },
     async deleteTask() {
       const task = pickTask();
@@ -111,7 +165,8 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
       const reading = await pickRecord("readings", id);
       if (!reading) return;
       const rawRh = pickInteger(0, 100);
-      await dispatchThunk(updateReading(reading, { rawRh }));
+      const takenAt = subHours(clock.getNow(), pickInteger(0, 500)).toISOString();
+      await dispatchThunk(updateReading(reading, { rawRh, takenAt }));
       model[id].readings[reading.id].rawRh = rawRh;
     },
     async deleteHistoryRecord(id) {

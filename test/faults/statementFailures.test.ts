@@ -1,13 +1,14 @@
 import * as calibration from "@/store/calibration/thunks";
 import { deleteAllData, restoreData } from "@/store/data/thunks";
-import { deleteHistoryRecord } from "@/store/history/thunks";
+import { addCare, deleteHistoryRecord, moveCompletion } from "@/store/history/thunks";
 import { addHumidor, deleteHumidor, dismissSetup, updateHumidor } from "@/store/humidors/thunks";
 import { selectSyncFailureCount } from "@/store/notifications/selectors";
 import { syncNotifications } from "@/store/notifications/thunks";
 import { addReading, updateReading } from "@/store/readings/thunks";
 import { updateSeasoning } from "@/store/seasoning/thunks";
 import { updateSettings } from "@/store/settings/thunks";
-import { startSoak, stopSoak } from "@/store/soak/thunks";
+import { discardSoak, startSoak, stopSoak } from "@/store/soak/thunks";
+import { setAbsence, setReadingsGrouped } from "@/store/tasks/scheduleThunks";
 import * as tasks from "@/store/tasks/thunks";
 import { buildAppData, buildHumidor, HUMIDOR_ID } from "@/test/support/builders";
 import { captureWarnings } from "@/test/support/captureWarnings";
@@ -46,10 +47,16 @@ const WRITES = {
   deleteTask: tasks.deleteTask(customTask),
   completeTask: tasks.completeTask(customTask),
   undoTaskAction: tasks.undoTaskAction({
-    previousTask: { ...customTask, lastDoneAt: null },
-    completedAt: customTask.lastDoneAt,
-    completionId: data.taskCompletions[0].id,
+    humidorId: HUMIDOR_ID,
+    previousTasks: [{ ...customTask, lastDoneAt: null }],
+    completion: { saved: data.taskCompletions[0], replaced: undefined },
   }),
+  postponeTask: tasks.postponeTask(customTask, "2027-04-01"),
+  setAbsence: setAbsence("2027-04-01"),
+  setReadingsGrouped: setReadingsGrouped(true),
+  addCare: addCare(HUMIDOR_ID, customTask.id, "2027-03-10"),
+  moveCompletion: moveCompletion(data.taskCompletions[0], "2027-03-01"),
+  discardSoak: discardSoak(HUMIDOR_ID),
   updateSettings: updateSettings({ themeMode: "light" }),
   restoreData: restoreData(buildPopulatedData()),
   deleteAllData: deleteAllData(),

@@ -9,27 +9,27 @@ import {
   pressBackButton,
   pressButton,
 } from "@/test/support/interactions";
-import { renderApp } from "@/test/support/renderApp";
+import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const task = buildTask({ kind: "humidifier", lastDoneAt: getTimestamp({ days: -14 }) });
 const target = { type: "task", taskId: task.id, cycleStartedAt: task.lastDoneAt };
 
-function launchWithResponse(response) {
+function launchWithResponse(response, humidifierType = "soaked") {
   return renderApp({
-    humidors,
+    humidors: [buildHumidor({ humidifierType })],
     reminderTasks: [task],
     beforeLaunch: ({ notifications }) => notifications.setLaunchResponse(response),
   });
 }
 
-it("opens the task's work from a cold start", async () => {
+it("opens the task's screen from a cold start", async () => {
   const app = await launchWithResponse({ action: "open", target });
 
   expect(app.getUrl()).toBe(`/soak?humidorId=${HUMIDOR_ID}`);
 });
 
-it("leaves Home directly below the work, even when delivered twice", async () => {
+it("pushes one route when a response is delivered twice", async () => {
   const app = await launchWithResponse({ action: "open", target });
   await act(async () => app.notifications.emitResponse({ action: "open", target }));
 
@@ -45,6 +45,29 @@ it("completes the task once when its Done action is delivered twice", async () =
   await act(async () => app.notifications.emitResponse({ action: "done", target }));
 
   expect((await app.loadData()).taskCompletions).toHaveLength(1);
+});
+
+it("postpones the task until tomorrow with its Later action", async () => {
+  await launchWithResponse({ action: "later", target });
+
+  expect(getButton("Refill the humidifier · Desktop · Tomorrow")).toBeOnTheScreen();
+});
+
+it("opens the task's sheet instead of the soak timer for beads", async () => {
+  await launchWithResponse({ action: "open", target }, "beads");
+
+  await pressButton("Done");
+
+  expect(getButton(/^Top up the beads or gel.*Wed, Mar 24$/)).toBeOnTheScreen();
+});
+
+it("opens the seasoning guide from its notification", async () => {
+  const app = await launchWithResponse({
+    action: "open",
+    target: { type: "seasoning", humidorId: HUMIDOR_ID },
+  });
+
+  expect(app.getPathname()).toBe(`${DETAIL_ROUTE}/seasoning`);
 });
 
 it("stays on Home for a deleted task", async () => {
@@ -69,7 +92,7 @@ it("does not carry over the digits typed for another humidor", async () => {
   expect(screen.getByLabelText("Humidity")).toHaveDisplayValue("");
 });
 
-it("returns to a changed form that it covered, once its work is saved", async () => {
+it("returns to the previous form's input after the reading is saved", async () => {
   const { notifications } = await renderApp({
     route: "/humidors/new",
     humidors,
@@ -85,7 +108,7 @@ it("returns to a changed form that it covered, once its work is saved", async ()
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Cellar");
 });
 
-it("opens the work in front of the bell's panel", async () => {
+it("opens the task's screen in front of the bell's panel", async () => {
   const { notifications } = await renderApp({ humidors, reminderTasks: [task] });
   await pressButton("Due tasks, 1");
 

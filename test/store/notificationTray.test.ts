@@ -1,6 +1,6 @@
 import { syncNotifications } from "@/store/notifications/thunks";
 import { startSoak, stopSoak } from "@/store/soak/thunks";
-import { completeTask, updateTask } from "@/store/tasks/thunks";
+import { completeTask, postponeTask, updateTask } from "@/store/tasks/thunks";
 import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
 import { startStore } from "@/test/support/startStore";
 
@@ -24,7 +24,8 @@ it("keeps the reminder of a task that is still due", async () => {
 it.each([
   ["done", completeTask(task)],
   ["disabled", updateTask(task, { enabled: false })],
-  ["postponed", updateTask(task, { intervalDays: 30 })],
+  ["given a longer interval", updateTask(task, { intervalDays: 30 })],
+  ["postponed", postponeTask(task, "2027-03-22")],
 ])("dismisses the reminder and the summary of a task that is %s", async (_name, thunk) => {
   app.clock.advanceTime({ days: 11 });
   expect(listDeliveredTypes()).toEqual(["task", "overdueSummary"]);

@@ -66,7 +66,7 @@ function AddCareScreen({ overview: { humidor } }: { overview: HumidorOverview })
           )}
         />
         <AppText variant="caption" color="textMuted">
-          The next reminder counts from the latest time you did it.
+          Its reminder counts from the latest entry.
         </AppText>
       </Card>
       <UnsavedChangesGuard control={control} isSaved={isSaved} />

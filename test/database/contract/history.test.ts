@@ -5,6 +5,7 @@ import {
   buildHumidor,
   buildReading,
   buildSoakSession,
+  buildTask,
   HUMIDOR_ID,
 } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
@@ -57,6 +58,12 @@ describe.each(REPOSITORIES)("history in the $name repository", ({ createReposito
       expect(await listIds({ since: getTimestamp({ days: 2 }) })).toEqual(["b", "c"]);
     });
 
+    it("ends at a record whose time equals until", async () => {
+      await saveHistory({ a: 1, b: 2, c: 3 });
+
+      expect(await listIds({ until: getTimestamp({ days: 2 }) })).toEqual(["a", "b"]);
+    });
+
     it("keeps the newest records under a limit", async () => {
       await saveHistory({ a: 3, b: 1, c: 2 });
 
@@ -93,6 +100,51 @@ describe.each(REPOSITORIES)("history in the $name repository", ({ createReposito
       await saveRecords(repository, "readings", [reading]);
 
       expect(await listSeasoningReadings()).toEqual([]);
+    });
+  });
+
+  describe("findLatestRecordTimes", () => {
+    const findTimes = () =>
+      repository.runQuery((reader) => reader.findLatestRecordTimes(getTimestamp()));
+
+    beforeEach(() =>
+      saveRecords(
+        repository,
+        "reminderTasks",
+        ["reading", "humidifier", "custom"].map((kind) => buildTask({ id: kind, kind })),
+      ),
+    );
+
+    it.each([
+      ["reading", "readings", (takenAt) => buildReading({ takenAt })],
+      ["humidifier", "taskCompletions", (completedAt) => buildCompletion({ completedAt })],
+      [
+        "custom",
+        "taskCompletions",
+        (completedAt) => buildCompletion({ kind: "custom", taskId: "custom", completedAt }),
+      ],
+    ])(
+      "finds the latest record up to until for the %s task",
+      async (taskId, table, buildRecord) => {
+        await saveRecords(
+          repository,
+          table,
+          [-1, 0, 1].map((days) => buildRecord(getTimestamp({ days }))),
+        );
+
+        expect(await findTimes()).toEqual(new Map([[taskId, getTimestamp()]]));
+      },
+    );
+
+    it.each([
+      { humidorId: "other" },
+      { kind: "cleaning" },
+      { kind: "custom", taskId: "deleted" },
+      { kind: "custom", taskId: null },
+    ])("ignores an entry with %j", async (overrides) => {
+      await saveRecords(repository, "taskCompletions", [buildCompletion(overrides)]);
+
+      expect(await findTimes()).toEqual(new Map());
     });
   });
 

@@ -1,4 +1,4 @@
-import { CHILD_TABLE_NAMES, getRecordKey, TABLE_NAMES } from "@/domain/records";
+import { CHILD_TABLE_NAMES, DEFAULT_SETTINGS, getRecordKey, TABLE_NAMES } from "@/domain/records";
 import { buildHumidor, buildReading, HUMIDOR_ID } from "@/test/support/builders";
 import { buildPopulatedData } from "@/test/support/populatedData";
 import { seedRepository } from "@/test/support/seedRepository";
@@ -129,6 +129,17 @@ describe.each(REPOSITORIES)("records in the $name repository", ({ createReposito
     expect(await listRecords(repository, "readings")).toEqual([...data.readings, ...readings]);
   });
 
+  it("deletes only the records with the given keys, in more than one batch", async () => {
+    const readings = Array.from({ length: 501 }, () => buildReading());
+    await saveRecords(repository, "readings", readings);
+
+    await repository.runTransaction((transaction) =>
+      transaction.deleteRecords("readings", readings.map(getRecordKey)),
+    );
+
+    expect(await listRecords(repository, "readings")).toEqual(data.readings);
+  });
+
   it("reports every saved record to onBatchSaved", async () => {
     const readings = Array.from({ length: 501 }, () => buildReading());
     let savedCount = 0;
@@ -141,7 +152,7 @@ describe.each(REPOSITORIES)("records in the $name repository", ({ createReposito
   });
 
   it("replaces the settings", async () => {
-    const settings = { tempUnit: "C", notificationsAsked: false, themeMode: "light" };
+    const settings = { ...DEFAULT_SETTINGS, exactAlarmsOffered: true, awayUntil: "2027-03-28" };
 
     await repository.runTransaction((transaction) => transaction.saveSettings(settings));
 

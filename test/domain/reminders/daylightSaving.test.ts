@@ -3,8 +3,9 @@ import { format } from "date-fns/format";
 import { getSaltTestEnd } from "@/domain/calibration";
 import { addLocalDays, combineDateAndTime, countDaysBetween, toLocalDate } from "@/domain/dates";
 import { getWindowStart } from "@/domain/readings/history";
+import { DEFAULT_SETTINGS } from "@/domain/records";
 import { planNotifications } from "@/domain/reminders/notificationPlan";
-import { getBaseDate } from "@/domain/reminders/tasks";
+import { calculateBaseDate } from "@/domain/reminders/tasks";
 import { DST_TRANSITIONS, getLocalTimestamp } from "@/test/domain/localTime";
 import { buildOverview, buildTask } from "@/test/support/builders";
 
@@ -16,7 +17,10 @@ describe.each(DST_TRANSITIONS)(
     it("reminds of a task every 2 days at 08:00 local time", () => {
       const task = buildTask({ intervalDays: 2, timeOfDay: "08:00", lastDoneAt: startedAt });
 
-      const [reminder] = planNotifications([buildOverview()], [task], new Date(startedAt)).upcoming;
+      const reminder = planNotifications(
+        { overviews: [buildOverview()], tasks: [task], settings: DEFAULT_SETTINGS },
+        new Date(startedAt),
+      ).upcoming.find(({ target }) => target.type === "task");
 
       expect(format(reminder.fireAt, "yyyy-MM-dd HH:mm")).toBe(`${dayAfter} 08:00`);
     });
@@ -24,7 +28,7 @@ describe.each(DST_TRANSITIONS)(
     it.each(["00:10", "23:50"])("counts calendar days from a completion at %s", (timeOfDay) => {
       const lastDoneAt = getLocalTimestamp(dayBefore, timeOfDay);
 
-      expect(getBaseDate(buildTask({ intervalDays: 2, lastDoneAt }))).toBe(dayAfter);
+      expect(calculateBaseDate(buildTask({ intervalDays: 2, lastDoneAt }))).toBe(dayAfter);
     });
 
     it("keeps a skipped or repeated time of day on its date", () => {

@@ -3,7 +3,8 @@ import * as fc from "fast-check";
 import { addLocalDays } from "@/domain/dates";
 import { TASK_KINDS } from "@/domain/records";
 import { staggerDueDates } from "@/domain/reminders/staggering";
-import { getBaseDate, isTaskDue } from "@/domain/reminders/tasks";
+import { applyLastDone } from "@/domain/reminders/taskChanges";
+import { isTaskDue } from "@/domain/reminders/tasks";
 import { getLocalTimestamp } from "@/test/domain/localTime";
 import { buildTask } from "@/test/support/builders";
 
@@ -29,10 +30,18 @@ function simulateYear(initialTasks, visitIntervalDays) {
   for (let dayIndex = 0; dayIndex < 365; dayIndex += visitIntervalDays) {
     const today = addLocalDays(FIRST_DATE, dayIndex);
     const rescheduledIds = tasks.filter((task) => isTaskDue(task, today)).map(({ id }) => id);
+    const completedAt = getLocalTimestamp(today);
     const updatedTasks = tasks.map((task) =>
-      rescheduledIds.includes(task.id) ? { ...task, lastDoneAt: getLocalTimestamp(today) } : task,
+      rescheduledIds.includes(task.id)
+        ? applyLastDone(task, completedAt, new Date(completedAt))
+        : task,
     );
-    tasks = staggerDueDates(updatedTasks, { humidorIds: HUMIDOR_IDS, today, rescheduledIds });
+    tasks = staggerDueDates(updatedTasks, {
+      humidorIds: HUMIDOR_IDS,
+      today,
+      awayUntil: null,
+      rescheduledIds,
+    });
     schedules.push(tasks.filter((task) => task.enabled));
   }
   return schedules;
@@ -52,7 +61,7 @@ it("never makes a task due before its base date", () => {
   const property = fc.property(tasksArbitrary, visitIntervalArbitrary, (tasks, intervalDays) => {
     const scheduledTasks = simulateYear(tasks, intervalDays).flat();
 
-    expect(scheduledTasks.filter((task) => task.nextDueDate < getBaseDate(task))).toEqual([]);
+    expect(scheduledTasks.filter((task) => task.nextDueDate < task.baseDate)).toEqual([]);
   });
 
   fc.assert(property, PARAMETERS);
