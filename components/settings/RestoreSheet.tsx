@@ -4,6 +4,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useFormatters } from "@/context/FormattersContext";
 import type { ExportFile } from "@/domain/exports/exportFile";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectStartupStatus } from "@/store/startup/slice";
 
 import { describeContents, useStoredContents } from "./dataSummary";
 
@@ -17,6 +19,7 @@ export function RestoreSheet({ file, onConfirm, onClose }: RestoreSheetProps) {
   const formatters = useFormatters();
   const exportDate = formatters.formatDate(file.exportedAt, useCurrentTime());
   const storedContents = useStoredContents();
+  const isDatabaseUnreadable = useAppSelector(selectStartupStatus) === "databaseError";
   const names = file.humidors.map((humidor) => humidor.name).join(", ");
   return (
     <Sheet icon="download-outline" tone="primary" title="Restore this export?" onDismiss={onClose}>
@@ -32,6 +35,14 @@ export function RestoreSheet({ file, onConfirm, onClose }: RestoreSheetProps) {
           icon="alert-circle"
           title={`Replaces ${storedContents}`}
           body="Everything now on this phone is replaced, reminders and settings too. This cannot be undone."
+        />
+      )}
+      {isDatabaseUnreadable && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title="Replaces the unreadable data"
+          body="Anything you recorded after this export will be missing."
         />
       )}
       <Button label="Restore" tone={storedContents ? "danger" : "primary"} onPress={onConfirm} />

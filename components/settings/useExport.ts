@@ -48,7 +48,7 @@ export function useExport(format: TextFile["format"]) {
   function confirmUnrestorableExport({ userMessage }: InvalidExportError, options: ExportOptions) {
     requestConfirmation({
       icon: "alert-circle",
-      title: "This export could not be restored",
+      title: "This export will not restore",
       body: `${userMessage} You can still export it to keep your records.`,
       confirmLabel: "Export anyway",
       actionName: "export your data",

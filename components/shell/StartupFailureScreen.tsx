@@ -35,8 +35,8 @@ function RecoveryOptions() {
     requestConfirmation({
       icon: "refresh",
       title: "Start afresh?",
-      body: "The app opens empty, without your humidors, readings and reminders. The unreadable file stays on this phone until you delete all data, but the app no longer uses it.",
-      confirmLabel: "Start with an empty app",
+      body: "The app opens empty, without your humidors, readings and reminders. The unreadable file is no longer used, but stays on this phone until you delete all data.",
+      confirmLabel: "Start empty",
       requiresHold: true,
       actionName: "start afresh",
       onConfirm: () => dispatch(startWithEmptyDatabase()),

@@ -31,12 +31,12 @@ test("restores equal data after export and delete all", async ({ app, page }) =>
 test("stays empty after Start afresh and a reload", async ({ app, page }) => {
   await app.openUrl("/?fault=database", buildHumidorSeed([68]));
   await app.pressButton("Start afresh");
-  await app.holdButton("Start with an empty app");
+  await app.holdButton("Start empty");
   await expect(app.getButton("Add your first humidor")).toBeVisible();
 
-  await page.goto("/");
+  await page.goto("/settings");
 
-  await expect(app.getButton("Add your first humidor")).toBeVisible();
+  await expect(app.getText("No humidors yet")).toBeVisible();
 });
 
 test("rejects a truncated export and keeps the stored data", async ({ app, page }) => {

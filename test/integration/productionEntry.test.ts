@@ -169,7 +169,7 @@ describe("an unreadable database", () => {
 
   async function confirmEmptyDatabase() {
     await pressButton("Start afresh");
-    await holdButton("Start with an empty app");
+    await holdButton("Start empty");
   }
 
   function readQuarantinedFiles() {
