@@ -85,7 +85,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       ],
     },
     restorePhrase: null,
-    moreCapacity: "use more packs, or a higher level",
+    moreCapacity: "use more packs, or swap them all for a higher level",
     adviceEntryId: "choosing-packs",
   },
   beads: {
@@ -124,7 +124,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       steps: ["Lower the unit’s set point. It cannot remove water.", "Air the box for an hour."],
     },
     restorePhrase: null,
-    moreCapacity: "check the unit’s power, then raise its set point",
+    moreCapacity: "check the power and any drain hole, then raise the set point",
     adviceEntryId: "electronic-units",
   },
 };

@@ -110,7 +110,8 @@ export function getStepText(step: SeasoningStep, humidor: Humidor): StepText {
       return {
         title: "Remove the dish",
         shortTitle: "Remove the dish",
-        instruction: "Take the dish out. The box is ready once it reads within your range.",
+        instruction:
+          "The dish comes out once the box is humid enough. The cigars go in when it reads within your range.",
         target: rangeTarget,
         duration: { value: "1", unit: "min" },
       };

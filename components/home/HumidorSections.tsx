@@ -1,3 +1,4 @@
+import { MonthChartCard } from "@/components/charts/MonthChartCard";
 import { HumidorCard } from "@/components/humidors/HumidorCard";
 import { HumidorRow } from "@/components/humidors/HumidorRow";
 import { UpcomingTasks } from "@/components/tasks/UpcomingTasks";
@@ -22,11 +23,13 @@ function renderCard(assessment: Assessment) {
 }
 
 function SingleHumidor({ assessment }: { assessment: Assessment }) {
+  const { humidor } = assessment.context;
   return (
     <>
       <SectionHeading title="Your humidor" />
       <HumidorCard assessment={assessment} isExpanded />
-      <UpcomingTasks humidorId={assessment.context.humidor.id} />
+      <MonthChartCard humidor={humidor} />
+      <UpcomingTasks humidorId={humidor.id} />
     </>
   );
 }

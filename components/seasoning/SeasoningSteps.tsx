@@ -9,12 +9,9 @@ import { HUMIDIFIER_TEXTS } from "@/content/equipment";
 import { CIGAR_STORAGE_ADVICE } from "@/content/guidance/seasoningRemedies";
 import { usesSoakTimer } from "@/domain/equipment";
 import type { Assessment } from "@/domain/guidance/assessment";
+import { needsRefill } from "@/domain/guidance/refillNeed";
 import type { HumidorOverview, SeasoningStep } from "@/domain/records";
-import {
-  getSeasoningStatus,
-  getStepRemedy,
-  type SeasoningStatus,
-} from "@/domain/seasoning/progress";
+import { getSeasoningStatus, type SeasoningStatus } from "@/domain/seasoning/progress";
 import { STEPS } from "@/domain/seasoning/transitions";
 import { getSoakRoute } from "@/utils/routes";
 
@@ -69,15 +66,14 @@ export function SeasoningSteps({ assessment, selectedStep, onSelectStep }: Seaso
   const query = useSeasoningReadings(seasoning);
   const { sendEvent } = useSeasoningEvents(seasoning);
   const isCurrent = selectedStep === seasoning.currentStep;
-  const isOpen =
-    isCurrent && seasoning.state === "active" && getStepRemedy(context) === "continueStep";
+  const activeStep = isCurrent && seasoning.state === "active" ? selectedStep : null;
 
   return (
     <>
       <Stepper seasoning={seasoning} selectedStep={selectedStep} onSelect={onSelectStep} />
       {isCurrent && <GuideNotices assessment={assessment} />}
       <StepCard context={context} step={selectedStep}>
-        {isOpen && selectedStep === STEPS.wipe && (
+        {activeStep === STEPS.wipe && (
           <Button
             label="Skip this step"
             variant="tonal"
@@ -85,7 +81,9 @@ export function SeasoningSteps({ assessment, selectedStep, onSelectStep }: Seaso
             onPress={() => sendEvent("skipStep")}
           />
         )}
-        {isOpen && selectedStep === STEPS.humidifier && <HumidifierStepButton {...context} />}
+        {activeStep === STEPS.humidifier && needsRefill(assessment) && (
+          <HumidifierStepButton {...context} />
+        )}
       </StepCard>
       <SeasoningCurve
         query={query}

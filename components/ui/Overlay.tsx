@@ -1,10 +1,11 @@
 import { useIsFocused } from "expo-router";
 import { NavigationContext } from "expo-router/react-navigation";
-import { type ReactNode, use, useDeferredValue, useEffect } from "react";
+import { type ReactNode, use, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, ScrollView } from "react-native-gesture-handler";
 import { Modal, Portal } from "react-native-paper";
 import Animated, {
+  FadeIn,
   FadeOut,
   useAnimatedStyle,
   useSharedValue,
@@ -100,8 +101,7 @@ function OverlayModal(props: OverlayProps) {
   const guardPress = useGuardedPress();
   // Explicit sizes, because on iOS Paper splits flex styles between two views.
   const sheetWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
-  // Paper fades the modal in only when `visible` changes.
-  const isVisible = useDeferredValue(true, false);
+
   const isSheet = edge === "bottom";
   useOverlayRegistration(edge);
   useAnnouncement(label);
@@ -109,9 +109,13 @@ function OverlayModal(props: OverlayProps) {
 
   return (
     <Portal>
-      <Animated.View exiting={FadeOut.duration(TRANSITION_MS)} style={styles.container}>
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_MS)}
+        exiting={FadeOut.duration(TRANSITION_MS)}
+        style={styles.container}
+      >
         <Modal
-          visible={isVisible}
+          visible
           dismissable={onDismiss !== undefined}
           onDismiss={onDismiss && guardPress(onDismiss)}
           overlayAccessibilityLabel={isSheet ? "Close sheet" : "Close panel"}

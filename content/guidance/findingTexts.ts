@@ -212,7 +212,7 @@ const FINDING_TEXTS: FindingTable = {
     tone: "success",
     icon: "checkmark-circle",
     headline: "In range",
-    evidence: "A good first reading",
+    evidence: "In range so far",
   }),
 };
 

@@ -19,6 +19,8 @@ import {
 /** From this temperature on, the steps include looking for beetles. */
 const BEETLE_RISK_TEMP_C = 27;
 
+const SEASONING_SOURCES = { dish: "the water dish", packs: "the seasoning packs" };
+
 export const PAPER_STRIP_TEST =
   "Try the paper strip test: close the lid on a strip on each side. Where it slides out freely, the lid leaks.";
 
@@ -103,13 +105,16 @@ export const HUMIDITY_REMEDIES = {
 
   removeMoisture(context, humidifier) {
     const { humidor, seasoning } = context;
-    const source = seasoning.method === "packs" ? "seasoning packs" : "water dish";
-    const [firstStep, ...otherSteps] = humidifier.whenHumid.steps;
+    const {
+      summary,
+      steps: [firstStep, secondStep],
+    } = humidifier.whenHumid;
+    const pausedSource = seasoning.state === "paused" && SEASONING_SOURCES[seasoning.method];
     return {
-      summary: humidifier.whenHumid.summary,
+      summary: pausedSource ? `Take out ${pausedSource}.` : summary,
       steps: [
-        seasoning.state === "paused" ? `${firstStep} Take out the ${source} too.` : firstStep,
-        ...otherSteps,
+        pausedSource ? `Take out ${pausedSource}, and anything else that holds water.` : firstStep,
+        secondStep,
         describeRemeasuring(context, humidifier),
       ],
       links: [
@@ -133,7 +138,9 @@ export const HUMIDITY_REMEDIES = {
       summary: hasBeetleRisk ? `${summary}, and look for pinholes.` : `${summary}.`,
       steps: [
         firstStep,
-        ...(hasBeetleRisk ? ["Look for pinholes and fine dust: beetles hatch in the warmth."] : []),
+        ...(hasBeetleRisk
+          ? ["Look for pinholes and fine dust: warmth raises the risk of beetles."]
+          : []),
         "Measure again tomorrow, with the temperature.",
       ],
       links: [

@@ -61,7 +61,7 @@ const REMEDIES: RemedyTable = {
 
   testHygrometer: ({ humidor }) => ({
     summary: "Do a salt test.",
-    steps: ["Test the hygrometer with damp salt in a bag. One test corrects every later reading."],
+    steps: ["Test the hygrometer with damp salt in a bag. The app then corrects each new reading."],
     action: { label: "Open the salt test", route: getCalibrationRoute(humidor.id) },
   }),
 

@@ -62,10 +62,13 @@ export const SEASONING_REMEDIES = {
       describeRemeasuring(context, humidifier),
     ]),
 
-  waitForRange: (context) =>
-    createGuideRemedy(context, "Wait until it is in range before cigars go in.", [
-      "Take the dish out, and measure again tomorrow.",
-    ]),
+  waitForRange(context) {
+    const { currentReading, humidor } = context;
+    const isDry = currentReading !== null && currentReading.correctedRh < humidor.targetMin;
+    return createGuideRemedy(context, "Wait until it is in range before cigars go in.", [
+      `${isDry ? "Leave the dish in for now" : "Take the dish out"}, and measure again tomorrow.`,
+    ]);
+  },
 
   addCigars: (context, { noun }) =>
     createGuideRemedy(context, "Remove the dish, and the cigars can go in.", [

@@ -1,19 +1,8 @@
 import { subDays } from "date-fns/subDays";
 
-import { calculateMean } from "@/domain/numbers";
 import type { Reading, TargetRange } from "@/domain/records";
 
-export const LONGEST_WINDOW_DAYS = 365;
-
 export type RangeStatus = "below" | "inRange" | "above";
-
-export interface ReadingStatistics {
-  readingCount: number;
-  inRangePercent: number;
-  averageRh: number;
-  lowestRh: number;
-  highestRh: number;
-}
 
 export function getRangeStatus(correctedRh: number, range: TargetRange): RangeStatus {
   if (correctedRh < range.targetMin) return "below";
@@ -30,29 +19,17 @@ export function isInRange(reading: Reading, range: TargetRange): boolean {
 }
 
 /** True above the middle of `range`. */
-export function isInUpperHalf({ correctedRh }: Reading, range: TargetRange): boolean { return correctedRh > (range.targetMin + range.targetMax) / 2; }
+export function isInUpperHalf({ correctedRh }: Reading, range: TargetRange): boolean {
+  return correctedRh > (range.targetMin + range.targetMax) / 2;
+}
 
 /** Omits the readings dated after `now`, which a wrong clock leaves behind. */
-export function listPastReadings(readings: Reading[], now: Date): Reading[] { const timestamp = now.toISOString(); return readings.filter(({ takenAt }) => takenAt <= timestamp); }
+export function listPastReadings(readings: Reading[], now: Date): Reading[] {
+  const timestamp = now.toISOString();
+  return readings.filter(({ takenAt }) => takenAt <= timestamp);
+}
 
 /** Returns the inclusive start, as an ISO timestamp, of the `dayCount` days that end at `end`. */
 export function getWindowStart(end: Date, dayCount: number): string {
   return subDays(end, dayCount).toISOString();
-}
-
-/** Returns null when `readings` is empty. */
-export function calculateStatistics(
-  readings: Reading[],
-  range: TargetRange,
-): ReadingStatistics | null {
-  if (readings.length === 0) return null;
-  const values = readings.map((reading) => reading.correctedRh);
-  const inRangeCount = readings.filter((reading) => isInRange(reading, range)).length;
-  return {
-    readingCount: readings.length,
-    inRangePercent: Math.round((100 * inRangeCount) / readings.length),
-    averageRh: Math.round(calculateMean(values)),
-    lowestRh: Math.min(...values),
-    highestRh: Math.max(...values),
-  };
 }

@@ -51,7 +51,11 @@ export function dismissSetup(humidorId: string): AppThunk {
 }
 
 export function deleteHumidor(humidorId: string): AppThunk {
-  return writeHumidor(humidorId, ({ transaction }) =>
-    transaction.deleteRecord("humidors", humidorId),
-  );
+  return async (dispatch, _getState, { repository }) => {
+    await dispatch(
+      writeHumidor(humidorId, ({ transaction }) => transaction.deleteRecord("humidors", humidorId)),
+    );
+    // `secure_delete` can leave a copy of deleted text in a rebalanced page.
+    repository.purgeDeletedContent().catch((error) => console.warn("Purge failed", error));
+  };
 }

@@ -208,7 +208,7 @@ describe("the first finding", () => {
     [
       "82 in a paused seasoning",
       { readings: [82], seasoning: { state: "paused", currentStep: 4 } },
-      "Mould risk. Take the humidifier out.",
+      "Mould risk. Take out the water dish.",
     ],
     [
       "a reading dated next year",

@@ -36,7 +36,7 @@ describe("a timer tick", () => {
     const subtrees = await listRenderedSubtrees(() => advanceTimers({ seconds: 1 }));
 
     expect(getButton(/^Soaking for 2:01/)).toBeOnTheScreen();
-    expect(subtrees).toEqual(["RecommendedActionFooter"]);
+    expect(subtrees).toEqual(["FindingRow"]);
   });
 });
 

@@ -2,12 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildCalibration, buildHumidor } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
-import {
-  fillField,
-  getButton,
-  pressButton,
-  returnFromBackground,
-} from "@/test/support/interactions";
+import { fillField, pressButton, returnFromBackground } from "@/test/support/interactions";
 import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
@@ -129,7 +124,7 @@ describe("the 24-hour timer", () => {
 
     await app.restartApp();
 
-    expect(getButton("Salt test running. Ready tomorrow at 12:00.")).toBeOnTheScreen();
+    expect(screen.getByText("Ready tomorrow at 12:00.")).toBeOnTheScreen();
   });
 
   it("ends in a notification that opens Calibration", async () => {

@@ -56,15 +56,15 @@ describe("the next step", () => {
 
     await returnFromBackground({ days: 15 });
 
-    expect(screen.getByText("Old reading")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Old reading")).toBeOnTheScreen();
   });
 
-  it("is that all is well after No test / reset", async () => {
+  it("is empty after No test / reset", async () => {
     await renderApp({ route: `${DETAIL_ROUTE}/calibration`, humidors, readings: [buildReading()] });
 
     await pressButton("No test / reset");
 
-    expect(screen.getByText("All is well")).toBeOnTheScreen();
+    expect(screen.getByText("Nothing to adjust.")).toBeOnTheScreen();
   });
 });
 

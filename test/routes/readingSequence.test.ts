@@ -21,7 +21,7 @@ let app;
 async function saveReadings(count) {
   for (let index = 0; index < count; index += 1) {
     await fillField("Humidity", "68");
-    await pressButton(/^Save/);
+    await pressButton(/^Save( and next)?$/);
   }
 }
 

@@ -16,7 +16,12 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { NumberField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { HYGROMETER_LABELS } from "@/content/equipment";
-import { classifyOffset, isSaltTestReady, SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
+import {
+  classifyOffset,
+  type HygrometerType,
+  isSaltTestReady,
+  SALT_TEST_REFERENCE_RH,
+} from "@/domain/calibration";
 import { calibrationFormSchema } from "@/domain/forms/calibrationForm";
 import type { HygrometerChange } from "@/domain/hygrometerChange";
 import type { HumidorOverview } from "@/domain/records";
@@ -74,9 +79,11 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
     returnToDetail();
   }
 
-  function saveChange(change: HygrometerChange, hygrometerType = humidor.hygrometerType) {
+  function saveChange(change: HygrometerChange, hygrometerType?: HygrometerType) {
     return runAction("change the hygrometer", async () => {
-      await dispatch(changeHygrometer(humidor.id, change, hygrometerType));
+      await dispatch(
+        changeHygrometer(humidor.id, change, hygrometerType ?? humidor.hygrometerType),
+      );
       markSaved();
       showToast("success", CHANGE_MESSAGES[change.type]);
       returnToDetail();

@@ -4,7 +4,7 @@ import { getElapsedDays } from "@/domain/dates";
 import { type CareContext, REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
 import type { Finding } from "@/domain/guidance/findings";
 import { roundToDecimals } from "@/domain/numbers";
-import { getRangeDistance, listPastReadings } from "@/domain/readings/history";
+import { getRangeDistance, isInRange, listPastReadings } from "@/domain/readings/history";
 import { detectRisingTrend, takeLastWhile } from "@/domain/readings/trends";
 import type { Reading } from "@/domain/records";
 
@@ -45,7 +45,7 @@ export function detectHighHumidity(context: CareContext): Finding | null {
     : { type: "tooHumid", evidence, remedy: "removeMoisture" };
 }
 
-/** A rise is expected after a refill or a seasoning, and welcome below the range. */
+/** A rise is expected after a refill or a seasoning, and outside the range other findings apply. */
 export function detectRise({
   humidor,
   seasoning,
@@ -53,11 +53,7 @@ export function detectRise({
   currentReading,
   refilledAt,
 }: CareContext): Finding | null {
-  if (
-    !currentReading ||
-    currentReading.correctedRh < humidor.targetMin ||
-    seasoning.state === "active"
-  )
+  if (!currentReading || !isInRange(currentReading, humidor) || seasoning.state === "active")
     return null;
   const trend = detectRisingTrend(readings);
   if (!trend) return null;
