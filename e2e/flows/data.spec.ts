@@ -34,7 +34,7 @@ test("stays empty after Start afresh and a reload", async ({ app, page }) => {
   await app.holdButton("Start empty");
   await expect(app.getButton("Add your first humidor")).toBeVisible();
 
-  await page.goto("/settings");
+  await page.goto("/settings?fault=");
 
   await expect(app.getText("No humidors yet")).toBeVisible();
 });

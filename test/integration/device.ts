@@ -4,7 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { getMockContext } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
 import { createElement } from "react";
-import { AppRegistry, AppState } from "react-native";
+import { AppRegistry, AppState, NativeModules } from "react-native";
 
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
 import type { PartialAppData } from "@/test/support/builders";
@@ -25,6 +25,12 @@ const SHARED_MODULES = [
   "expo-file-system",
   "../../App",
   "@/components/ui/SystemDateTimeInput",
+];
+const ANDROID_PICKER_MODULES = [
+  "RNCDatePicker",
+  "RNCTimePicker",
+  "RNCMaterialDatePicker",
+  "RNCMaterialTimePicker",
 ];
 
 export const databaseDirectory = new Directory(Paths.document, "SQLite");
@@ -68,11 +74,14 @@ function replaceNetworkApis() {
   }
 }
 
-function loadSharedModules() {
+function replaceNativeModules() {
+  for (const name of ANDROID_PICKER_MODULES) NativeModules[name] = {};
   const modulesCore = jest.requireMock("expo-modules-core");
   const requirePresetMock = modulesCore.requireNativeModule;
   modulesCore.requireNativeModule = (name) => nativeModules[name] ?? requirePresetMock(name);
+}
 
+function loadSharedModules() {
   // Jest has no `require.context`, so the `require` of App.tsx inherits one while it is evaluated.
   const requirePrototype = Object.getPrototypeOf(require);
   requirePrototype.context = getMockContext;
@@ -132,6 +141,7 @@ export async function launchWithData(data: PartialAppData) {
 
 beforeAll(async () => {
   replaceNetworkApis();
+  replaceNativeModules();
   loadSharedModules();
   // Compiles SQLite now, because that takes real time, which the fake timers do not wait for.
   await createSqlJsDatabase();
