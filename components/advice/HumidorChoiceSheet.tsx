@@ -14,7 +14,7 @@ interface HumidorChoiceSheetProps {
 
 /** Offers `humidors`, or adding one if the list is empty. */
 export function HumidorChoiceSheet({ humidors, onSelect, onDismiss }: HumidorChoiceSheetProps) {
-  const cancelButton = <Button label="Keep reading" variant="text" onPress={onDismiss} />;
+  const cancelButton = <Button label="Not now" variant="text" onPress={onDismiss} />;
 
   function openHumidorForm() {
     onDismiss();
