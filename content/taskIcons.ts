@@ -1,7 +1,7 @@
 import type { HumidifierType, TaskKind } from "@/domain/records";
 import type { IconName } from "@/styles/icons";
 
-export const TASK_ICONS: Record<TaskKind, IconName> = {
+const TASK_ICONS: Record<TaskKind, IconName> = {
   reading: "speedometer",
   humidifier: "water",
   cleaning: "sparkles",

@@ -18,8 +18,6 @@ import {
   TARGET_LIMITS,
 } from "./limits";
 
-export { timestampSchema };
-
 export const CARD_COLORS = ["cedar", "mahogany", "walnut", "slate"] as const;
 export const HYGROMETER_TYPES = ["analog", "digital"] as const;
 export const BOX_TYPES = ["wood", "airtight", "electric"] as const;

@@ -124,9 +124,10 @@ describe("Done", () => {
 
   it("does not complete the row that moves up under a double tap", async () => {
     await renderApp({ humidors, reminderTasks: [...reminderTasks, buildDueTask("humidifier")] });
+    const tap = { nativeEvent: { pageX: 340, pageY: 200 } };
 
-    await fireEventAsync.press(screen.getAllByRole("button", { name: "Done" })[0]);
-    await pressButton("Done");
+    await fireEventAsync.press(screen.getAllByRole("button", { name: "Done" })[0], tap);
+    await fireEventAsync.press(getButton("Done"), tap);
 
     expect(getButton("Due tasks, 1")).toBeOnTheScreen();
   });
