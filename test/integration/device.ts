@@ -21,7 +21,6 @@ const SHARED_MODULES = [
   "react",
   "react-native",
   "expo",
-  "expo-modules-core",
   "expo-file-system",
   "../../App",
   "@/components/ui/SystemDateTimeInput",
@@ -79,6 +78,7 @@ function replaceNativeModules() {
   const modulesCore = jest.requireMock("expo-modules-core");
   const requirePresetMock = modulesCore.requireNativeModule;
   modulesCore.requireNativeModule = (name) => nativeModules[name] ?? requirePresetMock(name);
+  jest.doMock("expo-modules-core", () => modulesCore);
 }
 
 function loadSharedModules() {
@@ -86,7 +86,7 @@ function loadSharedModules() {
   const requirePrototype = Object.getPrototypeOf(require);
   requirePrototype.context = getMockContext;
   for (const name of SHARED_MODULES) {
-    const sharedModule = name === "expo-modules-core" ? modulesCore : jest.requireActual(name);
+    const sharedModule = jest.requireActual(name);
     jest.doMock(name, () => sharedModule);
   }
   delete requirePrototype.context;
