@@ -20,7 +20,6 @@ import { createNativeSqlite } from "./nativeSqlite";
 const SHARED_MODULES = [
   "react",
   "react-native",
-  "expo",
   "expo-file-system",
   "../../App",
   "@/components/ui/SystemDateTimeInput",
@@ -79,6 +78,10 @@ function replaceNativeModules() {
   const requirePresetMock = modulesCore.requireNativeModule;
   modulesCore.requireNativeModule = (name) => nativeModules[name] ?? requirePresetMock(name);
   jest.doMock("expo-modules-core", () => modulesCore);
+
+  // The preset has Expo Go's native module, with which expo-notifications skips its push setup.
+  const expo = { ...jest.requireActual("expo"), isRunningInExpoGo: () => false };
+  jest.doMock("expo", () => expo);
 }
 
 function loadSharedModules() {
