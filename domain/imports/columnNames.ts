@@ -51,6 +51,6 @@ export function detectNamedUnit(name: string): TemperatureUnit | undefined {
 
 /** Returns the offset in a name such as "Time (UTC)" or "Date, GMT-05:00", in milliseconds. */
 export function detectUtcOffset(name: string): number | null {
-  const [, zone = ""] = /(?:\b|_)((?:utc|gmt)(?: ?[+-][\d:]+)?)\b/i.exec(name) ?? [];
-  return parseUtcOffset(zone);
+  const [, zone] = /(?:\b|_)((?:utc|gmt)(?: ?[+-][\d:]+)?)\b/i.exec(name) ?? [];
+  return zone ? parseUtcOffset(zone) : null;
 }

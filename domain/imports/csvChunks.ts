@@ -4,7 +4,7 @@ export const DELIMITERS = [",", ";", "\t", "|"] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
 /** In characters. Bounds both the rows in memory and the time between two progress reports. */
-const CHUNK_LENGTH = 128 * 1024;
+const CHUNK_LENGTH = 32 * 1024;
 /** A quote that is not closed within this many characters counts as unclosed. */
 const MAX_QUOTED_LENGTH = 2000;
 

@@ -39,17 +39,21 @@ function countValue(histogram: Histogram, value: number): void {
   histogram.set(bin, (histogram.get(bin) ?? 0) + 1);
 }
 
-/** Returns the median of all values in `histograms`, or null when they are empty. */
+function mergeHistograms(first: Histogram, second: Histogram): Histogram {
+  const merged = new Map(first);
+  second.forEach((count, bin) => merged.set(bin, (merged.get(bin) ?? 0) + count));
+  return merged;
+}
+
+/** Returns the median of all values in `histograms`, or null when each of them is empty. */
 function calculateHistogramMedian(histograms: Histogram[], decimalCount: number): number | null {
-  const entries = histograms
-    .flatMap((histogram) => [...histogram])
-    .sort(([firstBin], [secondBin]) => firstBin - secondBin);
-  const halfCount = sum(entries, ([, count]) => count) / 2;
+  const histogram = histograms.reduce(mergeHistograms);
+  const halfCount = sum(histogram.values()) / 2;
   const factor = 10 ** decimalCount;
   let cumulativeCount = 0;
   let lowerBin: number | undefined;
-  for (const [bin, count] of entries) {
-    cumulativeCount += count;
+  for (const bin of Int32Array.from(histogram.keys()).sort()) {
+    cumulativeCount += histogram.get(bin) ?? 0;
     if (cumulativeCount < halfCount) continue;
     lowerBin ??= bin;
     if (cumulativeCount > halfCount) {

@@ -2,7 +2,7 @@ import { CELSIUS_LIMITS, HUMIDITY_LIMITS, isWithinLimits, OFFSET_LIMITS } from "
 import type { TemperatureUnit } from "@/domain/records";
 import { convertFromCelsius, convertToCelsius } from "@/domain/temperature";
 
-import { isPlaceholder, memoizeParser, parseQuantity } from "./cells";
+import { isPlaceholder, parseQuantity } from "./cells";
 import { findOffsetColumn, hasFractionValues } from "./columnMapping";
 import type { Column, Table } from "./table";
 
@@ -72,20 +72,18 @@ function isRowError(result: number | null | RowError): result is RowError {
 export function createValueParser(table: Table, columns: ValueColumns) {
   const offsetColumn = findOffsetColumn(table, columns.humidity);
   const isFraction = hasFractionValues(columns.humidity);
-  const getHumidity = memoizeParser((cell) => parseHumidity(cell, isFraction));
-  const getTemperature = memoizeParser((cell) => parseTemperature(cell, columns.unit));
-  const getOffset = memoizeParser(parseOffset);
 
   return (row: string[]): RowValues | RowError => {
     // An unquoted decimal comma splits its number in two, and shifts the cells after it.
     const extraCell = table.delimiter === "," ? row[table.columns.length] : undefined;
     if (extraCell && /^\d+%?$/.test(extraCell)) return { code: "extraCells", cell: extraCell };
 
-    const humidity = getHumidity(getCell(row, columns.humidity));
+    const humidity = parseHumidity(getCell(row, columns.humidity), isFraction);
     if (isRowError(humidity)) return humidity;
-    const temperature = getTemperature(getCell(row, columns.temperature));
+    const temperature =
+      columns.temperature && parseTemperature(getCell(row, columns.temperature), columns.unit);
     if (isRowError(temperature)) return temperature;
-    const offset = offsetColumn ? getOffset(getCell(row, offsetColumn)) : null;
+    const offset = offsetColumn ? parseOffset(getCell(row, offsetColumn)) : null;
     return isRowError(offset) ? offset : { humidity, temperature, offset };
   };
 }

@@ -7,8 +7,7 @@ import { parseDateCandidates } from "./dateCells";
 import { findTimeIndex, parseTimeCell } from "./timeCells";
 import { isSerialDate } from "./timestamps";
 
-/** The layout is detected from the start of the file, within these bounds. */
-const SAMPLE_LENGTH = 64 * 1024;
+/** The layout is detected from the first chunk of the file, within these bounds. */
 const SAMPLE_ROW_COUNT = 200;
 const MAX_COLUMN_COUNT = 100;
 
@@ -55,7 +54,7 @@ function detectCellType(cell: string): CellType {
 }
 
 function parseSample(text: string, delimiter: Delimiter): SampleRow[] {
-  const [chunk] = parseChunks(text.slice(0, SAMPLE_LENGTH), delimiter);
+  const [chunk] = parseChunks(text, delimiter);
   return (chunk?.rows ?? []).slice(0, SAMPLE_ROW_COUNT).map((row) => {
     const cells = row.slice(0, MAX_COLUMN_COUNT).map(trimCell);
     return { cells, types: cells.map(detectCellType) };

@@ -91,7 +91,7 @@ it("names the limit for an oversized file", async () => {
 });
 
 it("returns to Detail when a running scan is canceled", async () => {
-  const app = await renderDetail(`Date,RH\n${"2027-03-01,68\n".repeat(30_000)}`);
+  const app = await renderDetail(`Date,RH\n${"2027-03-01,68\n".repeat(8000)}`);
   // Unlike `pressButton`, these presses advance no timer, so the scan stays at its first chunk.
   await fireEventAsync.press(getButton("Import readings"));
   expect(screen.getByRole("progressbar", { name: "Reading the file" })).toBeOnTheScreen();
