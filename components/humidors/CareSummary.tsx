@@ -20,7 +20,10 @@ export function CareSummary({ humidor, history }: { humidor: Humidor; history: Y
   const latest = history.completions.at(-1);
   const now = useCurrentTime();
   const refillTimes = history.completions
-    .filter(({ kind }) => kind === "humidifier")
+    .filter(
+      ({ kind, humidifierType }) =>
+        kind === "humidifier" && humidifierType === humidor.humidifierType,
+    )
     .map(({ completedAt }) => completedAt);
   const duration = estimateRefillDuration(
     refillTimes,

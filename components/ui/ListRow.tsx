@@ -66,7 +66,7 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  content: { flex: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  contentBeforeAccessory: { paddingLeft: spacing.md, paddingRight: spacing.xs },
+  content: { flex: 1, padding: spacing.md, paddingRight: spacing.lg },
+  contentBeforeAccessory: { paddingRight: spacing.xs },
   accessory: { justifyContent: "center", paddingRight: spacing.md },
 });

@@ -6,6 +6,12 @@ import { radius, spacing } from "@/styles/metrics";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
+const APPEARANCES = {
+  selected: { background: "primary", text: "onFilled" },
+  unselected: { background: "surfaceMuted", text: "textMuted" },
+  unanswered: { background: "surface", text: "primary" },
+} as const;
+
 export interface ChoiceProps<Value> {
   /** The accessible name of the group. */
   label: string;
@@ -16,6 +22,8 @@ export interface ChoiceProps<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
+  const hasSelection = options.some((option) => option.value === value);
+  const idleAppearance = hasSelection ? APPEARANCES.unselected : APPEARANCES.unanswered;
   return (
     <View
       role="radiogroup"
@@ -24,6 +32,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const { background, text } = isSelected ? APPEARANCES.selected : idleAppearance;
         return (
           <Touchable
             key={option.label}
@@ -34,13 +43,8 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View
-              style={[
-                styles.segment,
-                { backgroundColor: isSelected ? colors.primary : colors.surfaceMuted },
-              ]}
-            >
-              <AppText variant="smallStrong" color={isSelected ? "onFilled" : "textMuted"}>
+            <View style={[styles.segment, { backgroundColor: colors[background] }]}>
+              <AppText variant="smallStrong" color={text}>
                 {option.label}
               </AppText>
             </View>

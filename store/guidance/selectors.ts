@@ -1,9 +1,9 @@
 import { usesSoakTimer } from "@/domain/equipment";
 import { assessHumidor } from "@/domain/guidance/assessment";
-import { isRefillUnneeded, needsRefill } from "@/domain/guidance/refillNeed";
+import { needsRefill } from "@/domain/guidance/refillNeed";
 
 import type { RootState } from "../createStore";
-import { selectOverview, selectOverviews } from "../humidors/selectors";
+import { selectOverviews } from "../humidors/selectors";
 import { selectTasks } from "../tasks/selectors";
 
 /** Returns the first humidor whose assessment asks for a soak. */
@@ -13,10 +13,4 @@ export function selectHumidorIdNeedingSoak(state: RootState, now: Date): string 
       usesSoakTimer(overview.humidor) &&
       needsRefill(assessHumidor(overview, selectTasks(state), now)),
   )?.humidor.id;
-}
-
-/** True while a refill would contradict the assessment. */
-export function selectIsRefillUnneeded(state: RootState, humidorId: string, now: Date): boolean {
-  const overview = selectOverview(state, humidorId);
-  return !!overview && isRefillUnneeded(overview, selectTasks(state), now);
 }
