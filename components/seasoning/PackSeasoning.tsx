@@ -15,7 +15,7 @@ import {
   PACK_SEASONING_DAYS,
 } from "@/domain/seasoning/packs";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectIsPermissionRefused } from "@/store/notifications/selectors";
+import { selectIsPermissionDenied } from "@/store/notifications/selectors";
 
 import { DayRing } from "./DayRing";
 import { GuideNotices } from "./GuideNotices";
@@ -24,14 +24,14 @@ import { GuideNotices } from "./GuideNotices";
 export function PackSeasoning({ assessment }: { assessment: Assessment }) {
   const { humidor, seasoning, now } = assessment.context;
   const { formatWeekdayDate } = useFormatters();
-  const isPermissionRefused = useAppSelector(selectIsPermissionRefused);
+  const isPermissionDenied = useAppSelector(selectIsPermissionDenied);
   const { dayNumber, isComplete } = getPackProgress(seasoning, now);
   const endDate = formatWeekdayDate(getPackSeasoningEnd(seasoning), now);
 
   function describeWait(): string {
     if (isComplete) return `Ended on ${endDate}`;
     if (seasoning.state === "paused") return "The days do not count while paused";
-    return isPermissionRefused ? `Until ${endDate}` : `We will tell you on ${endDate}`;
+    return isPermissionDenied ? `Until ${endDate}` : `We will tell you on ${endDate}`;
   }
 
   return (

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { selectIsPermissionRefused } from "@/store/notifications/selectors";
+import { selectIsPermissionDenied } from "@/store/notifications/selectors";
 import { selectExactAlarmsOffered } from "@/store/settings/slice";
 import { updateSettings } from "@/store/settings/thunks";
 import { openSettingsPage } from "@/utils/openSettingsPage";
@@ -22,11 +22,11 @@ const PAGE_NAME = "Alarms & reminders";
 export function ExactAlarmOffer({ isTimerRunning }: { isTimerRunning: boolean }) {
   const dispatch = useAppDispatch();
   const { openExactAlarmSettings } = useServices().systemSettings;
-  const isPermissionRefused = useAppSelector(selectIsPermissionRefused);
+  const isPermissionDenied = useAppSelector(selectIsPermissionDenied);
   const wasOffered = useAppSelector(selectExactAlarmsOffered);
   // Local state too, so that a failed write cannot keep the sheet over the timer.
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!openExactAlarmSettings || isPermissionRefused) return null;
+  if (!openExactAlarmSettings || isPermissionDenied) return null;
 
   const openPage = () => openSettingsPage(openExactAlarmSettings);
 

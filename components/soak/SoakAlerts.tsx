@@ -29,7 +29,7 @@ function SoakAlert({ startedAt, humidorName }: { startedAt: string; humidorName:
   const raiseAlert = useEffectEvent(
     ({ seconds, feedback, toastType }: (typeof THRESHOLDS)[number]) => {
       haptics.playFeedback(feedback);
-      // The notification may be refused, and on Android it can be minutes late.
+      // The permission may be denied, and on Android the notification can be minutes late.
       showToast(toastType, `${humidorName}: ${describeSoak(seconds).label}`);
     },
   );

@@ -6,7 +6,7 @@ import { ABSENCE_ROUTE } from "@/utils/remindersRoutes";
 
 import { useAbsence } from "./useAbsence";
 
-/** Leads to the absence form. During an absence, its button ends it. */
+/** Opens the absence form. During an absence, its button ends it. */
 export function AbsenceRow() {
   const { returnDay, endAbsence } = useAbsence();
   const title = returnDay ? `Away until ${returnDay}` : "Going away";

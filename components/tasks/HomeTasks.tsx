@@ -8,7 +8,7 @@ import { DuePanel } from "./DuePanel";
 import { DueTaskCards } from "./DueTaskCards";
 import { useHomeAgenda } from "./useHomeAgenda";
 
-/** The due and overdue tasks, or else the next one. During an absence, one line says so. */
+/** The due and overdue tasks, or else the next one. An absence replaces them with its row. */
 export function HomeTasks() {
   const { now, isAbsent, shownTasks, hiddenDueCount } = useHomeAgenda();
   const [isPanelOpen, setIsPanelOpen] = useState(false);

@@ -1,14 +1,14 @@
 import { Banner } from "@/components/ui/Banner";
 import { useServices } from "@/context/ServicesContext";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectIsPermissionRefused } from "@/store/notifications/selectors";
+import { selectIsPermissionDenied } from "@/store/notifications/selectors";
 import { openSettingsPage } from "@/utils/openSettingsPage";
 
-/** Shown only after the notification permission was refused. `body` says what still works. */
+/** Shown only after the notification permission was denied. `body` describes what still works. */
 export function PermissionNotice({ body }: { body: string }) {
   const { systemSettings } = useServices();
-  const isPermissionRefused = useAppSelector(selectIsPermissionRefused);
-  if (!isPermissionRefused) return null;
+  const isPermissionDenied = useAppSelector(selectIsPermissionDenied);
+  if (!isPermissionDenied) return null;
   return (
     <Banner
       tone="warning"

@@ -3,7 +3,7 @@ import { useConfirm } from "@/hooks/useConfirm";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteTask } from "@/store/tasks/thunks";
 
-/** Returns the function that asks, then deletes a custom task. */
+/** Returns the function that deletes a custom task after a confirmation. */
 export function useDeleteTask(): (task: ReminderTask) => void {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();

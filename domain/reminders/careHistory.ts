@@ -21,7 +21,7 @@ export function isSameCare(first: TaskCompletion, second: TaskCompletion): boole
   );
 }
 
-/** A care history entry, with the soak or calibration behind it. */
+/** A care history entry, with its source soak or calibration. */
 export interface CareEntry {
   completion: TaskCompletion;
   soak: SoakSession | undefined;

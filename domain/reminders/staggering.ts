@@ -4,7 +4,7 @@ import { type ReminderTask, TASK_KINDS } from "@/domain/records";
 import { getLater } from "./chronology";
 import { mergeReadingGroup } from "./readingGroup";
 
-/** Hands out each date once. */
+/** Allocates each date at most once. */
 export function createDateAllocator() {
   /** Maps an assigned date to a later one, such that no date between them is free. */
   const successors = new Map<LocalDate, LocalDate>();

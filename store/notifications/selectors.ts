@@ -1,7 +1,7 @@
 import type { RootState } from "../createStore";
 
-/** Android reports "denied" even before the first prompt, so a refusal needs `notificationsAsked`. */
-export function selectIsPermissionRefused(state: RootState): boolean {
+/** Android reports "denied" even before the first prompt, so a denial needs `notificationsAsked`. */
+export function selectIsPermissionDenied(state: RootState): boolean {
   return state.settings.notificationsAsked && state.notifications.isPermissionGranted === false;
 }
 

@@ -97,7 +97,7 @@ it("lets the display sleep once the timer stops", async () => {
   expect(display.keepAwakeCount).toBe(0);
 });
 
-it("says what to do with the humidifier after a full soak", async () => {
+it("shows the draining instructions after a full soak", async () => {
   await startTimer();
   await returnFromBackground({ minutes: 12 });
 
@@ -116,7 +116,7 @@ it("opens from its notification", async () => {
   expect(app.getPathname()).toBe("/soak");
 });
 
-it("says to keep the app open without the notification permission", async () => {
+it("shows the notice to keep the app open without the notification permission", async () => {
   await startTimer({ beforeLaunch: refusePermission });
 
   expect(screen.getByText(/Keep the app open/)).toBeOnTheScreen();

@@ -5,7 +5,6 @@ import { addCare, deleteHistoryRecord, moveCompletion } from "@/store/history/th
 import { updateHumidor } from "@/store/humidors/thunks";
 import { addReading, updateReading } from "@/store/readings/thunks";
 import { discardSoak, startSoak } from "@/store/soak/thunks";
-import { selectTask } from "@/store/tasks/selectors";
 import { completeTask, undoTaskAction } from "@/store/tasks/thunks";
 import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
 import { DEFAULT_NOW, getTimestamp } from "@/test/support/fakeClock";
@@ -18,10 +17,6 @@ import { enterForeground, runSoak } from "./reminderHelpers";
 const createdAt = getTimestamp({ days: -16 });
 const readingTask = buildTask({ kind: "reading", intervalDays: 7, createdAt });
 const refillTask = buildTask({ kind: "humidifier", intervalDays: 14, createdAt });
-const customTasks = [
-  buildTask({ kind: "custom" }),
-  buildTask({ kind: "custom", intervalDays: 60 }),
-];
 let app;
 
 const loadCompletions = async () => (await app.loadData()).taskCompletions;
@@ -39,7 +34,7 @@ function completeAfterOneHour(kind) {
 beforeEach(async () => {
   app = await startStore({
     humidors: [buildHumidor({ createdAt })],
-    reminderTasks: [readingTask, refillTask, ...customTasks],
+    reminderTasks: [readingTask, refillTask],
   });
 });
 
@@ -242,10 +237,4 @@ describe("a refill in the care history", () => {
       "Packs checked",
     ]);
   });
-});
-
-it("completes only one of two custom tasks with the same title", async () => {
-  await app.dispatchThunk(completeTask(customTasks[0]));
-
-  expect(selectTask(app.getState(), customTasks[1].id).lastDoneAt).toBeNull();
 });

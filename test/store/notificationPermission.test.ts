@@ -1,6 +1,6 @@
 import { startSaltTest } from "@/store/calibration/thunks";
 import { restoreData } from "@/store/data/thunks";
-import { selectIsPermissionRefused, selectSyncFailureCount } from "@/store/notifications/selectors";
+import { selectIsPermissionDenied, selectSyncFailureCount } from "@/store/notifications/selectors";
 import { syncNotifications } from "@/store/notifications/thunks";
 import { addReading } from "@/store/readings/thunks";
 import { startSoak } from "@/store/soak/thunks";
@@ -26,8 +26,8 @@ it("does not prompt at launch", () => {
   expect(countPrompts()).toBe(0);
 });
 
-it("reports no refusal before the first prompt", () => {
-  expect(selectIsPermissionRefused(app.getState())).toBe(false);
+it("reports no denial before the first prompt", () => {
+  expect(selectIsPermissionDenied(app.getState())).toBe(false);
 });
 
 it.each([
@@ -57,7 +57,7 @@ it.each([
   expect(countPrompts()).toBe(0);
 });
 
-it("prompts after restoring notificationsAsked, which would otherwise mean a refusal", async () => {
+it("prompts after restoring notificationsAsked, which would otherwise mean a denial", async () => {
   await app.dispatchThunk(
     restoreData(buildAppData({ humidors, settings: { notificationsAsked: true } })),
   );
@@ -81,13 +81,13 @@ it("counts a prompt that throws as a failed sync", async () => {
   expect(selectSyncFailureCount(app.getState())).toBe(1);
 });
 
-it("reports a refusal when the permission is revoked in the system settings", async () => {
+it("reports a denial when the permission is revoked in the system settings", async () => {
   await enableTask();
   app.notifications.setPermission({ granted: false, canAskAgain: false });
 
   await app.dispatchThunk(syncNotifications());
 
-  expect(selectIsPermissionRefused(app.getState())).toBe(true);
+  expect(selectIsPermissionDenied(app.getState())).toBe(true);
 });
 
 describe("a refused prompt", () => {
@@ -104,7 +104,7 @@ describe("a refused prompt", () => {
   it("is still reported after a restart", async () => {
     await app.restartApp();
 
-    expect(selectIsPermissionRefused(app.getState())).toBe(true);
+    expect(selectIsPermissionDenied(app.getState())).toBe(true);
   });
 
   it("is not repeated when canAskAgain is false", async () => {
@@ -118,7 +118,7 @@ describe("a refused prompt", () => {
 
     await app.dispatchThunk(syncNotifications());
 
-    expect(selectIsPermissionRefused(app.getState())).toBe(false);
+    expect(selectIsPermissionDenied(app.getState())).toBe(false);
     expect(app.getTask("reading").notificationId).not.toBeNull();
   });
 });

@@ -59,7 +59,7 @@ describe("an enabled task", () => {
     expect(listScheduled("task")).toMatchObject([{ body: expect.stringContaining("Cabinet") }]);
   });
 
-  it("loses its notifications when it is disabled", async () => {
+  it("has no notifications once it is disabled", async () => {
     await app.dispatchThunk(updateTask(task, { enabled: false }));
 
     expect(app.notifications.getScheduled()).toEqual([]);
@@ -127,7 +127,7 @@ describe("70 enabled tasks on consecutive days", () => {
     expect(notifiedTasks.map(({ id }) => id)).toEqual(taskIds.slice(0, 58));
   });
 
-  it("lose their latest two notifications to a soak timer", async () => {
+  it("have their latest two notifications canceled for a soak timer", async () => {
     await app.dispatchThunk(startSoak(HUMIDOR_ID));
 
     expect(listScheduled("soak")).toHaveLength(2);

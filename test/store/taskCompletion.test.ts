@@ -1,6 +1,13 @@
-import { completeTask, deleteTask, undoTaskAction, updateTask } from "@/store/tasks/thunks";
+import {
+  addTask,
+  completeTask,
+  deleteTask,
+  undoTaskAction,
+  updateTask,
+} from "@/store/tasks/thunks";
 import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
+import { buildTaskInput } from "@/test/support/formInputs";
 import { startStore } from "@/test/support/startStore";
 
 // Today is 10 March. The reading was due on 3 March and the refill is due today.
@@ -40,6 +47,14 @@ describe("completeTask", () => {
         completedAt: getTimestamp(),
       },
     ]);
+  });
+
+  it("does not complete another custom task with the same title", async () => {
+    await app.dispatchThunk(addTask(buildTaskInput({ title: customTask.title })));
+
+    await app.dispatchThunk(completeTask(customTask));
+
+    expect(app.getState().tasks.at(-1).lastDoneAt).toBeNull();
   });
 
   it("adds no care history entry for a reading task", async () => {

@@ -150,7 +150,7 @@ describe("the reading tasks of two humidors with the same base date", () => {
     ]);
   });
 
-  it("lose the shift when the older humidor is deleted", async () => {
+  it("return to the base date when the older humidor is deleted", async () => {
     await app.dispatchThunk(deleteHumidor(HUMIDOR_ID));
 
     expect(getSchedule()).toEqual(["2027-03-17 reading"]);
