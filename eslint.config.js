@@ -82,6 +82,7 @@ module.exports = defineConfig([
         {
           groups: [["builtin", "external"], "internal", "parent", ["sibling", "index"]],
           pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
           distinctGroup: false,
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },

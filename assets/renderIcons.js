@@ -24,7 +24,7 @@ const IMAGES = [
   { name: "android-icon-foreground", size: 432, logoScale: 0.46, css: RAISED },
   { name: "android-icon-monochrome", size: 432, logoScale: 0.46, css: SILHOUETTE },
   { name: "notification-icon", size: 96, logoScale: 1, css: SILHOUETTE },
-  { name: "splash-light", size: 640, logoScale: 0.95 },
+
   { name: "splash-dark", size: 640, logoScale: 0.95, css: WHITE_OUTLINE },
 ];
 

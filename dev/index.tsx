@@ -1,19 +1,19 @@
 import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
+
 import { App } from "@/App";
 import { systemClock } from "@/services/clock";
 import { getLocalePreferences } from "@/services/device/locale";
 import type { Services } from "@/services/types";
-import { registerRootComponent } from "expo";
-import { randomUUID } from "expo-crypto";
 
 import "./phoneFrame.css";
-import { createPreviewDisplay } from "@/dev/standIns/display";
-import { createPreviewFiles } from "@/dev/standIns/files";
-
 import { injectFault } from "./previewFaults";
 import { getPreviewOption } from "./previewOptions";
 import { createPreviewDatabase } from "./previewRepository";
 import { PreviewDateTimeInput } from "./standIns/DateTimeInput";
+import { createPreviewDisplay } from "./standIns/display";
+import { createPreviewFiles } from "./standIns/files";
 import { simulateFontScale } from "./standIns/fontScale";
 import { createPreviewNotifications } from "./standIns/notifications";
 import { cancelPressesAfterDrag } from "./standIns/pressCancellation";

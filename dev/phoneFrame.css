@@ -42,3 +42,31 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web draws a thin switch. These rules give it the shape of a phone's. */
+div:has(> input[role="switch"]) {
+  width: 48px !important;
+  height: 28px !important;
+}
+
+div:has(> input[role="switch"]) > :nth-child(1) {
+  height: 100%;
+  border-radius: 14px !important;
+  background: light-dark(#6f8493, #7f909e) !important;
+}
+
+div:has(> input[role="switch"]) > :nth-child(2) {
+  width: 22px !important;
+  height: 22px !important;
+  margin: 3px !important;
+  left: 0 !important;
+  background: #fff !important;
+}
+
+div:has(> input[role="switch"]:checked) > :nth-child(1) {
+  background: light-dark(#0a5cb8, #7db9ff) !important;
+}
+
+div:has(> input[role="switch"]:checked) > :nth-child(2) {
+  left: 20px !important;
+}

@@ -1,13 +1,13 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+
 import type { AppData } from "@/domain/records";
 import type { SqlConnection } from "@/services/database/connection";
 import { createSqliteRepository } from "@/services/database/sqliteRepository";
 import type { Services } from "@/services/types";
 import { replaceAppData } from "@/store/data/operations";
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-
-import { createCollectionData } from "@/dev/scenarios/collection";
 
 import { createBulkData } from "./scenarios/bulk";
+import { createCollectionData } from "./scenarios/collection";
 import { createSampleData } from "./scenarios/sample";
 
 declare global {

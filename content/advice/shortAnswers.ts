@@ -129,7 +129,7 @@ const EQUIPMENT_ANSWERS: AdviceEntry[] = [
     drawing: "electronic",
     color: "slate",
     keywords:
-      "electric active automatic powered humidifier wineador wine cooler fridge cabinet tower thermoelectric fan reservoir tank cartridge setpoint drain",
+      "electric active automatic powered humidifier wineador wine cooler fridge cabinet tower thermoelectric fan reservoir tank cartridge setpoint drain overshoot oasis hydra",
     body: electronicUnits,
   },
   {

@@ -1,7 +1,8 @@
+import { daysInWeek } from "date-fns/constants";
+
 import { toLocalDate } from "@/domain/dates";
 import { DEFAULT_EQUIPMENT, getDefaultRefillInterval } from "@/domain/equipment";
 import type { AppData } from "@/domain/records";
-import { daysInWeek } from "date-fns/constants";
 
 import { createGenerators, type Generators, listOccurrences } from "./generators";
 import { deriveAppData, type HumidorHistory } from "./humidorHistory";

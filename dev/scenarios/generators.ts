@@ -1,9 +1,10 @@
-import { roundToDecimals } from "@/domain/numbers";
-import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
 import { daysInYear } from "date-fns/constants";
 import { getDayOfYear } from "date-fns/getDayOfYear";
 import { set } from "date-fns/set";
 import { subDays } from "date-fns/subDays";
+
+import { roundToDecimals } from "@/domain/numbers";
+import { SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
 
 import type { Measurement, Soak } from "./humidorHistory";
 

@@ -1,3 +1,5 @@
+import { addSeconds } from "date-fns/addSeconds";
+
 import { SALT_TEST_REFERENCE_RH } from "@/domain/calibration";
 import { toLocalDate } from "@/domain/dates";
 import { DEFAULT_EQUIPMENT, DEFAULT_MAX_TEMP_C, usesSoakTimer } from "@/domain/equipment";
@@ -26,7 +28,6 @@ import {
   isSeasoningInProgress,
   type SeasoningEvent,
 } from "@/domain/seasoning/transitions";
-import { addSeconds } from "date-fns/addSeconds";
 
 export interface Measurement {
   takenAt: Date;

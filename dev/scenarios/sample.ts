@@ -1,6 +1,7 @@
-import type { AppData } from "@/domain/records";
 import { min } from "date-fns/min";
 import { sub } from "date-fns/sub";
+
+import type { AppData } from "@/domain/records";
 
 import { createGenerators, type Generators, listOccurrences, MORNING_HOUR } from "./generators";
 import { deriveAppData, type HumidorHistory, type Measurement } from "./humidorHistory";

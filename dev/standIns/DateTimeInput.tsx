@@ -1,9 +1,10 @@
-import type { DateTimeInputProps } from "@/services/types";
 import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { parse } from "date-fns/parse";
 import { useState, type CSSProperties } from "react";
 import { View } from "react-native";
+
+import type { DateTimeInputProps } from "@/services/types";
 
 const INPUT_FORMATS = {
   datetime: { type: "datetime-local", pattern: "yyyy-MM-dd'T'HH:mm" },

@@ -1,5 +1,6 @@
-import { getMaxFontScale, textVariants, type TextVariant } from "@/styles/typography";
 import { Dimensions } from "react-native";
+
+import { getMaxFontScale, textVariants, type TextVariant } from "@/styles/typography";
 
 /**
  * Approximates the phone's text size setting, which react-native-web lacks. Call it before the

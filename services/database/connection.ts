@@ -2,11 +2,11 @@ import { MIGRATIONS } from "./migrations";
 import { NewerDatabaseError } from "./repository";
 
 /**
- * With `secure_delete` and a rollback journal, a commit itself overwrites the deleted content. A
- * write-ahead log would retain it until the next truncating checkpoint.
+ * `secure_delete` overwrites deleted content, but the write-ahead log retains it until this runs.
+ * Running it at each launch completes a purge that a kill has interrupted.
  */
-const CONNECTION_PRAGMAS =
-  "PRAGMA journal_mode = DELETE; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON";
+export const TRUNCATE_LOG = "PRAGMA wal_checkpoint(TRUNCATE)";
+const CONNECTION_PRAGMAS = `PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON; ${TRUNCATE_LOG}`;
 
 export type SqlValue = string | number | null;
 

@@ -1,6 +1,11 @@
 import pLimit from "p-limit";
 
-import { prepareConnection, runInTransaction, type SqlConnection } from "./connection";
+import {
+  prepareConnection,
+  runInTransaction,
+  type SqlConnection,
+  TRUNCATE_LOG,
+} from "./connection";
 import type { Repository } from "./repository";
 import { createReader, createTransaction } from "./statements";
 
@@ -57,6 +62,7 @@ export function createSqliteRepository(openConnection: () => Promise<SqlConnecti
         await operation();
       }),
 
-    purgeDeletedContent: () => enqueueOperation((connection) => connection.execAsync("VACUUM")),
+    purgeDeletedContent: () =>
+      enqueueOperation((connection) => connection.execAsync(`VACUUM; ${TRUNCATE_LOG}`)),
   };
 }

@@ -27,7 +27,7 @@ describe("opening", () => {
 
   it.each([
     ["foreign_keys", 1],
-    ["journal_mode", "delete"],
+    ["journal_mode", "wal"],
     ["secure_delete", 1],
   ])("sets %s to %p on a version 1 file", async (pragma, expected) => {
     const { database, repository } = await openSqliteRepository(VERSION_1_DATABASE);
@@ -156,7 +156,7 @@ describe("deleted text", () => {
   it.each([
     ["deleteRecord", (transaction) => transaction.deleteRecord("humidors", HUMIDOR_ID)],
     ["deleteAllRecords", (transaction) => transaction.deleteAllRecords()],
-  ])("is overwritten by the commit of %s", async (_name, operation) => {
+  ])("is overwritten by %s without a purge", async (_name, operation) => {
     const { database, repository } = await openSqliteRepository(await createDatabaseFile());
 
     await repository.runTransaction(operation);

@@ -22,7 +22,12 @@ describe("a timer tick", () => {
   ];
 
   it("renders only the timer card on the soak screen", async () => {
-    await renderApp({ route: "/soak", humidors, soakSessions });
+    await renderApp({
+      route: "/soak",
+      settings: { exactAlarmsOffered: true },
+      humidors,
+      soakSessions,
+    });
 
     const subtrees = await listRenderedSubtrees(() => advanceTimers({ seconds: 1 }));
 

@@ -19,6 +19,7 @@ import { DETAIL_ROUTE, refusePermission, renderApp } from "@/test/support/render
 import { createSqlJsDatabase } from "@/test/support/sqlJsConnection";
 
 const humidors = [buildHumidor()];
+const settings = { exactAlarmsOffered: true };
 
 describe("a fresh install", () => {
   it("shows the empty state", async () => {
@@ -80,7 +81,7 @@ describe("a started soak timer", () => {
     [10, ["You can remove it"]],
     [15, ["You can remove it", "Remove now"]],
   ])("has delivered after %i minutes: %j", async (minutes, expectedTitles) => {
-    const { notifications } = await renderApp({ route: "/soak", humidors });
+    const { notifications } = await renderApp({ route: "/soak", humidors, settings });
 
     await pressButton("Start");
     await returnFromBackground({ minutes });
@@ -89,7 +90,7 @@ describe("a started soak timer", () => {
   });
 
   it("stores a session with a caution mark when stopped at 16:00", async () => {
-    const app = await renderApp({ route: "/soak", humidors });
+    const app = await renderApp({ route: "/soak", humidors, settings });
 
     await pressButton("Start");
     await advanceTimers({ minutes: 16 });
@@ -194,7 +195,7 @@ it.each(ADVICE_ENTRIES.filter(({ kind }) => kind === "article"))(
 
 describe("deleting a humidor", () => {
   async function populateAndDeleteHumidor(services = {}) {
-    const app = await renderApp({ humidors, readings: [buildReading()], services });
+    const app = await renderApp({ humidors, settings, readings: [buildReading()], services });
     await pressButton(/^Desktop/);
     await pressButton("Reminders");
     await pressButton("Turn on all");

@@ -1,10 +1,16 @@
 import { screen } from "@testing-library/react-native";
+
 import { buildDailyReadings, buildHumidor, buildSeasoning } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
-import { doubleTapButton, getButton, pressButton, queryButton, returnFromBackground, saveReading } from "@/test/support/interactions";
+import {
+  doubleTapButton,
+  getButton,
+  pressButton,
+  queryButton,
+  returnFromBackground,
+  saveReading,
+} from "@/test/support/interactions";
 import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
-
-
 
 const humidors = [buildHumidor()];
 const SEASONING_ROUTE = `${DETAIL_ROUTE}/seasoning`;
@@ -13,6 +19,7 @@ function renderStep(currentStep, correctedValues = [], route = SEASONING_ROUTE) 
   return renderApp({
     route,
     humidors,
+    settings: { exactAlarmsOffered: true },
     seasonings: [
       buildSeasoning({ state: "active", currentStep, stepStartedAt: getTimestamp({ days: -5 }) }),
     ],
@@ -26,23 +33,32 @@ it("starts at step 1", async () => {
   await pressButton("Start seasoning");
 
   expect(screen.getByText("Step 1 of 5 · Day 1")).toBeOnTheScreen();
+});
+
+it("preselects the pack method for a humidor on packs", async () => {
+  await renderApp({
+    route: SEASONING_ROUTE,
+    humidors: [buildHumidor({ humidifierType: "packs" })],
   });
 
-it("preselects the pack method for a humidor on packs", async () => { await renderApp({ route: SEASONING_ROUTE, humidors: [buildHumidor({ humidifierType: "packs" })] });
+  await pressButton("Start seasoning");
 
-await pressButton("Start seasoning");
+  expect(screen.getByRole("img", { name: "Day 1 of 14" })).toBeOnTheScreen();
+});
 
-expect(screen.getByRole("img", { name: "Day 1 of 14" })).toBeOnTheScreen(); });
+it("says that an airtight box needs none", async () => {
+  await renderApp({ route: SEASONING_ROUTE, humidors: [buildHumidor({ boxType: "airtight" })] });
 
-it("says that an airtight box needs none", async () => { await renderApp({ route: SEASONING_ROUTE, humidors: [buildHumidor({ boxType: "airtight" })] });
+  expect(screen.getByText("No seasoning needed")).toBeOnTheScreen();
+});
 
-expect(screen.getByText("No seasoning needed")).toBeOnTheScreen(); });
+it("returns to the guide after a reading", async () => {
+  const app = await renderStep(2);
 
-it("returns to the guide after a reading", async () => { const app = await renderStep(2);
+  await saveReading("62");
 
-await saveReading("62");
-
-expect(app.getPathname()).toBe(SEASONING_ROUTE); });
+  expect(app.getPathname()).toBe(SEASONING_ROUTE);
+});
 
 it("marks step 1 as skipped", async () => {
   await renderStep(1);
@@ -148,7 +164,6 @@ it("shows the curve after step 5", async () => {
 
   await pressButton("Finish");
 
-  
   expect(screen.getByRole("img", { name: /^Chart of 2 readings/ })).toBeOnTheScreen();
 });
 
@@ -159,6 +174,5 @@ it("seasons again with an empty curve", async () => {
   await pressButton("Season again");
   await pressButton("Start seasoning");
 
-  
   expect(screen.queryByRole("img")).toBeNull();
 });
