@@ -26,6 +26,11 @@ async function pauseClock(page) {
   await page.clock.pauseAt(getTimestamp({ hours: 1 }));
 }
 
+/** A sheet stays hidden until the clock lets it fade in. */
+function waitForSheet(page) {
+  return page.getByRole("dialog", { includeHidden: true }).waitFor({ state: "attached" });
+}
+
 /** Taps the centre of `target` twice. `waitForResult` resolves once the first tap has acted. */
 async function tapTwice(target, intervalMs, waitForResult) {
   const page = target.page();
@@ -59,7 +64,7 @@ for (const intervalMs of INTERVALS_MS) {
         await app.getButton(label).waitFor();
         await pauseClock(page);
 
-        await tapTwice(app.getButton(label), intervalMs, () => app.getDialog().waitFor());
+        await tapTwice(app.getButton(label), intervalMs, () => waitForSheet(page));
 
         await expect(app.getButton("Cancel")).toBeEnabled();
       });
@@ -128,7 +133,7 @@ for (const intervalMs of INTERVALS_MS) {
       await app.fillFields({ Humidity: "66" });
       await pauseClock(page);
 
-      await tapTwice(app.getButton("Save"), intervalMs, () => app.getDialog().waitFor());
+      await tapTwice(app.getButton("Save"), intervalMs, () => waitForSheet(page));
 
       await expect(app.getButton("Still re-soak")).toBeVisible();
     });
@@ -146,7 +151,7 @@ for (const intervalMs of INTERVALS_MS) {
     await page.clock.runFor(intervalMs);
 
     await app.pressButton("Back");
-    await app.getDialog().waitFor();
+    await waitForSheet(page);
     await page.clock.runFor(SETTLING_MS);
 
     const toastBox = await app.getButton("Dismiss message").boundingBox();
