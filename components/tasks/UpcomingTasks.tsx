@@ -28,7 +28,7 @@ export function UpcomingTasks({ humidorId }: { humidorId: string }) {
           <ListRow
             icon="notifications"
             title="No reminders yet"
-            subtitle="Choose what to be reminded of"
+            subtitle="Turn on the ones you want"
             onPress={() => router.navigate(getHumidorRemindersRoute(humidorId))}
           />
         )}
