@@ -14,7 +14,7 @@ export function ImportReadingsRow({ humidorId }: { humidorId: string }) {
         icon="document-text"
         title="Import readings"
         label="Import readings"
-        subtitle="From a logging hygrometer or a spreadsheet"
+        subtitle="A hygrometer’s log or a spreadsheet"
         onPress={pickFile}
       />
       {progress && <ProgressSheet {...progress} />}

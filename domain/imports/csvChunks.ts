@@ -14,8 +14,22 @@ interface Chunk {
   length: number;
 }
 
-function parseCsv(text: string, delimiter: Delimiter) {
-  return parse<string[]>(text.replace(/\r\n?/g, "\n"), { delimiter, newline: "\n" });
+function parseCsv(text: string, delimiter: Delimiter): { rows: string[][]; hasErrors: boolean } {
+  const rows: string[][] = [];
+  let hasErrors = false;
+  parse<string[]>(text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text, {
+    delimiter,
+    newline: "\n",
+    // The fast mode uses `String.split`, which measures slower than the regular parser.
+    fastMode: false,
+    step({ data, errors }) {
+      rows.push(data);
+      hasErrors ||= errors.length > 0;
+    },
+  });
+  // papaparse's closures can outlive the call until a major garbage collection. `splice` empties
+  // the array that they reference, so that the rows are collected sooner.
+  return { rows: rows.splice(0), hasErrors };
 }
 
 /** Parses each record separately, so that an unclosed quote cannot consume the lines after it. */
@@ -24,7 +38,7 @@ function parseRecords(text: string, delimiter: Delimiter): Chunk {
   const recordPattern = new RegExp(`((?:${quotedCell}|[^\\r\\n])*)(?:\\r\\n?|\\n)?`, "gm");
   const chunk: Chunk = { rows: [], length: 0 };
   for (const [match, record = ""] of text.matchAll(recordPattern)) {
-    chunk.rows.push(parseCsv(record, delimiter).data[0] ?? []);
+    chunk.rows.push(parseCsv(record, delimiter).rows[0] ?? []);
     chunk.length += match.length;
     if (chunk.length >= CHUNK_LENGTH) break;
   }
@@ -35,10 +49,11 @@ function parseRecords(text: string, delimiter: Delimiter): Chunk {
 function parseFirstChunk(text: string, delimiter: Delimiter): Chunk {
   const lineBreak = /\r\n?|\n/.exec(text.slice(CHUNK_LENGTH));
   const length = lineBreak ? CHUNK_LENGTH + lineBreak.index + lineBreak[0].length : text.length;
-  const { data, errors } = parseCsv(text.slice(0, length), delimiter);
-  if (errors.length > 0) return parseRecords(text, delimiter);
+  const { rows, hasErrors } = parseCsv(text.slice(0, length), delimiter);
+  if (hasErrors) return parseRecords(text, delimiter);
   // papaparse returns an empty row after the final line break.
-  return { rows: lineBreak ? data.slice(0, -1) : data, length };
+  if (lineBreak) rows.pop();
+  return { rows, length };
 }
 
 /** Yields every row of `text`, empty ones too, with the `fraction` of `text` parsed so far. */

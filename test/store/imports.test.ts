@@ -1,9 +1,10 @@
+import { assessHumidor, hasFinding } from "@/domain/guidance/assessment";
 import { getScanOptions } from "@/domain/imports/choices";
 import { exportReadingsCsv } from "@/store/data/thunks";
 import { importDays, scanImportTable, undoImport } from "@/store/imports/thunks";
 import { previewText } from "@/test/domain/imports/previewText";
 import { buildHumidor, buildReading, buildSeasoning, HUMIDOR_ID } from "@/test/support/builders";
-import { getTimestamp } from "@/test/support/fakeClock";
+import { DEFAULT_NOW, getTimestamp } from "@/test/support/fakeClock";
 import { startStore } from "@/test/support/startStore";
 
 const humidors = [buildHumidor({ createdAt: getTimestamp({ days: -30 }) })];
@@ -33,6 +34,20 @@ describe("importDays", () => {
       expect(app.getOverview().recentReadings).toMatchObject([expected]);
     },
   );
+
+  it.each([
+    [69, 2],
+    [65, -10],
+    [100, -10],
+    [0, 10],
+  ])("causes no offsetChanged finding for a correct %i at offset %i", async (value, offset) => {
+    const app = await startStore({ humidors: [buildHumidor({ offset })] });
+
+    await runImport(app, [buildDay(1, value)]);
+
+    const assessment = assessHumidor(app.getOverview(), [], DEFAULT_NOW);
+    expect(hasFinding(assessment, "offsetChanged")).toBe(false);
+  });
 
   it("skips a day that already has a reading", async () => {
     const reading = buildReading({ takenAt: getTimestamp({ days: -2, hours: -11 }) });
