@@ -26,7 +26,9 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
   // A native switch ignores `aria-label`.
   return (
     <Switch
+      accessible
       accessibilityLabel={label}
+      accessibilityState={{ checked: shownValue }}
       style={styles.switch}
       value={shownValue}
       onValueChange={handleChange}

@@ -83,7 +83,7 @@ export function pressRadio(name: Matcher): Promise<void> {
 
 export function pressSwitch(name: Matcher): Promise<void> {
   const element = screen.getByRole("switch", { name });
-  return pressElement(element, "valueChange", !element.props.value);
+  return pressElement(element, "valueChange", !element.props.accessibilityState.checked);
 }
 
 export async function holdButton(name: Matcher): Promise<void> {
