@@ -123,6 +123,11 @@ module.exports = defineConfig([
           message: NETWORK_MESSAGE,
         })),
         { selector: 'Property[key.name="signDisplay"]', message: HERMES_MESSAGE },
+        {
+          selector:
+            "CallExpression[callee.object.name='router'][callee.property.name=/^(navigate|push|replace|dismissTo)$/] > :matches(Literal, TemplateLiteral, ObjectExpression):first-child",
+          message: "Build the path in utils/routes.ts.",
+        },
       ],
     },
   },

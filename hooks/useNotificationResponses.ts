@@ -9,8 +9,13 @@ import type { NotificationResponse } from "@/services/types";
 import { selectOverview } from "@/store/humidors/selectors";
 import { selectIsTaskUnneeded, selectTask, selectTaskLink } from "@/store/tasks/selectors";
 import { goHome } from "@/utils/navigation";
-import { getTaskSheetRoute } from "@/utils/remindersRoutes";
-import { getCalibrationRoute, getSeasoningRoute, getSoakRoute } from "@/utils/routes";
+import {
+  getCalibrationRoute,
+  getSeasoningRoute,
+  getSoakRoute,
+  getTaskSheetRoute,
+  NEW_READING_PATHNAME,
+} from "@/utils/routes";
 import { reportFailure } from "@/utils/toast";
 
 import { useCompleteTask } from "./useCompleteTask";
@@ -36,7 +41,7 @@ export function useNotificationResponses(): void {
     const link = selectTaskLink(store.getState(), task, clock.getNow());
     const route = link?.route ?? getTaskSheetRoute(task);
     // `navigate` would reuse another humidor's open form, and with it the digits typed there.
-    const isOtherFormOpen = pathname === "/readings/new" && shownHumidorId !== task.humidorId;
+    const isOtherFormOpen = pathname === NEW_READING_PATHNAME && shownHumidorId !== task.humidorId;
     if (isOtherFormOpen) router.push(route);
     else router.navigate(route);
   }

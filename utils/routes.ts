@@ -1,11 +1,16 @@
 import type { Href } from "expo-router";
 
+import type { FirstAidTopic } from "@/domain/advice/links";
+import type { ReminderTask } from "@/domain/records";
+
 // Every path of the app. `Href` is generated from app/, so a missing route fails the type check.
 
 export const HOME_ROUTE: Href = "/";
 export const REMINDERS_ROUTE: Href = "/reminders";
+export const ABSENCE_ROUTE: Href = "/away";
 export const ABOUT_ROUTE: Href = "/about";
 export const ADD_HUMIDOR_ROUTE: Href = "/humidors/new";
+export const NEW_READING_PATHNAME = "/readings/new";
 
 export function getHumidorRoute(humidorId: string): Href {
   return { pathname: "/humidors/[humidorId]", params: { humidorId } };
@@ -33,7 +38,7 @@ export function getHumidorRemindersRoute(humidorId: string): Href {
 
 /** Without `humidorId`, the screen preselects a humidor. So do the next two. */
 export function getNewReadingRoute(humidorId?: string): Href {
-  return { pathname: "/readings/new", params: { humidorId } };
+  return { pathname: NEW_READING_PATHNAME, params: { humidorId } };
 }
 
 export function getSoakRoute(humidorId?: string): Href {
@@ -48,7 +53,9 @@ export function getAddTaskRoute(humidorId?: string): Href {
 export const READING_SEQUENCE_ROUTE: Href = "/readings/all";
 
 /** The reading form that returns to the seasoning guide. */
-export function getSeasoningReadingRoute(humidorId: string): Href { return { pathname: "/readings/seasoning", params: { humidorId } }; }
+export function getSeasoningReadingRoute(humidorId: string): Href {
+  return { pathname: "/readings/seasoning", params: { humidorId } };
+}
 
 export function getEditReadingRoute(readingId: string): Href {
   return { pathname: "/readings/[readingId]", params: { readingId } };
@@ -60,4 +67,22 @@ export function getEditTaskRoute(taskId: string): Href {
 
 export function getAdviceEntryRoute(entryId: string, humidorId?: string): Href {
   return { pathname: "/advice/[entryId]", params: { entryId, humidorId } };
+}
+
+/** Links on the screen lead to the humidor `humidorId`. The same holds for the next one. */
+export function getFirstAidRoute(humidorId?: string): Href {
+  return { pathname: "/first-aid", params: { humidorId } };
+}
+
+export function getFirstAidTopicRoute(topic: FirstAidTopic, humidorId?: string): Href {
+  return { pathname: "/first-aid/[topic]", params: { topic, humidorId } };
+}
+
+export function getAddCareRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/care", params: { humidorId } };
+}
+
+/** The humidor's reminders, with the sheet of `task` open. */
+export function getTaskSheetRoute({ id, humidorId }: ReminderTask): Href {
+  return { pathname: "/humidors/[humidorId]/reminders", params: { humidorId, taskId: id } };
 }

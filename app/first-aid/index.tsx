@@ -10,8 +10,8 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Touchable } from "@/components/ui/Touchable";
 import { FIRST_AID_GUIDES, READING_PROBLEMS } from "@/content/firstAid";
 import { radius } from "@/styles/metrics";
-import { getFirstAidTopicRoute } from "@/utils/adviceRoutes";
 import { joinDetails } from "@/utils/plainText";
+import { getFirstAidTopicRoute } from "@/utils/routes";
 
 export default function FirstAidRoute() {
   const { humidorId } = useLocalSearchParams<{ humidorId?: string }>();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { Card } from "@/components/ui/Card";
-import { getFirstAidRoute } from "@/utils/adviceRoutes";
+import { getFirstAidRoute } from "@/utils/routes";
 
 import { DrawingRow } from "./DrawingRow";
 

@@ -4,12 +4,12 @@ import { useState } from "react";
 import { type HumidorScreen, listTargetHumidors, parseAdviceLink } from "@/domain/advice/links";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHumidors } from "@/store/humidors/selectors";
-import { getFirstAidTopicRoute } from "@/utils/adviceRoutes";
-import { ABSENCE_ROUTE } from "@/utils/remindersRoutes";
 import {
+  ABSENCE_ROUTE,
   getAdviceEntryRoute,
   getCalibrationRoute,
   getEditHumidorRoute,
+  getFirstAidTopicRoute,
   getHumidorRemindersRoute,
   getNewReadingRoute,
   getSeasoningRoute,

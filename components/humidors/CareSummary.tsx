@@ -11,9 +11,8 @@ import { listPastReadings } from "@/domain/readings/history";
 import type { Humidor } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { YearHistory } from "@/store/history/yearHistory";
-import { getFirstAidRoute } from "@/utils/adviceRoutes";
 import { joinDetails } from "@/utils/plainText";
-import { getCareHistoryRoute } from "@/utils/routes";
+import { getCareHistoryRoute, getFirstAidRoute } from "@/utils/routes";
 
 export function CareSummary({ humidor, history }: { humidor: Humidor; history: YearHistory }) {
   const { formatDay } = useFormatters();

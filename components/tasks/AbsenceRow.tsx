@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
-import { ABSENCE_ROUTE } from "@/utils/remindersRoutes";
+import { ABSENCE_ROUTE } from "@/utils/routes";
 
 import { useAbsence } from "./useAbsence";
 

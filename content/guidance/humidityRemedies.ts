@@ -5,9 +5,8 @@ import { usesSoakTimer } from "@/domain/equipment";
 import { type CareContext, REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
 import { findCurrentTemperature } from "@/domain/guidance/detectors/excess";
 import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
-import { getFirstAidTopicRoute } from "@/utils/adviceRoutes";
 import { formatCount } from "@/utils/plainText";
-import { getSoakRoute } from "@/utils/routes";
+import { getFirstAidTopicRoute, getSoakRoute } from "@/utils/routes";
 
 import {
   createAdviceLink,

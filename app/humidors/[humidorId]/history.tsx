@@ -19,7 +19,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useQuery } from "@/hooks/useQuery";
 import { loadCareEntries } from "@/store/history/thunks";
 import { layout } from "@/styles/layout";
-import { getAddCareRoute } from "@/utils/remindersRoutes";
+import { getAddCareRoute } from "@/utils/routes";
 
 function MonthSection({ month, entries, now }: CareMonth & { now: Date }) {
   const firstDay = parseISO(month);
