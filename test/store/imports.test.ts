@@ -45,7 +45,7 @@ describe("importDays", () => {
 
     await runImport(app, [buildDay(1, value)]);
 
-    const assessment = assessHumidor(app.getOverview(), [], DEFAULT_NOW);
+    const assessment = assessHumidor(app.getOverview(), app.getState().tasks, DEFAULT_NOW);
     expect(hasFinding(assessment, "offsetChanged")).toBe(false);
   });
 
