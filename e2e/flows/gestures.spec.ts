@@ -14,7 +14,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test.describe("chart", () => {
-  test("reads the nearest point on a horizontal drag", async ({ app }) => {
+  test("selects the nearest point on a horizontal drag", async ({ app }) => {
     await dragTouch(app.getChart(), { deltaX: 155 });
     await expect(app.getText(CURSOR_LABEL)).toHaveText("69% · 18.0 °C · Mar 10, 11:00 AM");
 
@@ -22,12 +22,12 @@ test.describe("chart", () => {
     await expect(app.getText(CURSOR_LABEL)).toHaveText("65% · 18.0 °C · Mar 3, 11:00 AM");
   });
 
-  test("scrolls the screen on a vertical drag, and reads no point", async ({ app }) => {
-    await expect(app.getText("your dial reads true")).toBeInViewport();
+  test("scrolls the screen on a vertical drag, and selects no point", async ({ app }) => {
+    await expect(app.getText("Target 65–70%")).toBeInViewport();
 
     await dragTouch(app.getChart(), { deltaY: -250 });
 
-    await expect(app.getText("your dial reads true")).not.toBeInViewport();
+    await expect(app.getText("Target 65–70%")).not.toBeInViewport();
     await expect(app.getText(CURSOR_LABEL)).toBeHidden();
   });
 });
@@ -78,5 +78,5 @@ test("dismisses the due panel on a drag to the right", async ({ app }) => {
   await dragMouse(app.getHeading("Due now"), { deltaX: 180 });
 
   await expect(app.getDialog()).toBeHidden();
-  await expect(app.getHeading("Your humidors")).toBeVisible();
+  await expect(app.getHeading("Your humidor")).toBeVisible();
 });
