@@ -1,4 +1,3 @@
-import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 
 import { SystemDateTimeInput } from "@/components/ui/SystemDateTimeInput";
@@ -13,7 +12,7 @@ import { createNotificationService } from "@/services/device/notifications";
 import { createSystemSettingsService } from "@/services/device/systemSettings";
 import type { Services } from "@/services/types";
 
-import { App } from "./App";
+import { registerApp } from "./App";
 
 const services: Services = {
   repository: createSqliteRepository(openDatabase),
@@ -29,4 +28,4 @@ const services: Services = {
   DateTimeInput: SystemDateTimeInput,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerApp(services);

@@ -1,13 +1,12 @@
 import "@expo/metro-runtime";
-import { registerRootComponent } from "expo";
+import "./phoneFrame.css";
 import { randomUUID } from "expo-crypto";
 
-import { App } from "@/App";
+import { registerApp } from "@/App";
 import { systemClock } from "@/services/clock";
 import { getLocalePreferences } from "@/services/device/locale";
 import type { Services } from "@/services/types";
 
-import "./phoneFrame.css";
 import { injectFault } from "./previewFaults";
 import { getPreviewOption } from "./previewOptions";
 import { createPreviewDatabase } from "./previewRepository";
@@ -51,4 +50,4 @@ const services: Services = {
   DateTimeInput: PreviewDateTimeInput,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerApp(services);

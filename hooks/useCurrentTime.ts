@@ -2,8 +2,8 @@ import { millisecondsInSecond } from "date-fns/constants";
 import { use, useEffect, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { TimeContext } from "@/context/TimeContext";
-import { type LocalDate, toLocalDate } from "@/domain/dates";
+import { TimeContext, TodayContext } from "@/context/TimeContext";
+import type { LocalDate } from "@/domain/dates";
 import { getElapsedSeconds } from "@/domain/soak";
 
 import { useAppForeground } from "./useAppForeground";
@@ -48,7 +48,9 @@ export function useCurrentTime(): Date {
 }
 
 export function useToday(): LocalDate {
-  return toLocalDate(useCurrentTime());
+  const today = use(TodayContext);
+  if (!today) throw new Error("useToday requires a TodayContext provider");
+  return today;
 }
 
 /** Renders the calling component once a second. */

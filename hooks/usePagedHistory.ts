@@ -1,19 +1,21 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import type { HistoryTableName } from "@/services/database/repository";
 
 import { useHistory } from "./useQuery";
 
-const FIRST_PAGE_SIZE = 30;
+/** The lists start below the first screenful, so only their first rows load with the screen. */
+const FIRST_PAGE_SIZE = 5;
+const MIN_PAGE_SIZE = 25;
 
-/** Lists a humidor's records newest first. `loadMore` doubles the number that is loaded. */
+/** Lists a humidor's records newest first. `loadMore` at least doubles the number that is loaded. */
 export function usePagedHistory<Table extends HistoryTableName>(table: Table, humidorId: string) {
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const query = useHistory(table, { humidorId, limit });
-  const records = useMemo(() => [...(query.data ?? [])].reverse(), [query.data]);
+  const records = [...(query.data ?? [])].reverse();
 
   function loadMore() {
-    if (records.length === limit) setLimit(2 * limit);
+    if (records.length === limit) setLimit(limit + Math.max(limit, MIN_PAGE_SIZE));
   }
 
   return { query, records, loadMore };

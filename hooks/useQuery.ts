@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { startTransition, useEffect, useEffectEvent, useState } from "react";
 
 import type { HistoryQuery, HistoryTableName } from "@/services/database/repository";
 import type { AppThunk } from "@/store/createStore";
@@ -39,7 +39,7 @@ export function useQuery<Data>(
     let isCurrent = true;
     runQuery().then(
       (data) => {
-        if (isCurrent) setResult({ data, hasFailed: false });
+        if (isCurrent) startTransition(() => setResult({ data, hasFailed: false }));
       },
       (error) => {
         console.warn(`Query failed: key=${serializedKey}`, error);

@@ -53,11 +53,14 @@ async function loadRecentReadings(reader: Reader, seasoning: Seasoning): Promise
 }
 
 export async function loadOverview(reader: Reader, humidor: Humidor): Promise<HumidorOverview> {
-  const seasoning = await getRecord(reader, "seasonings", humidor.id);
+  const [seasoning, openSoak] = await Promise.all([
+    getRecord(reader, "seasonings", humidor.id),
+    reader.findOpenSoak(humidor.id),
+  ]);
   return {
     humidor,
     seasoning,
-    openSoak: await reader.findOpenSoak(humidor.id),
+    openSoak,
     recentReadings: await loadRecentReadings(reader, seasoning),
   };
 }
@@ -68,13 +71,11 @@ export async function loadSettings(reader: Reader, locale: LocalePreferences): P
 }
 
 export async function loadSnapshot(reader: Reader, locale: LocalePreferences): Promise<Snapshot> {
-  const overviews: HumidorOverview[] = [];
-  for (const humidor of await reader.listRecords("humidors")) {
-    overviews.push(await loadOverview(reader, humidor));
-  }
-  return {
-    settings: await loadSettings(reader, locale),
-    overviews,
-    tasks: await reader.listRecords("reminderTasks"),
-  };
+  const [humidors, settings, tasks] = await Promise.all([
+    reader.listRecords("humidors"),
+    loadSettings(reader, locale),
+    reader.listRecords("reminderTasks"),
+  ]);
+  const overviews = await Promise.all(humidors.map((humidor) => loadOverview(reader, humidor)));
+  return { settings, overviews, tasks };
 }

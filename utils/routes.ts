@@ -86,3 +86,7 @@ export function getAddCareRoute(humidorId: string): Href {
 export function getTaskSheetRoute({ id, humidorId }: ReminderTask): Href {
   return { pathname: "/humidors/[humidorId]/reminders", params: { humidorId, taskId: id } };
 }
+
+export function getImportRoute(humidorId: string): Href {
+  return { pathname: "/humidors/[humidorId]/import", params: { humidorId } };
+}

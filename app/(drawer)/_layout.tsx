@@ -1,6 +1,7 @@
 import { Drawer } from "expo-router/drawer";
 
 import { DrawerMenu } from "@/components/shell/DrawerMenu";
+import { Deferred } from "@/components/ui/Deferred";
 import { useColors } from "@/hooks/useColors";
 import { useHasLargeText } from "@/hooks/useTextWidth";
 
@@ -9,7 +10,11 @@ export default function DrawerLayout() {
   const width = useHasLargeText() ? "88%" : 280;
   return (
     <Drawer
-      drawerContent={(props) => <DrawerMenu {...props} />}
+      drawerContent={(props) => (
+        <Deferred>
+          <DrawerMenu {...props} />
+        </Deferred>
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: "front",

@@ -10,6 +10,7 @@ import { HomeTasks } from "@/components/tasks/HomeTasks";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { ListRow } from "@/components/ui/ListRow";
 import { Logo } from "@/components/ui/Logo";
 import { Screen } from "@/components/ui/Screen";
@@ -86,7 +87,9 @@ export default function HomeRoute() {
       <QuickActions />
       <HomeTasks />
       <HumidorSections overviews={overviews} />
-      <ExportOffer />
+      <Deferred>
+        <ExportOffer />
+      </Deferred>
     </Screen>
   );
 }

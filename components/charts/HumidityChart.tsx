@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
@@ -15,7 +16,7 @@ import {
 } from "@/domain/readings/chartSeries";
 import type { Reading, TargetRange, TaskCompletion } from "@/domain/records";
 import { useColors } from "@/hooks/useColors";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useToday } from "@/hooks/useCurrentTime";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
 import { formatRange } from "@/utils/plainText";
@@ -60,7 +61,7 @@ export function HumidityChart(props: HumidityChartProps) {
   const { readings, range, height, completions = [], maxTempC } = props;
   const colors = useColors();
   const formatters = useFormatters();
-  const now = useCurrentTime();
+  const now = parseISO(useToday());
   const isNarrow = useIsNarrow();
   // Until it is measured, the width is that of a card's content.
   const [width, setWidth] = useState(useWindowDimensions().width - 4 * spacing.lg);

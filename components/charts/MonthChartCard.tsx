@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { toLocalDate } from "@/domain/dates";
@@ -12,7 +14,7 @@ import { HumidityChart } from "./HumidityChart";
 
 /** The last month of `humidor`. Renders nothing until there are enough readings for a chart. */
 export function MonthChartCard({ humidor }: { humidor: Humidor }) {
-  const now = useCurrentTime();
+  const now = useDeferredValue(useCurrentTime());
   const { data: history } = useQuery({ humidorId: humidor.id, today: toLocalDate(now) }, () =>
     loadYearHistory(humidor.id, PERIOD_DAYS.month),
   );

@@ -2,6 +2,7 @@ import { MonthChartCard } from "@/components/charts/MonthChartCard";
 import { HumidorCard } from "@/components/humidors/HumidorCard";
 import { HumidorRow } from "@/components/humidors/HumidorRow";
 import { UpcomingTasks } from "@/components/tasks/UpcomingTasks";
+import { Deferred } from "@/components/ui/Deferred";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import {
@@ -22,14 +23,25 @@ function renderCard(assessment: Assessment) {
   return <HumidorCard key={assessment.context.humidor.id} assessment={assessment} />;
 }
 
+function HumidorCards({ assessments }: { assessments: Assessment[] }) {
+  return (
+    <>
+      {assessments.slice(0, MAX_CARD_COUNT).map(renderCard)}
+      <Deferred>{assessments.slice(MAX_CARD_COUNT).map(renderCard)}</Deferred>
+    </>
+  );
+}
+
 function SingleHumidor({ assessment }: { assessment: Assessment }) {
   const { humidor } = assessment.context;
   return (
     <>
       <SectionHeading title="Your humidor" />
       <HumidorCard assessment={assessment} isExpanded />
-      <MonthChartCard humidor={humidor} />
-      <UpcomingTasks humidorId={humidor.id} />
+      <Deferred>
+        <MonthChartCard humidor={humidor} />
+        <UpcomingTasks humidorId={humidor.id} />
+      </Deferred>
     </>
   );
 }
@@ -40,7 +52,7 @@ function GroupedHumidors({ assessments }: { assessments: Assessment[] }) {
   return (
     <>
       {urgentAssessments.length > 0 && <SectionHeading title="Needs attention" />}
-      {urgentAssessments.map(renderCard)}
+      <HumidorCards assessments={urgentAssessments} />
       {otherAssessments.length > 0 && (
         <>
           <SectionHeading title="Doing well" />

@@ -7,9 +7,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { describeCompletion } from "@/content/careTexts";
 import { useFormatters } from "@/context/FormattersContext";
 import { estimateRefillDuration } from "@/domain/guidance/refillDuration";
-import { listPastReadings } from "@/domain/readings/history";
 import type { Humidor } from "@/domain/records";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { YearHistory } from "@/store/history/yearHistory";
 import { joinDetails } from "@/utils/plainText";
 import { getCareHistoryRoute, getFirstAidRoute } from "@/utils/routes";
@@ -17,18 +15,14 @@ import { getCareHistoryRoute, getFirstAidRoute } from "@/utils/routes";
 export function CareSummary({ humidor, history }: { humidor: Humidor; history: YearHistory }) {
   const { formatDay } = useFormatters();
   const latest = history.completions.at(-1);
-  const now = useCurrentTime();
+
   const refillTimes = history.completions
     .filter(
       ({ kind, humidifierType }) =>
         kind === "humidifier" && humidifierType === humidor.humidifierType,
     )
     .map(({ completedAt }) => completedAt);
-  const duration = estimateRefillDuration(
-    refillTimes,
-    listPastReadings(history.readings, now),
-    humidor,
-  );
+  const duration = estimateRefillDuration(refillTimes, history.readings, humidor);
 
   return (
     <RowGroup>

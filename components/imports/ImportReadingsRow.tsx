@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { ProgressSheet } from "@/components/ui/ProgressSheet";
-import { getImportRoute } from "@/utils/importRoutes";
+import { getImportRoute } from "@/utils/routes";
 
 import { useFilePicker } from "./useFilePicker";
 

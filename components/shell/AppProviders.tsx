@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -8,15 +8,20 @@ import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
 import { TapGuardProvider } from "@/components/ui/TapGuardProvider";
 import { ServicesContext } from "@/context/ServicesContext";
 import type { Services } from "@/services/types";
-import { createStore } from "@/store/createStore";
+import type { AppStore } from "@/store/createStore";
 
 import { FormattersProvider } from "./FormattersProvider";
 import { StartupGate } from "./StartupGate";
 import { ThemeProvider } from "./ThemeProvider";
 import { TimeProvider } from "./TimeProvider";
 
-export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
-  const [store] = useState(() => createStore(services));
+interface AppProvidersProps {
+  services: Services;
+  store: AppStore;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, store, children }: AppProvidersProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { FormattersContext } from "@/context/FormattersContext";
 import { useServices } from "@/context/ServicesContext";
@@ -13,6 +13,6 @@ export function FormattersProvider({ children }: { children: ReactNode }) {
   const [locale, setLocale] = useState(getLocalePreferences);
   useAppForeground(() => setLocale(getLocalePreferences()));
 
-  const formatters = useMemo(() => createFormatters(locale, unit), [locale, unit]);
+  const formatters = createFormatters(locale, unit);
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 }

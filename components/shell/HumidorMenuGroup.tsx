@@ -1,5 +1,5 @@
 import { type Href, router } from "expo-router";
-import { memo, useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -18,12 +18,7 @@ interface NestedRowProps {
   onNavigate: () => void;
 }
 
-const NestedRow = memo(function NestedRow({
-  route,
-  correctedRh,
-  onNavigate,
-  ...rowProps
-}: NestedRowProps) {
+function NestedRow({ route, correctedRh, onNavigate, ...rowProps }: NestedRowProps) {
   const humidity = correctedRh === undefined ? undefined : `${correctedRh}%`;
 
   function openRoute() {
@@ -44,10 +39,10 @@ const NestedRow = memo(function NestedRow({
       }
     />
   );
-});
+}
 
 export function HumidorMenuGroup({ onNavigate }: { onNavigate: () => void }) {
-  const overviews = useAppSelector(selectOverviews);
+  const overviews = useDeferredValue(useAppSelector(selectOverviews));
   const [isExpanded, setIsExpanded] = useState(true);
   return (
     <>

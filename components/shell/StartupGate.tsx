@@ -2,9 +2,8 @@ import { useFonts } from "expo-font";
 import { type ReactNode, useEffect } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useAppSelector } from "@/hooks/useStore";
 import { selectStartupStatus } from "@/store/startup/slice";
-import { startApp } from "@/store/startup/thunks";
 import { FONT_ASSETS } from "@/styles/typography";
 
 import { StartupFailureScreen } from "./StartupFailureScreen";
@@ -12,14 +11,10 @@ import { StartupFailureScreen } from "./StartupFailureScreen";
 /** Holds the splash screen until the data and the fonts are ready. */
 export function StartupGate({ children }: { children: ReactNode }) {
   const { display } = useServices();
-  const dispatch = useAppDispatch();
+
   const status = useAppSelector(selectStartupStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === "loading" || (!areFontsLoaded && !fontError);
-
-  useEffect(() => {
-    void dispatch(startApp());
-  }, [dispatch]);
 
   useEffect(() => {
     if (!isLoading) display.hideSplashScreen();

@@ -43,16 +43,12 @@ function useScrollProps(hasFooter: boolean) {
   };
 }
 
-
-
 /** The frame of every screen. It owns the safe areas, the content width and scrolling. */
 export function Screen({ header, footer, children }: FrameProps) {
   return (
     <Frame>
       {header}
-      <ScrollView  {...useScrollProps(!!footer)}>
-        {children}
-      </ScrollView>
+      <ScrollView {...useScrollProps(!!footer)}>{children}</ScrollView>
       <Footer>{footer}</Footer>
     </Frame>
   );
@@ -102,6 +98,7 @@ export function ListScreen<Item>({
         {...useScrollProps(!!footer)}
         {...listProps}
         windowSize={3}
+        onEndReachedThreshold={0.5}
         // Android's clipping does not account for rows that animate their layout.
         removeClippedSubviews={false}
         ListHeaderComponent={<View style={layout.stack}>{children}</View>}

@@ -48,7 +48,11 @@ export async function refreshTasks(
   now: Date,
   { editedTasks = [], rescheduleAll = false }: RefreshOptions = {},
 ): Promise<ReminderTask[]> {
-  const storedTasks = await transaction.listRecords("reminderTasks");
+  const [storedTasks, humidors, settings] = await Promise.all([
+    transaction.listRecords("reminderTasks"),
+    transaction.listRecords("humidors"),
+    transaction.findSettings(),
+  ]);
   const storedById = new Map(storedTasks.map((task) => [task.id, task]));
   const currentById = new Map([...storedTasks, ...editedTasks].map((task) => [task.id, task]));
   const derivedTasks = updateGroupMembership(
@@ -56,9 +60,9 @@ export async function refreshTasks(
   );
 
   const tasks = staggerDueDates(derivedTasks, {
-    humidorIds: (await transaction.listRecords("humidors")).map(({ id }) => id),
+    humidorIds: humidors.map(({ id }) => id),
     today: toLocalDate(now),
-    awayUntil: (await transaction.findSettings())?.awayUntil ?? null,
+    awayUntil: settings?.awayUntil ?? null,
     rescheduledIds: derivedTasks
       .filter((task) => rescheduleAll || !hasSameTarget(storedById.get(task.id), task))
       .map(({ id }) => id),

@@ -1,6 +1,5 @@
 // Installs the gesture and animation mocks before any component loads.
 import "expo-router/testing-library";
-
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEventAsync, render, screen } from "@testing-library/react-native";
 import { set } from "date-fns/set";
@@ -9,6 +8,8 @@ import { Platform } from "react-native";
 
 import { AppProviders } from "@/components/shell/AppProviders";
 import { SystemDateTimeInput } from "@/components/ui/SystemDateTimeInput";
+import { createStore } from "@/store/createStore";
+import { startApp } from "@/store/startup/thunks";
 import { createTestServices } from "@/test/support/createTestServices";
 import { advanceTimers, pressButton } from "@/test/support/interactions";
 
@@ -53,7 +54,10 @@ async function renderInput(mode) {
     value: INITIAL_VALUE,
     onChange,
   });
-  render(createElement(AppProviders, { services: createTestServices() }, input));
+  const services = createTestServices();
+  const store = createStore(services);
+  void store.dispatch(startApp());
+  render(createElement(AppProviders, { services, store }, input));
   await advanceTimers({ seconds: 0 });
   return onChange;
 }

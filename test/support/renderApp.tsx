@@ -5,7 +5,9 @@ import { AppState, BackHandler } from "react-native";
 import { AppProviders } from "@/components/shell/AppProviders";
 import { systemClock } from "@/services/clock";
 import type { Services } from "@/services/types";
+import { createStore } from "@/store/createStore";
 import { loadAppData } from "@/store/data/operations";
+import { startApp } from "@/store/startup/thunks";
 
 import { HUMIDOR_ID, type PartialAppData } from "./builders";
 import { createTestServices, TEST_LOCALE } from "./createTestServices";
@@ -38,9 +40,15 @@ export async function renderApp({
 
   let view: ReturnType<typeof renderRouter>;
   async function launchApp(initialUrl: string) {
+    const store = createStore(services);
+    void store.dispatch(startApp());
     view = renderRouter("./app", {
       initialUrl,
-      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+      wrapper: ({ children }) => (
+        <AppProviders services={services} store={store}>
+          {children}
+        </AppProviders>
+      ),
     });
     await advanceTimers({ seconds: 0 });
   }

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 
 import { HistoryCard } from "@/components/charts/HistoryCard";
 import { NextStepCard } from "@/components/guidance/NextStepCard";
@@ -10,11 +11,13 @@ import { ReadingRow } from "@/components/readings/ReadingRow";
 import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
+import { Deferred } from "@/components/ui/Deferred";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { IconButton } from "@/components/ui/IconButton";
 import { QueryStatus } from "@/components/ui/QueryStatus";
 import { ListScreen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { listPastReadings } from "@/domain/readings/history";
 import type { HumidorOverview } from "@/domain/records";
 import { useAssessment } from "@/hooks/useAssessment";
 import { usePagedHistory } from "@/hooks/usePagedHistory";
@@ -22,14 +25,16 @@ import { useQuery } from "@/hooks/useQuery";
 import { loadYearHistory } from "@/store/history/yearHistory";
 import { getEditHumidorRoute, getNewReadingRoute } from "@/utils/routes";
 
-/** The list starts below the first screenful. */
-const INITIAL_ROW_COUNT = 3;
-
 function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
-  const { humidor, recentReadings } = overview;
-  const assessment = useAssessment(overview);
-  const { now } = assessment.context;
+  // Deferred, because most writes happen while a form covers this screen.
+  const assessment = useDeferredValue(useAssessment(overview));
+  const { humidor, recentReadings, now } = assessment.context;
   const history = useQuery({ humidorId: humidor.id }, () => loadYearHistory(humidor.id));
+  // The recent readings cover the default period, so the chart need not wait for the query.
+  const shownHistory = history.data ?? {
+    readings: listPastReadings(recentReadings, now),
+    completions: [],
+  };
   const readingList = usePagedHistory("readings", humidor.id);
 
   const editButton = (
@@ -53,23 +58,28 @@ function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
       footer={newReadingButton}
       data={readingList.records}
       renderItem={({ item }) => <ReadingRow reading={item} range={humidor} now={now} />}
-      initialNumToRender={INITIAL_ROW_COUNT}
+
       onEndReached={readingList.loadMore}
     >
       <HumidorHero context={assessment.context} />
       <NextStepCard assessment={assessment} />
-      <SetupChecklist overview={overview} />
-      <QueryStatus query={history} subject="the chart" />
-      {history.data && <HistoryCard humidor={humidor} history={history.data} now={now} />}
-      <HumidorLinks humidor={humidor} />
-      {history.data && <CareSummary humidor={humidor} history={history.data} />}
-      <SectionHeading title="Readings" />
-      <QueryStatus query={readingList.query} subject="the readings" />
-      {recentReadings.length === 0 && (
-        <AppText variant="small" color="textMuted">
-          Each reading you save appears here, corrected by your hygrometer’s offset.
-        </AppText>
+      <SetupChecklist overview={assessment.context} />
+      {history.hasFailed ? (
+        <QueryStatus query={history} subject="the chart" />
+      ) : (
+        <HistoryCard humidor={humidor} history={shownHistory} now={now} />
       )}
+      <Deferred>
+        <HumidorLinks humidor={humidor} />
+        <CareSummary humidor={humidor} history={shownHistory} />
+        <SectionHeading title="Readings" />
+        <QueryStatus query={readingList.query} subject="the readings" />
+        {recentReadings.length === 0 && (
+          <AppText variant="small" color="textMuted">
+            Each reading you save appears here, corrected by your hygrometer’s offset.
+          </AppText>
+        )}
+      </Deferred>
     </ListScreen>
   );
 }
