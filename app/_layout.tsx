@@ -8,7 +8,7 @@ import { useNotificationResponses } from "@/hooks/useNotificationResponses";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
 import type { AppTheme } from "@/styles/theme";
 
-/** Puts Home below a screen that a link opens, so that "Back" has somewhere to go. */
+/** Keeps the drawer as the first route of the stack, so that a deep link has a back target. */
 export const unstable_settings = { anchor: "(drawer)" };
 
 /** A component of its own, so that its updates do not render the navigator. */
@@ -38,7 +38,7 @@ export default function RootLayout() {
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? "fade" : "default",
-          // A back swipe from anywhere, the default since iOS 26, would take the chart's drag.
+          // The full-screen back gesture, the default since iOS 26, would capture the chart's pan.
           fullScreenGestureEnabled: false,
         }}
       />

@@ -40,7 +40,7 @@ export interface HumidifierText {
   adviceEntryId: string;
 }
 
-const AIR_THE_BOX = "Leave the lid ajar for an hour.";
+const AIRING_STEP = "Leave the lid ajar for an hour.";
 
 export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
   soaked: {
@@ -58,7 +58,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
     },
     whenHumid: {
       summary: "Take the humidifier out.",
-      steps: ["Take the humidifier out.", AIR_THE_BOX],
+      steps: ["Take the humidifier out.", AIRING_STEP],
     },
     restorePhrase: "Put the humidifier back",
     moreCapacity: "add a second humidifier",
@@ -81,7 +81,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       summary: "Air the box. Leave the packs in.",
       steps: [
         "Leave the packs in: they take up water. Remove any other source of water.",
-        AIR_THE_BOX,
+        AIRING_STEP,
       ],
     },
     restorePhrase: null,
@@ -100,7 +100,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
     },
     whenHumid: {
       summary: "Take the beads or gel out to dry.",
-      steps: ["Take the beads or gel out to dry.", AIR_THE_BOX],
+      steps: ["Take the beads or gel out to dry.", AIRING_STEP],
     },
     restorePhrase: "Put the beads or gel back",
     moreCapacity: "add more beads or gel",

@@ -26,7 +26,7 @@ const scenario = getPreviewOption("scenario");
 const notifications = createPreviewNotifications({
   isPermissionDenied: getPreviewOption("permission") === "denied",
 });
-// A scenario's reminders are already on, so its owner has answered the prompt.
+// A scenario has enabled tasks, so the permission counts as already requested.
 if (scenario || window.previewSeed?.settings.notificationsAsked) {
   void notifications.requestPermission();
 }

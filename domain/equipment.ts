@@ -2,7 +2,6 @@ import type { HumidifierType, Humidor } from "./records";
 
 export type Equipment = Pick<Humidor, "boxType" | "humidifierType">;
 
-/** The specification's case: a wooden box with a soaked humidifier. */
 export const DEFAULT_EQUIPMENT: Equipment = { boxType: "wood", humidifierType: "soaked" };
 export const DEFAULT_MAX_TEMP_C = 24;
 

@@ -89,7 +89,7 @@ export const seasoningSchema = z.object({
   /** A skipped step is absent. */
   completedSteps: z.array(step).max(5),
   startedAt: timestampSchema,
-  /** `stepStartedAt` of each step before `currentStep`, restored when a step is taken back. */
+  /** `stepStartedAt` of each step before `currentStep`, restored by "undoStep". */
   earlierStepStarts: z.array(timestampSchema),
   finishedAt: timestampSchema.nullable(),
   /** "dish" has the five steps. "packs" stays at step 1, whose start a pause postpones. */

@@ -4,7 +4,7 @@ import type { HistoryTableName } from "@/services/database/repository";
 
 import { useHistory } from "./useQuery";
 
-/** The lists start below the first screenful, so only their first rows load with the screen. */
+/** The lists start outside the viewport, so only their first rows load with the screen. */
 const FIRST_PAGE_SIZE = 5;
 const MIN_PAGE_SIZE = 25;
 

@@ -14,7 +14,7 @@ import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
 import type { Reader } from "@/services/database/repository";
 import type { LocalePreferences } from "@/services/types";
 
-/** Covers the rules for an owner who reads once a day or less. */
+/** Covers the window of every rule at up to one reading a day. */
 const RECENT_READING_COUNT = 50;
 /** Loaded when a seasoning step, the slow-decline window or a falling trend may reach further. */
 const EXTENDED_READING_COUNT = 500;

@@ -10,7 +10,7 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   /** Items at both ends, on two lines when they exceed the available width. */
-  spreadRow: {
+  spaceBetweenRow: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -12,7 +12,7 @@ import { selectOverviews } from "@/store/humidors/selectors";
 import { finishReadingSequence } from "@/store/tasks/scheduleThunks";
 import { dismissToHome } from "@/utils/navigation";
 
-/** Visits every humidor once, in order. The chosen time carries over to the next form. */
+/** Shows one form for each humidor, in order. Each form inherits the previous one's `takenAt`. */
 export default function ReadingSequenceRoute() {
   const overviews = useAppSelector(selectOverviews);
   const [{ index, takenAt }, setPosition] = useState({ index: 0, takenAt: null as Date | null });

@@ -24,7 +24,7 @@ export function CareEntryRow({ entry }: { entry: CareEntry }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { completion, soak, calibration } = entry;
   const title = describeCompletion(completion);
-  // The month's heading carries the year.
+  // Omits the year, which the month's heading shows.
   const day = formatWeekdayDate(completion.completedAt, parseISO(completion.completedAt));
   const needsCaution = !!soak && hasCautionMark(soak);
   const details = joinDetails(
@@ -41,7 +41,7 @@ export function CareEntryRow({ entry }: { entry: CareEntry }) {
         style={[layout.row, styles.row]}
       >
         <IconCircle name={getCareIcon(completion)} />
-        <View style={[layout.fill, layout.spreadRow]}>
+        <View style={[layout.fill, layout.spaceBetweenRow]}>
           <View style={layout.shrink}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="caption" color="textMuted">

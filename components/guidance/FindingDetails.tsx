@@ -16,7 +16,7 @@ export interface FindingProps {
   context: CareContext;
 }
 
-/** What is wrong, the evidence, the steps and the buttons. */
+/** The headline, evidence, steps and buttons of `finding`. */
 export function FindingDetails({ finding, context }: FindingProps) {
   const guidance = useGuidance(finding, context);
   const { tone, icon, headline, evidence, summary, steps } = guidance;

@@ -14,7 +14,7 @@ import { TONES } from "@/styles/palettes";
 import { FindingDetails, type FindingProps } from "./FindingDetails";
 import { useGuidance } from "./useGuidance";
 
-/** A finding in one line. It opens the screen that carries out its remedy, or else its steps. */
+/** A finding in one line. A press opens the route of its `action`, or else a details sheet. */
 export function FindingRow({ finding, context }: FindingProps) {
   const { tone, icon, headline, summary, action } = useGuidance(finding, context);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -8,7 +8,7 @@ import { spacing } from "@/styles/metrics";
 import { RefillButton } from "./RefillButton";
 import { StepList } from "./StepList";
 
-/** The steps of a remedy, and the buttons that carry it out. */
+/** The `steps` of `remedy`, and the buttons for its `action` and `links`. */
 export function RemedySteps({ remedy, humidorId }: { remedy: RemedyText; humidorId: string }) {
   const { steps, action, links = [], refilledLabel } = remedy;
 

@@ -65,7 +65,7 @@ const { icon, title, hint, getRoute } = ITEM_DESCRIPTIONS[nextItem.name];
 
   return (
     <RowGroup>
-      <View style={[layout.spreadRow, styles.header]}>
+      <View style={[layout.spaceBetweenRow, styles.header]}>
         <View style={layout.shrink}>
           <AppText variant="cardTitle" role="heading">
             Get set up

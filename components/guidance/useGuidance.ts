@@ -6,7 +6,7 @@ import type { CareContext } from "@/domain/guidance/context";
 import type { Finding } from "@/domain/guidance/findings";
 import { useClockTick } from "@/hooks/useCurrentTime";
 
-/** Describes `finding`. A running soak's time advances each second . */
+/** Describes `finding`. A running soak's time advances each second. */
 export function useGuidance(finding: Finding, context: CareContext): Guidance {
   const isTicking = finding.type === "soaking";
   const tickTime = useClockTick(isTicking ? millisecondsInSecond : null);

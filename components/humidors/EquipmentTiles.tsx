@@ -25,7 +25,7 @@ export function EquipmentTiles<Type extends BoxType | HumidifierType>({
 }: EquipmentTilesProps<Type>) {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
-  // One more column than fits, less the gaps, so that the tiles share a row equally.
+  // With the gaps, this `flexBasis` wraps after `columnCount` tiles, which then grow equally.
   const size = hasLargeText
     ? styles.fullRow
     : { flexBasis: `${100 / (columnCount + 1)}%` as const };

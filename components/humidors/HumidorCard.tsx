@@ -22,9 +22,9 @@ import { getHumidorRoute } from "@/utils/routes";
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";
 
-function describeMark(assessment: Assessment): string | null {
+function getFlagLabel(assessment: Assessment): string | null {
   const { seasoning } = assessment.context;
-  // The specification flags every falling trend on Home, also behind a more urgent finding.
+  // A falling trend is flagged even when another finding has a higher priority.
   if (hasFinding(assessment, "falling") && assessment.findings[0].type !== "falling")
     return "Falling";
   const hasSteps = isSeasoningInProgress(seasoning) && seasoning.method === "dish";
@@ -37,14 +37,14 @@ function HumidorPanel({ assessment }: { assessment: Assessment }) {
   const sparklineWidth = useIsNarrow() ? 80 : 128;
   const hasLargeText = useHasLargeText();
   const details = joinDetails(latest?.age, `Target ${formatRange(humidor)}%`);
-  const mark = describeMark(assessment);
+  const flagLabel = getFlagLabel(assessment);
   const label = joinDetails(
     humidor.name,
     latest ? `${latest.correctedRh}%` : "No reading yet",
     latest?.temperature,
     latest?.status.label,
     details,
-    mark,
+    flagLabel,
   );
 
   return (
@@ -61,7 +61,7 @@ function HumidorPanel({ assessment }: { assessment: Assessment }) {
           </AppText>
           {latest && <StatusBadge {...latest.status} isOnWood />}
         </View>
-        <View style={layout.spreadRow}>
+        <View style={layout.spaceBetweenRow}>
           <LatestReading summary={latest} />
           <Sparkline
             readings={listPastReadings(recentReadings, now)}
@@ -69,13 +69,13 @@ function HumidorPanel({ assessment }: { assessment: Assessment }) {
             width={sparklineWidth}
           />
         </View>
-        <View style={layout.spreadRow}>
+        <View style={layout.spaceBetweenRow}>
           <AppText variant="caption" color="onDark">
             {details}
           </AppText>
-          {mark && (
+          {flagLabel && (
             <AppText variant="captionStrong" color="onDark">
-              {mark}
+              {flagLabel}
             </AppText>
           )}
         </View>

@@ -26,7 +26,7 @@ export function HumidorHero({ context }: { context: CareContext }) {
   const displayedRange = describeDisplayedRange(humidor);
   return (
     <WoodPanel color={humidor.cardColor} style={styles.panel}>
-      <View style={layout.spreadRow}>
+      <View style={layout.spaceBetweenRow}>
         <LatestReading summary={latest} />
         {latest && <StatusBadge {...latest.status} isOnWood />}
       </View>

@@ -11,7 +11,7 @@ import type { Humidor } from "@/domain/records";
 
 import type { HumidorControl } from "./useHumidorForm";
 
-/** The hygrometer's type. Changing it for a stored `humidor` asks what became of the offset. */
+/** The hygrometer's type. Changing it for a stored `humidor` opens `HygrometerChangeSheet`. */
 export function HygrometerField({
   control,
   humidor,

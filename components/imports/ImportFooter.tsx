@@ -16,7 +16,7 @@ import { getHumidorRoute } from "@/utils/routes";
 
 import { ChooseFileButton } from "./ChooseFileButton";
 
-const OPEN_QUESTION_HINTS: Record<Question, string> = {
+const UNANSWERED_QUESTION_HINTS: Record<Question, string> = {
   column: "First choose a column.",
   sourceName: "First choose whose rows to import.",
   dateOrder: "First choose the dates.",
@@ -28,10 +28,10 @@ interface ImportFooterProps {
   humidorId: string;
   newDays: ImportedDay[];
   addsOffset: boolean;
-  openQuestion?: Question;
+  unansweredQuestion?: Question;
 }
 
-export function ImportFooter({ humidorId, newDays, addsOffset, openQuestion }: ImportFooterProps) {
+export function ImportFooter({ humidorId, newDays, addsOffset, unansweredQuestion }: ImportFooterProps) {
   const dispatch = useAppDispatch();
   const { formatLargeCount } = useFormatters();
   const { runAction, showSuccessFeedback } = useAction();
@@ -47,20 +47,20 @@ export function ImportFooter({ humidorId, newDays, addsOffset, openQuestion }: I
     router.dismissTo(getHumidorRoute(humidorId));
   }
 
-  if (!openQuestion && newDays.length === 0) return <ChooseFileButton />;
+  if (!unansweredQuestion && newDays.length === 0) return <ChooseFileButton />;
   return (
     <View style={styles.footer}>
-      {openQuestion && (
+      {unansweredQuestion && (
         <AppText variant="captionStrong" color="textMuted" isCentered>
-          {OPEN_QUESTION_HINTS[openQuestion]}
+          {UNANSWERED_QUESTION_HINTS[unansweredQuestion]}
         </AppText>
       )}
       <Button
         label={
           newDays.length > 0 ? `Import ${formatLargeCount(newDays.length, "reading")}` : "Import"
         }
-        disabled={!!openQuestion}
-        style={openQuestion && styles.disabled}
+        disabled={!!unansweredQuestion}
+        style={unansweredQuestion && styles.disabled}
         onPress={() => runAction("import the readings", importReadings)}
       />
       {progress && <ProgressSheet {...progress} />}

@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { useFormatters } from "@/context/FormattersContext";
 import {
-  findOpenQuestion,
+  findUnansweredQuestion,
   getChosenInterpretation,
   listQuestions,
   proposeChoices,
@@ -68,7 +68,7 @@ export function ImportPreview({ header, overview, fileName, table }: ImportPrevi
         humidorId={humidor.id}
         newDays={newDays ?? []}
         addsOffset={choices.addsOffset ?? false}
-        openQuestion={findOpenQuestion(questions, choices)}
+        unansweredQuestion={findUnansweredQuestion(questions, choices)}
       />
     )
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useFormatters } from "@/context/FormattersContext";
-import { findOpenRole, type Question } from "@/domain/imports/choices";
+import { findUnassignedRole, type Question } from "@/domain/imports/choices";
 import type { DateOrder } from "@/domain/imports/dateCells";
 import type { ScanResult } from "@/domain/imports/scanTable";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
@@ -41,7 +41,7 @@ function Field({ title, children }: { title: string; children: ReactNode }) {
 }
 
 function ColumnField(props: FieldProps) {
-  const role = findOpenRole(props.choices);
+  const role = findUnassignedRole(props.choices);
   return (
     role && (
       <Field title={ROLE_TEXTS[role].question}>

@@ -6,7 +6,7 @@ import type { Table } from "@/domain/imports/table";
 import { useAppDispatch } from "@/hooks/useStore";
 import { scanImportTable } from "@/store/imports/thunks";
 
-/** `result` is undefined while a scan runs. `fraction` is then its completed share. */
+/** `result` is undefined while a scan runs. `fraction` is then its progress, from 0 to 1. */
 interface ScanState {
   result?: ScanResult;
   fraction: number;
@@ -14,7 +14,7 @@ interface ScanState {
 
 /**
  * Scans `table`, and again after each choice that changes how its rows are read. Unmounting aborts
- * the scan. Returns null while a required column is open.
+ * the scan. Returns null while a required role has no column.
  */
 export function useTableScan(table: Table, choices: ImportChoices): ScanState | null {
   const dispatch = useAppDispatch();

@@ -48,14 +48,14 @@ export function CorrectionPreview({
 }: CorrectionProps & { text: string }) {
   const { formatDecimal } = useFormatters();
   const variant = useIsNarrow() ? "caption" : "body";
-  const typedRh = parseDecimal(text);
+  const unroundedRh = parseDecimal(text);
   const rawRh = parseHumidity(text);
   const correctedRh = correctHumidity(rawRh ?? 0, offset);
   const status =
     rawRh === null ? null : describeStatus(correctedRh, range, findContradiction?.(rawRh));
   useAnnouncement(status ? `Will be saved as ${correctedRh}. ${status.label}` : undefined);
 
-  if (typedRh === null || !status) {
+  if (unroundedRh === null || !status) {
     return (
       <AppText variant="small" color="textMuted" isCentered>
         {offset === 0
@@ -66,9 +66,9 @@ export function CorrectionPreview({
   }
   return (
     <>
-      {typedRh !== rawRh && (
+      {unroundedRh !== rawRh && (
         <AppText variant="caption" color="textMuted" isCentered>
-          {formatDecimal(typedRh)} rounds to {rawRh}
+          {formatDecimal(unroundedRh)} rounds to {rawRh}
         </AppText>
       )}
       <AppText variant={variant} isCentered>

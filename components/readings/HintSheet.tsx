@@ -39,7 +39,7 @@ function ComparedReading({ reading }: { reading: Reading }) {
   );
 }
 
-/** The temperature hint leads when it fires, and the first finding otherwise. */
+/** Returns the message of `temperatureHint`, if there is one, then those of `findings`. */
 function listMessages(
   { temperatureHint, findings, context }: ReadingHints,
   formatters: Formatters,
@@ -59,7 +59,7 @@ function listMessages(
 export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
   const { context, temperatureHint, findings } = hints;
   const [first, ...others] = listMessages(hints, useFormatters());
-  const isAboutDish = findings.some(({ remedy }) => remedy === "checkDishAndLid");
+  const hasDishRemedy = findings.some(({ remedy }) => remedy === "checkDishAndLid");
   if (!first) return null;
 
   return (
@@ -83,7 +83,7 @@ export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
         />
       ))}
       <Button label="OK" onPress={onDismiss} />
-      {usesSoakTimer(context.humidor) && !isAboutDish && (
+      {usesSoakTimer(context.humidor) && !hasDishRemedy && (
         <Button label="Still re-soak" variant="text" onPress={onSoak} />
       )}
     </Sheet>

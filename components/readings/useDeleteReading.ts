@@ -5,7 +5,7 @@ import { useConfirm } from "@/hooks/useConfirm";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteHistoryRecord } from "@/store/history/thunks";
 
-/** Returns the function that asks, then deletes a reading. */
+/** Returns the function that deletes a reading after a confirmation. */
 export function useDeleteReading(): (reading: Reading) => void {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();

@@ -28,7 +28,7 @@ export function PackSeasoning({ assessment }: { assessment: Assessment }) {
   const { dayNumber, isComplete } = getPackProgress(seasoning, now);
   const endDate = formatWeekdayDate(getPackSeasoningEnd(seasoning), now);
 
-  function describeWait(): string {
+  function describeEndDate(): string {
     if (isComplete) return `Ended on ${endDate}`;
     if (seasoning.state === "paused") return "The days do not count while paused";
     return isPermissionDenied ? `Until ${endDate}` : `We will tell you on ${endDate}`;
@@ -61,7 +61,7 @@ export function PackSeasoning({ assessment }: { assessment: Assessment }) {
           icon={isComplete ? "checkmark" : "hourglass"}
           tone={isComplete ? "success" : "primary"}
           title={`Wait ${PACK_SEASONING_DAYS} days`}
-          subtitle={describeWait()}
+          subtitle={describeEndDate()}
         />
         <ListRow
           icon="swap-vertical"

@@ -4,7 +4,7 @@ import type { Seasoning } from "@/domain/records";
 
 import { useSeasoningEvents } from "./useSeasoningEvents";
 
-/** The footer of an active or paused guide. `advanceLabel` names the button that moves it on. */
+/** The footer of an active or paused guide. `advanceLabel` labels the "completeStep" button. */
 export function SeasoningActions({
   seasoning,
   advanceLabel,

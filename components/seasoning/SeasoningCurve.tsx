@@ -22,7 +22,7 @@ export function SeasoningCurve({ query, range, status, emptyMessage }: Seasoning
   const now = useCurrentTime();
   return (
     <Card>
-      <View style={layout.spreadRow}>
+      <View style={layout.spaceBetweenRow}>
         <AppText variant="bodyStrong" role="heading">
           Seasoning curve
         </AppText>

@@ -32,7 +32,7 @@ const METHOD_TEXTS: Record<SeasoningMethod, { duration: string; supplies: string
   },
 };
 
-function Fact({ title, body }: { title: string; body: string }) {
+function LabeledText({ title, body }: { title: string; body: string }) {
   return (
     <View accessible>
       <AppText variant="smallStrong">{title}</AppText>
@@ -116,9 +116,9 @@ export function SeasoningIntro({ overview, method, onMethodChange }: SeasoningIn
           value={method}
           onChange={onMethodChange}
         />
-        <Fact title="When can the cigars go in?" body={METHOD_TEXTS[method].duration} />
-        <Fact title="Where do they wait?" body={CIGAR_STORAGE_ADVICE} />
-        <Fact title="What you need" body={METHOD_TEXTS[method].supplies} />
+        <LabeledText title="When can the cigars go in?" body={METHOD_TEXTS[method].duration} />
+        <LabeledText title="Where do they wait?" body={CIGAR_STORAGE_ADVICE} />
+        <LabeledText title="What you need" body={METHOD_TEXTS[method].supplies} />
       </Card>
       {method === "dish" ? (
         <DishSteps {...overview} />

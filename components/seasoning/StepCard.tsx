@@ -52,7 +52,7 @@ export function StepCard({ context, step, children }: StepCardProps) {
     <Card>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="caption" color="textMuted" style={styles.eyebrow}>
+          <AppText variant="caption" color="textMuted" style={styles.stepLabel}>
             Step {step} of {SEASONING_STEPS.length} ·{" "}
             {state === "current" ? `Day ${dayNumber}` : STEP_STATE_LABELS[state]}
           </AppText>
@@ -74,7 +74,7 @@ export function StepCard({ context, step, children }: StepCardProps) {
           {state === "current" && <ProgressFigure context={context} />}
         </FigureRow>
       </Inset>
-      <View style={layout.spreadRow}>
+      <View style={layout.spaceBetweenRow}>
         <AppText variant="caption" color="textMuted" style={styles.nextStep}>
           Next:{" "}
           <AppText variant="captionStrong" color="textMuted">
@@ -96,5 +96,5 @@ export function StepCard({ context, step, children }: StepCardProps) {
 
 const styles = StyleSheet.create({
   nextStep: { flexGrow: 1, flexBasis: "38%" },
-  eyebrow: { textTransform: "uppercase" },
+  stepLabel: { textTransform: "uppercase" },
 });

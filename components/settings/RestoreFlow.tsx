@@ -18,12 +18,12 @@ interface RestoreFlowProps {
   renderTrigger: (props: { disabled: boolean; onPress: () => void }) => ReactNode;
 }
 
-/** Picks and validates an export, asks, then replaces all data with it. */
+/** Picks and validates an export, and replaces all data with it after a confirmation. */
 export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
   const dispatch = useAppDispatch();
   const formatters = useFormatters();
-  const picking = useAction();
-  const restoring = useAction();
+  const pickAction = useAction();
+  const restoreAction = useAction();
   const { progress, trackProgress } = useProgress();
   const [file, setFile] = useState<ExportFile | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -42,7 +42,7 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
     await trackProgress("Restoring your data…", (onProgress) =>
       dispatch(restoreData(getRestoredData(data), onProgress)),
     );
-    restoring.showSuccessFeedback(
+    restoreAction.showSuccessFeedback(
       `Restored ${describeContents(formatters, data.humidors.length, data.readings.length)}`,
     );
   }
@@ -50,14 +50,14 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
   return (
     <>
       {renderTrigger({
-        disabled: picking.isPending,
-        onPress: () => picking.runAction("read that file", pickFile),
+        disabled: pickAction.isPending,
+        onPress: () => pickAction.runAction("read that file", pickFile),
       })}
       {progress && <ProgressSheet {...progress} />}
       {file && (
         <RestoreSheet
           file={file}
-          onConfirm={() => restoring.runAction("restore your data", () => restoreFile(file))}
+          onConfirm={() => restoreAction.runAction("restore your data", () => restoreFile(file))}
           onClose={() => setFile(null)}
         />
       )}

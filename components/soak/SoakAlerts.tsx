@@ -14,7 +14,7 @@ const THRESHOLDS = [
 ] as const;
 /** A threshold that passed longer ago, while the app was in the background, is not replayed. */
 const MAX_ALERT_DELAY_SECONDS = 2;
-/** A forgotten timer must not drain the battery. */
+/** Bounds the battery use of a timer that is never stopped. */
 const MAX_KEEP_AWAKE_SECONDS = 60 * 60;
 
 function SoakAlert({ startedAt, humidorName }: { startedAt: string; humidorName: string }) {

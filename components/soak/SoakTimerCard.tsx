@@ -60,7 +60,7 @@ function TimerCard({
   );
 }
 
-/** Holds the tick, so that nothing outside the card renders each second. */
+/** Owns the `elapsedSeconds` state, so that nothing outside the card renders each second. */
 function RunningTimerCard({ startedAt }: { startedAt: string }) {
   const elapsedSeconds = useElapsedSeconds(startedAt);
   return <TimerCard elapsedSeconds={elapsedSeconds} {...describeSoak(elapsedSeconds)} />;

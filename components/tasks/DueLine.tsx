@@ -7,7 +7,7 @@ interface DueLineProps extends Pick<TaskStatus, "dueText" | "tone"> {
   suffix?: string;
 }
 
-/** A line of details in which the due date stands out, in red when it is overdue. */
+/** A line of details with `dueText` emphasized, in the danger colour when it is overdue. */
 export function DueLine({ prefix, dueText, tone, suffix }: DueLineProps) {
   return (
     <AppText variant="caption" color="textMuted">

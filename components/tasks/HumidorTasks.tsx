@@ -23,12 +23,12 @@ export function HumidorTasks({ humidor }: { humidor: Humidor }) {
     (task) => task.humidorId === humidor.id && !task.isGrouped,
   );
   const hasDisabledTask = tasks.some((task) => !task.enabled);
-  // Fixed at mount, so that no row moves when a switch is flipped.
+  // Fixed at mount, so that no row moves when a switch is toggled.
   const [showsEnableAll] = useState(hasDisabledTask);
   const [isOfferOpen, setIsOfferOpen] = useState(false);
 
-  /** Runs `write`, which switches `changedTasks`, and offers the reading group when it applies. */
-  async function switchTasks(changedTasks: ReminderTask[], write: AppThunk) {
+  /** Runs `write`, which toggles `changedTasks`, and offers the reading group when it applies. */
+  async function toggleTasks(changedTasks: ReminderTask[], write: AppThunk) {
     const shouldOffer = changedTasks.some((task) =>
       selectIsSecondReadingReminder(getState(), task),
     );
@@ -37,7 +37,7 @@ export function HumidorTasks({ humidor }: { humidor: Humidor }) {
   }
 
   async function enableAll() {
-    await switchTasks(tasks, enableAllTasks(humidor.id));
+    await toggleTasks(tasks, enableAllTasks(humidor.id));
     showSuccessFeedback();
   }
 
@@ -62,7 +62,7 @@ export function HumidorTasks({ humidor }: { humidor: Humidor }) {
           key={task.id}
           task={task}
           now={now}
-          onToggle={(enabled) => switchTasks([task], updateTask(task, { enabled }))}
+          onToggle={(enabled) => toggleTasks([task], updateTask(task, { enabled }))}
         />
       ))}
       {isOfferOpen && <ReadingGroupOffer onClose={() => setIsOfferOpen(false)} />}

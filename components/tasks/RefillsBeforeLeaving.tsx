@@ -21,7 +21,7 @@ function RefillRow({ task, now }: { task: ReminderTask; now: Date }) {
   const { formatDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { title, icon, humidorName } = useTaskStatus(task, now);
-  const lastDone = task.lastDoneAt
+  const lastDoneText = task.lastDoneAt
     ? `last done ${formatDate(task.lastDoneAt, now)}`
     : "not done yet";
   return (
@@ -29,7 +29,7 @@ function RefillRow({ task, now }: { task: ReminderTask; now: Date }) {
       <ListRow
         icon={icon}
         title={title}
-        subtitle={joinDetails(humidorName, lastDone)}
+        subtitle={joinDetails(humidorName, lastDoneText)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <TaskSheet task={task} now={now} onClose={() => setIsSheetOpen(false)} />}

@@ -129,7 +129,7 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
           control={control}
           name="enabled"
           render={({ field }) => (
-            <View style={layout.spreadRow}>
+            <View style={layout.spaceBetweenRow}>
               <AppText variant="bodyStrong">Remind me</AppText>
               <Toggle label="Remind me" isOn={field.value} onChange={field.onChange} />
             </View>

@@ -45,7 +45,7 @@ export function TaskSheet({ task, now, onClose, onNavigate }: TaskSheetProps) {
   const overview = useAppSelector((state) => selectOverview(state, task.humidorId));
   const latestReading = listPastReadings(overview?.recentReadings ?? [], now).at(-1);
   const today = toLocalDate(now);
-  const lastRead = humidorName && latestReading && `last read ${latestReading.correctedRh}%`;
+  const latestReadingText = humidorName && latestReading && `last read ${latestReading.correctedRh}%`;
 
   function openRoute(route: Href) {
     onClose();
@@ -77,7 +77,7 @@ export function TaskSheet({ task, now, onClose, onNavigate }: TaskSheetProps) {
           />
         }
       >
-        <DueLine prefix={humidorName} dueText={dueText} tone={tone} suffix={lastRead} />
+        <DueLine prefix={humidorName} dueText={dueText} tone={tone} suffix={latestReadingText} />
       </SheetHeader>
       <View>
         <View style={styles.buttons}>

@@ -8,7 +8,7 @@ import {
 import { useAction } from "@/hooks/useAction";
 
 import { AppText } from "./AppText";
-import { BusyIndicator } from "./BusyIndicator";
+import { PendingIndicator } from "./PendingIndicator";
 import { Button } from "./Button";
 import { HoldButton } from "./HoldButton";
 import { OverlayHost } from "./OverlayHost";
@@ -29,7 +29,7 @@ function ConfirmSheet({ request, onClose }: { request: Confirmation; onClose: ()
     <Sheet icon={icon} tone="danger" title={title} onDismiss={isPending ? undefined : onClose}>
       <AppText color="textMuted">{body}</AppText>
       {isPending && request.progressLabel ? (
-        <BusyIndicator label={request.progressLabel} />
+        <PendingIndicator label={request.progressLabel} />
       ) : (
         <>
           <ConfirmButton
@@ -44,7 +44,7 @@ function ConfirmSheet({ request, onClose }: { request: Confirmation; onClose: ()
   );
 }
 
-/** Renders the sheet that `useConfirm` requests. It encloses the host, so sheets can ask too. */
+/** Renders the sheet of `useConfirm`. Wraps `OverlayHost`, so that overlays can call that hook. */
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   return (

@@ -17,11 +17,11 @@ interface HistoryRowProps {
   title: string;
   subtitle: string;
   badge?: Status;
-  /** `subject` names the record, and `consequence` says what goes with it. */
+  /** `subject` names the record, and `consequence` is the body of the confirmation. */
   deletion: { subject: string; consequence: string; onConfirm: () => Promise<void> };
 }
 
-/** An earlier soak, calibration or care entry. */
+/** An earlier soak or calibration. */
 export function HistoryRow({
   stripeColor,
   leading,
@@ -44,7 +44,7 @@ export function HistoryRow({
   return (
     <StripedCard stripeColor={stripeColor} onDelete={openConfirmation}>
       <View style={styles.row}>
-        <View style={[layout.spreadRow, styles.content]}>
+        <View style={[layout.spaceBetweenRow, styles.content]}>
           <View accessible style={[layout.row, layout.shrink]}>
             {leading}
             <View style={layout.shrink}>

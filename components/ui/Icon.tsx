@@ -10,7 +10,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the text or control that holds an icon carries its meaning. */
+/** Decorative: the adjacent text or the parent control provides the accessible name. */
 export function Icon({ name, size = 20, color = "text" }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
 }

@@ -9,7 +9,7 @@ interface MessageScreenProps extends Omit<EmptyStateProps, "action"> {
   onAction: () => void;
 }
 
-/** A whole screen for one message and the way on from it. */
+/** A screen with one message and one action. */
 export function MessageScreen({ actionLabel, onAction, ...message }: MessageScreenProps) {
   return (
     <Screen footer={<Button label={actionLabel} onPress={onAction} />}>

@@ -32,7 +32,7 @@ interface OverlayProps {
   /** A sheet from the bottom, or a panel from the right. */
   edge: OverlayEdge;
   label: string;
-  /** Called for the backdrop, a drag and Android's back button. Without it the overlay stays. */
+  /** Called for the backdrop, a drag and Android's back button. Undefined disables dismissal. */
   onDismiss?: () => void;
   children: ReactNode;
 }

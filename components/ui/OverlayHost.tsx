@@ -11,7 +11,7 @@ export type OverlayEdge = "bottom" | "right";
 const RegistrationContext = createContext<((edge: OverlayEdge) => () => void) | null>(null);
 const ToastHeightContext = createContext(0);
 
-/** Stacks the screens, the overlays and the toasts, and keeps the toasts off the overlays. */
+/** Stacks the screens, the overlays and the toasts, so that no toast overlaps an overlay. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlays, setOverlays] = useState<{ edge: OverlayEdge }[]>([]);
   const [toastHeight, setToastHeight] = useState(0);

@@ -16,7 +16,7 @@ export function ProgressSheet({ title, fraction }: ProgressState) {
         <AppText variant="title" style={layout.fill}>
           {title}
         </AppText>
-        {/* Native, so it keeps turning while JavaScript parses or serializes a large file. */}
+        {/* Native, so it animates while JavaScript parses or serializes a large file. */}
         <ActivityIndicator aria-hidden color={colors.primary} />
       </View>
       <Progress label={title} fraction={fraction} />

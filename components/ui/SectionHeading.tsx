@@ -14,7 +14,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, variant = "section", action }: SectionHeadingProps) {
   return (
-    <View style={[layout.spreadRow, !action && styles.withoutAction]}>
+    <View style={[layout.spaceBetweenRow, !action && styles.withoutAction]}>
       <AppText variant={variant} role="heading" style={layout.shrink}>
         {title}
       </AppText>

@@ -17,7 +17,7 @@ export interface Status {
   label: string;
 }
 
-/** `isOnWood` selects the colours that read on a wood panel in both themes. */
+/** `isOnWood` selects colours with enough contrast on a wood panel in both themes. */
 export function StatusBadge({ tone, icon, label, isOnWood }: Status & { isOnWood?: boolean }) {
   const colors = useColors();
   const { color, container } = isOnWood ? WOOD_TONE : TONES[tone];

@@ -11,7 +11,7 @@ import { addToastListener, type ToastSlots } from "@/utils/toast";
 
 import { ToastCard } from "./ToastCard";
 
-/** Clears a screen's main action. */
+/** Positions the toasts above a screen's footer. */
 const BOTTOM_OFFSET = 76;
 
 interface ToastHostProps {

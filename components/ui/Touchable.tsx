@@ -11,7 +11,7 @@ export interface TouchableProps extends AccessibilityProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
-  /** For a control that moves nothing, and may be tapped again at once. */
+  /** Starts no double-tap interval. For a control that causes no layout change. */
   isRepeatable?: boolean;
   cancelable?: boolean;
   tabIndex?: 0 | -1;

@@ -10,7 +10,7 @@ interface UnsavedChangesGuardProps<Fields extends FieldValues, Output> {
   isSaved: () => boolean;
 }
 
-/** Asks before a changed form is left by the back button, a back swipe or any other navigation. */
+/** Requests a confirmation before any navigation removes the screen of a dirty form. */
 export function UnsavedChangesGuard<Fields extends FieldValues, Output>({
   control,
   isSaved,

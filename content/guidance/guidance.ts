@@ -33,7 +33,7 @@ function isHygrometerSuspect({ type }: Finding, { humidor, currentReading }: Car
   );
 }
 
-/** Returns everything that a screen says about `finding`. */
+/** Returns the texts, steps and links of `finding`. */
 export function getGuidance(
   finding: Finding,
   context: CareContext,
@@ -49,7 +49,7 @@ export function getGuidance(
   } else if (firstCheck && !isSeasoningInProgress(context.seasoning)) {
     guidance.summary = firstCheck.summary;
     guidance.steps = [firstCheck.step, ...guidance.steps].slice(0, MAX_STEP_COUNT);
-    // The steps come before the action, so it is offered only beside them.
+    // `action` becomes a link, so that `FindingRow` shows the steps instead of navigating.
     guidance.links = [...(guidance.action ? [guidance.action] : []), ...(guidance.links ?? [])];
     guidance.action = undefined;
   }

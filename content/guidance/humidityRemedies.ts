@@ -27,8 +27,8 @@ export function describeRemeasuring(
   { humidor }: CareContext,
   { restorePhrase }: HumidifierText,
 ): string {
-  const restoring = restorePhrase ? ` ${restorePhrase} at ${humidor.targetMax}% or less.` : "";
-  return `Measure again tomorrow.${restoring}`;
+  const restoreSentence = restorePhrase ? ` ${restorePhrase} at ${humidor.targetMax}% or less.` : "";
+  return `Measure again tomorrow.${restoreSentence}`;
 }
 
 export const HUMIDITY_REMEDIES = {

@@ -14,7 +14,7 @@ export interface RemedyText {
   /** The instruction in one line. */
   summary: string;
   steps: string[];
-  /** The screen that carries the remedy out. Absent when the work is at the box. */
+  /** The primary link. Undefined for a remedy that needs no screen. */
   action?: RemedyLink;
   /** Further reading and first aid. */
   links?: RemedyLink[];

@@ -141,7 +141,7 @@ function generateCabinet(generators: Generators): HumidorHistory {
   };
 }
 
-/** A running salt test, and an open setup checklist. */
+/** A running salt test, and an incomplete setup checklist. */
 function generateTravelCase(generators: Generators, now: Date): HumidorHistory {
   const values = [66, 67, 69, 68, 68, 69, 71, 70, 69, 69, 68, 66, 67, 69, 70, 69];
   return {

@@ -8,7 +8,7 @@ import { listQueryTerms, listTerms, WORD } from "./terms";
 export interface SearchDocument {
   id: string;
   title: string;
-  /** Owners' words for the subject. They are searched, and never displayed. */
+  /** Synonyms of the subject. They are indexed, and never displayed. */
   keywords: string;
   /** Markdown, limited to `##` headings, single-line paragraphs, bold, links and flat lists. */
   body: string;

@@ -90,14 +90,14 @@ function findTableProblem<Table extends TableName>(
 }
 
 function findHumidorProblem(tables: Tables, humidorId: string): string | null {
-  const isOwned = (record: { humidorId: string }) => record.humidorId === humidorId;
-  const taskKinds = tables.reminderTasks.filter(isOwned).map((task) => task.kind);
-  const openSoaks = tables.soakSessions.filter((soak) => isOwned(soak) && soak.stoppedAt === null);
+  const belongsToHumidor = (record: { humidorId: string }) => record.humidorId === humidorId;
+  const taskKinds = tables.reminderTasks.filter(belongsToHumidor).map((task) => task.kind);
+  const openSoaks = tables.soakSessions.filter((soak) => belongsToHumidor(soak) && soak.stoppedAt === null);
   const hasBuiltInTasks = BUILT_IN_TASK_KINDS.every(
     (builtInKind) => taskKinds.filter((kind) => kind === builtInKind).length === 1,
   );
 
-  if (!tables.seasonings.some(isOwned)) return "is missing its seasoning";
+  if (!tables.seasonings.some(belongsToHumidor)) return "is missing its seasoning";
   if (!hasBuiltInTasks) return "does not have each of the four built-in reminders once";
   return openSoaks.length > 1 ? "has more than one running soak timer" : null;
 }

@@ -45,7 +45,7 @@ const DETECTORS: ((context: CareContext) => Finding | null)[] = [
   detectExpiredSoak,
 ];
 
-/** The remedies that ask nothing of the owner today. */
+/** The remedies that require no user action today. */
 const PASSIVE_REMEDIES: Remedy[] = ["none", "keepLidClosed", "waitForSaltTest", "resumeSeasoning"];
 
 /** In ascending order of risk. */

@@ -29,12 +29,12 @@ export interface CareContext extends HumidorOverview {
   currentReading: Reading | null;
   refilledAt: string | null;
   readingTask: ReminderTask;
-  openSetupItems: SetupItem["name"][];
+  pendingSetupItems: SetupItem["name"][];
 }
 
 /**
- * An active guide judges only its own readings. Seasoning packs distort theirs, and make earlier
- * ones obsolete.
+ * During an active seasoning, returns only its readings. The "packs" method excludes every reading
+ * up to its `finishedAt` or `pausedAt`.
  */
 function listUsableReadings({ recentReadings, seasoning }: HumidorOverview, now: Date): Reading[] {
   const readings = listPastReadings(recentReadings, now);
@@ -91,7 +91,7 @@ export function createCareContext(
     currentReading: latest && validity === "current" ? latest : null,
     refilledAt: ignoreFuture(getBuiltInTask(tasks, humidor.id, "humidifier").lastDoneAt),
     readingTask,
-    openSetupItems: getSetupChecklist(overview, tasks)
+    pendingSetupItems: getSetupChecklist(overview, tasks)
       .filter(({ isDone }) => !isDone)
       .map(({ name }) => name),
   };

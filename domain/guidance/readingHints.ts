@@ -8,7 +8,7 @@ import type { Finding, FindingType } from "./findings";
 export interface ReadingHints {
   context: CareContext;
   temperatureHint: TemperatureHint | null;
-  /** The stall or the falling trend, after any finding about the reading that outranks it. */
+  /** The stall or the falling trend, after any higher-priority finding about the reading. */
   findings: Finding[];
 }
 

@@ -5,7 +5,7 @@ import type { Reading, TargetRange } from "@/domain/records";
 import { REFILL_EFFECT_DAYS } from "./context";
 
 const PERIOD_COUNT = 3;
-/** After a longer gap between readings, the day on which the box ran dry is unknown. */
+/** After a longer gap between readings, the first day below `targetMin` is unknown. */
 const MAX_GAP_DAYS = 14;
 const MIN_LOWER_BOUND_DAYS = 7;
 const MAX_BOUND_RATIO = 2;
@@ -17,20 +17,20 @@ export interface RefillDuration {
 
 /** Returns the bounds, in days, of how long one refill lasted. `readings` end at the next refill. */
 function measurePeriod(refilledAt: string, readings: Reading[], range: TargetRange): Limits {
-  let humidDays = 0;
+  let daysAboveMinimum = 0;
   for (const { takenAt, correctedRh } of readings) {
     const days = getElapsedDays(refilledAt, takenAt);
     if (correctedRh >= range.targetMin) {
-      humidDays = days;
-    } else if (humidDays > 0 || days >= REFILL_EFFECT_DAYS) {
-      if (days - humidDays > MAX_GAP_DAYS) break;
-      return { min: humidDays > 0 ? days : 0, max: days };
+      daysAboveMinimum = days;
+    } else if (daysAboveMinimum > 0 || days >= REFILL_EFFECT_DAYS) {
+      if (days - daysAboveMinimum > MAX_GAP_DAYS) break;
+      return { min: daysAboveMinimum > 0 ? days : 0, max: days };
     }
   }
-  return { min: humidDays, max: Infinity };
+  return { min: daysAboveMinimum, max: Infinity };
 }
 
-/** Returns what at least two of the last three refills agree on, or null when they do not. */
+/** Returns a duration that is consistent with two of the last `PERIOD_COUNT` refills, or null. */
 export function estimateRefillDuration(
   refillTimes: string[],
   readings: Reading[],

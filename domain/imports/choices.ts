@@ -14,7 +14,7 @@ import type { Interpretation } from "./dateOrder";
 import type { ScanOptions, ScanResult } from "./scanTable";
 import type { Column, Table } from "./table";
 
-/** What the file states or the user has chosen. An undefined field is still open. */
+/** What the file states or the user has chosen. An undefined field is unanswered. */
 export interface ImportChoices {
   mapping: ColumnMapping;
   unit?: TemperatureUnit;
@@ -30,7 +30,7 @@ export function proposeChoices(table: Table): ImportChoices {
   return { mapping, unit: mapping.temperature ? detectUnit(mapping.temperature) : undefined };
 }
 
-/** Takes `column` from any other role, and resets the choices that depend on a changed role. */
+/** Removes `column` from any other role, and resets the choices that depend on a changed role. */
 export function assignColumn(
   choices: ImportChoices,
   role: ColumnRole,
@@ -52,11 +52,11 @@ export function assignColumn(
   };
 }
 
-export function findOpenRole({ mapping }: ImportChoices): ColumnRole | undefined {
+export function findUnassignedRole({ mapping }: ImportChoices): ColumnRole | undefined {
   return COLUMN_ROLES.find((role) => mapping[role] === undefined);
 }
 
-/** Returns null while a required column is open. Temperatures are ignored until they have a unit. */
+/** Returns null while a required role has no column. Temperatures are ignored without `unit`. */
 export function getScanOptions({ mapping, unit, sourceName }: ImportChoices): ScanOptions | null {
   const { date, humidity, time = null, temperature = null, source = null } = mapping;
   if (!date || !humidity) return null;
@@ -64,7 +64,7 @@ export function getScanOptions({ mapping, unit, sourceName }: ImportChoices): Sc
   return unit ? { ...columns, temperature, unit } : { ...columns, temperature: null, unit: "C" };
 }
 
-/** Returns undefined while the source or the date order is open. */
+/** Returns undefined while `sourceName` or `dateOrder` is unanswered. */
 export function getChosenInterpretation(
   { sourceNames, interpretations }: ScanResult,
   choices: ImportChoices,
@@ -74,7 +74,7 @@ export function getChosenInterpretation(
   return interpretations.find(({ dateOrder }) => dateOrder === choices.dateOrder);
 }
 
-/** Lists what the file leaves to the user, whether answered or not, in the order of asking. */
+/** Lists the choices that need user input, whether answered or not, in display order. */
 export function listQuestions(
   table: Table,
   choices: ImportChoices,
@@ -82,7 +82,7 @@ export function listQuestions(
   humidor: Pick<Humidor, "offset">,
 ): Question[] {
   const { humidity, temperature } = choices.mapping;
-  if (!humidity || findOpenRole(choices)) return ["column"];
+  if (!humidity || findUnassignedRole(choices)) return ["column"];
   if (!scan) return [];
   const hasSeveralSources = scan.sourceNames.length > 1;
   if (hasSeveralSources && choices.sourceName === undefined) return ["sourceName"];
@@ -98,6 +98,6 @@ export function listQuestions(
   return questions;
 }
 
-export function findOpenQuestion(questions: Question[], choices: ImportChoices) {
+export function findUnansweredQuestion(questions: Question[], choices: ImportChoices) {
   return questions.find((question) => question === "column" || choices[question] === undefined);
 }

@@ -3,7 +3,7 @@ import type { TemperatureUnit } from "@/domain/records";
 import { parseUtcOffset } from "./timeCells";
 
 /**
- * What a column's name says about its content. The first match counts. The Latin stems end before
+ * Maps a column's name to its `ColumnSubject`. The first match counts. The Latin stems end before
  * any accent, which is U+FFFD in a file that was saved in a Windows code page.
  */
 const SUBJECT_PATTERNS = [

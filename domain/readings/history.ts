@@ -23,7 +23,7 @@ export function isInUpperHalf({ correctedRh }: Reading, range: TargetRange): boo
   return correctedRh > (range.targetMin + range.targetMax) / 2;
 }
 
-/** Omits the readings dated after `now`, which a wrong clock leaves behind. */
+/** Omits the readings dated after `now`, which result from an incorrect system clock. */
 export function listPastReadings(readings: Reading[], now: Date): Reading[] {
   const timestamp = now.toISOString();
   return readings.filter(({ takenAt }) => takenAt <= timestamp);

@@ -55,8 +55,8 @@ function planTaskNotifications({ overviews, tasks }: PlanInput, now: Date) {
   for (const task of tasks) humidorsById.get(task.humidorId)?.tasks.push(task);
 
   const isUnneeded: UnneededPredicate = (task, time) => {
-    const owner = task.kind === "humidifier" && humidorsById.get(task.humidorId);
-    return !!owner && isRefillUnneeded(owner.overview, owner.tasks, time);
+    const humidorEntry = task.kind === "humidifier" && humidorsById.get(task.humidorId);
+    return !!humidorEntry && isRefillUnneeded(humidorEntry.overview, humidorEntry.tasks, time);
   };
 
   function describeReminder(task: ReminderTask, humidor: Humidor, time: Date): ReminderContent {

@@ -18,7 +18,7 @@ function listSummaryTimes(
   scheduledTasks: ReminderTask[],
   now: Date,
 ): Date[] {
-  // A completed task has left its date. A summary that it displaced must not return to that date.
+  // Completion dates stay allocated, so that a shifted summary does not move back onto one.
   const completionDates = scheduledTasks.flatMap(({ lastDoneAt }) =>
     lastDoneAt ? [toLocalDate(new Date(lastDoneAt))] : [],
   );
@@ -37,7 +37,7 @@ function listSummaryTimes(
   return [...elapsedTimes.slice(-1), ...upcomingTimes];
 }
 
-/** Plans the follow-ups that keep an ignored reminder from being the last. */
+/** Plans the recurring notifications that count the overdue tasks. */
 export function planOverdueSummaries(
   scheduledTasks: ReminderTask[],
   isUnneeded: UnneededPredicate,

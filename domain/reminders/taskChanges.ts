@@ -64,7 +64,7 @@ export function dissolveReadingGroup(readingTasks: ReminderTask[]): ReminderTask
   return readingTasks.map((task) => ({ ...task, isGrouped: false }));
 }
 
-/** Returns `task` with the dates of `previous`, unless its interval or switch has changed since. */
+/** Returns `task` with the dates of `previous`, unless `intervalDays` or `enabled` has changed. */
 export function restoreDates(task: ReminderTask, previous: ReminderTask): ReminderTask {
   if (task.intervalDays !== previous.intervalDays || task.enabled !== previous.enabled) {
     return { ...task, markedDoneAt: previous.markedDoneAt };
@@ -81,14 +81,14 @@ export function restoreDates(task: ReminderTask, previous: ReminderTask): Remind
   };
 }
 
-/** Like a record, a mark that is dated after `now` completes nothing. */
-function getValidMark({ markedDoneAt }: ReminderTask, now: Date): string | null {
+/** Returns null for a `markedDoneAt` after `now`, which is ignored like a future record. */
+function getValidMarkedDoneAt({ markedDoneAt }: ReminderTask, now: Date): string | null {
   return markedDoneAt && markedDoneAt <= now.toISOString() ? markedDoneAt : null;
 }
 
 /** Completes `task` without a record. */
 export function markTaskDone(task: ReminderTask, completedAt: string, now: Date): ReminderTask {
-  return { ...task, markedDoneAt: getLater(completedAt, getValidMark(task, now)) };
+  return { ...task, markedDoneAt: getLater(completedAt, getValidMarkedDoneAt(task, now)) };
 }
 
 /**
@@ -100,7 +100,7 @@ export function applyLastDone(
   recordedAt: string | null,
   now: Date,
 ): ReminderTask {
-  const markedDoneAt = getValidMark(task, now);
+  const markedDoneAt = getValidMarkedDoneAt(task, now);
   const lastDoneAt = markedDoneAt ? getLater(markedDoneAt, recordedAt) : recordedAt;
   if (lastDoneAt === task.lastDoneAt) return task;
 

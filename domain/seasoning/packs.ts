@@ -14,7 +14,7 @@ export function getPackSeasoningEnd({ stepStartedAt }: Seasoning): Date {
   return addDays(stepStartedAt, PACK_SEASONING_DAYS);
 }
 
-/** The day count stands still during a pause. */
+/** During a pause, the progress is calculated at `pausedAt`. */
 export function getPackProgress(seasoning: Seasoning, now: Date) {
   const time = seasoning.pausedAt ? new Date(seasoning.pausedAt) : now;
   return {

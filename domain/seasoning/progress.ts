@@ -114,7 +114,7 @@ function getFinishRemedy({ currentReading, humidor }: CareContext): StepRemedy {
   return currentReading && isInRange(currentReading, humidor) ? "addCigars" : "waitForRange";
 }
 
-/** Returns what the current one of the five steps asks for. */
+/** Returns the remedy for `seasoning.currentStep`. */
 export function getStepRemedy(context: CareContext): StepRemedy {
   switch (context.seasoning.currentStep) {
     case STEPS.wipe:

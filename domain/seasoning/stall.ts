@@ -19,7 +19,7 @@ function isWindowFlat(earlierReadings: AlignedReading[], reading: AlignedReading
 
 /**
  * A stall begins at a reading below `targetRh` whose window is flat. It ends at a reading that
- * reaches the target or is 2 or more points above the lowest since, and yields to a falling trend.
+ * reaches the target or is 2 or more points above the lowest since, or at a falling trend.
  */
 export function isSeriesStalled(readings: Reading[], targetRh: number): boolean {
   const series = alignReadings(readings);

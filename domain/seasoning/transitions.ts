@@ -64,7 +64,7 @@ export function getStepDayNumber({ stepStartedAt }: Seasoning, time: Date | stri
   return Math.max(0, differenceInCalendarDays(time, stepStartedAt)) + 1;
 }
 
-/** Clears the progress. The reminder setting stays. */
+/** Clears the progress, and preserves `reminderTime`. */
 function resetSeasoning(
   { humidorId, state, isRepeat, reminderTime }: Seasoning,
   timestamp: string,
@@ -101,7 +101,7 @@ function completeStep(seasoning: Seasoning, timestamp: string): Seasoning {
   return advanceStep({ ...seasoning, completedSteps }, timestamp);
 }
 
-/** Reverses `advanceStep`. The step gets its start time back, and with it its readings. */
+/** Reverses `advanceStep`. Restores `stepStartedAt`, which selects the step's readings. */
 function undoStep(seasoning: Seasoning): Seasoning {
   const { state, currentStep, completedSteps, earlierStepStarts } = seasoning;
   const step =

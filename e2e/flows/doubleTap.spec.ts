@@ -32,7 +32,7 @@ function waitForSheet(page) {
 }
 
 /** Taps the centre of `target` twice. `waitForResult` resolves once the first tap has acted. */
-async function tapTwice(target, intervalMs, waitForResult) {
+async function doubleTapTarget(target, intervalMs, waitForResult) {
   const page = target.page();
   await target.scrollIntoViewIfNeeded();
   await page.clock.runFor(SETTLING_MS);
@@ -47,7 +47,7 @@ async function tapTwice(target, intervalMs, waitForResult) {
   await page.clock.resume();
 }
 
-/** Exports through the same queue as any write that a stray tap has started. */
+/** Exports through the same queue as any write that the second tap has started. */
 async function readStoredData(app) {
   await app.openMenuItem("Settings");
   return JSON.parse(await app.downloadExport("Export all data"));
@@ -64,7 +64,7 @@ for (const intervalMs of INTERVALS_MS) {
         await app.getButton(label).waitFor();
         await pauseClock(page);
 
-        await tapTwice(app.getButton(label), intervalMs, () => waitForSheet(page));
+        await doubleTapTarget(app.getButton(label), intervalMs, () => waitForSheet(page));
 
         await expect(app.getButton("Cancel")).toBeEnabled();
       });
@@ -78,19 +78,19 @@ for (const intervalMs of INTERVALS_MS) {
       await app.pressButton("Restore");
       const toast = app.getButton("Dismiss message");
 
-      await tapTwice(toast, intervalMs, () => toast.waitFor({ state: "hidden" }));
+      await doubleTapTarget(toast, intervalMs, () => toast.waitFor({ state: "hidden" }));
 
       await expect(app.getButton("Delete all data")).toBeVisible();
     });
 
-    test("on Undo switches no reminder off", async ({ app, page }) => {
+    test("on Undo disables no reminder", async ({ app, page }) => {
       await app.openUrl("/reminders", SEED);
       await app.pressButton(/^Air the box/);
       await app.getButton("Done").hover();
       await pauseClock(page);
       await app.pressButton("Done");
 
-      await tapTwice(app.getButton("Undo"), intervalMs, () =>
+      await doubleTapTarget(app.getButton("Undo"), intervalMs, () =>
         app.getButton("Due tasks, 2").waitFor(),
       );
 
@@ -99,7 +99,7 @@ for (const intervalMs of INTERVALS_MS) {
       ).toHaveLength(6);
     });
 
-    test("on a task's Delete switches no reminder off", async ({ app, page }) => {
+    test("on a task's Delete disables no reminder", async ({ app, page }) => {
       await app.openUrl("/reminders", SEED);
       await app.pressButton(/^Air the box/);
       await app.pressButton(/^Edit/);
@@ -107,7 +107,7 @@ for (const intervalMs of INTERVALS_MS) {
       await app.getButton("Delete").hover();
       await pauseClock(page);
 
-      await tapTwice(app.getButton("Delete"), intervalMs, () =>
+      await doubleTapTarget(app.getButton("Delete"), intervalMs, () =>
         app.getText("Task deleted").waitFor(),
       );
 
@@ -121,7 +121,7 @@ for (const intervalMs of INTERVALS_MS) {
       await app.getButton("Due tasks, 2").waitFor();
       await pauseClock(page);
 
-      await tapTwice(app.getButton("Done").first(), intervalMs, () =>
+      await doubleTapTarget(app.getButton("Done").first(), intervalMs, () =>
         app.getButton("Due tasks, 1").waitFor(),
       );
 
@@ -133,13 +133,13 @@ for (const intervalMs of INTERVALS_MS) {
       await app.fillFields({ Humidity: "66" });
       await pauseClock(page);
 
-      await tapTwice(app.getButton("Save"), intervalMs, () => waitForSheet(page));
+      await doubleTapTarget(app.getButton("Save"), intervalMs, () => waitForSheet(page));
 
       await expect(app.getButton("Still re-soak")).toBeVisible();
     });
   });
 
-  test(`keeps the error toast off the sheet that opens ${intervalMs} ms later`, async ({
+  test(`positions the error toast above the sheet that opens ${intervalMs} ms later`, async ({
     app,
     page,
   }) => {

@@ -11,7 +11,7 @@ test("loads older readings as the list scrolls, and unmounts the newer rows", as
   const newestRow = app.getButton(/^Edit reading.*Yesterday/).first();
   await newestRow.hover({ timeout: SCENARIO_TIMEOUT_MS });
 
-  // The last reading of 2026 has about 90 rows above it, and the first page holds 30.
+  // The last reading of 2026 has about 90 rows above it, which span several pages.
   await expect
     .poll(
       async () => {

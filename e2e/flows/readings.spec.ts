@@ -1,7 +1,7 @@
 import { buildHumidorSeed, DETAIL_URL } from "../support/seeds";
 import { expect, test } from "../support/test";
 
-test("takes a new user from the empty app to a corrected reading", async ({ app }) => {
+test("applies a first calibration to the first reading of a new installation", async ({ app }) => {
   await app.openUrl("/");
   await app.pressButton("Add your first humidor");
   await app.submitForm({ Name: "Study" });

@@ -24,7 +24,7 @@ test.describe("with the notification permission", () => {
     await app.advanceTime(TIME_UNTIL_DUE);
   });
 
-  test("lists a due task in the bell's panel", async ({ app }) => {
+  test("lists a due task in the due panel", async ({ app }) => {
     await app.pressButton("Close notification");
 
     await app.pressButton("Due tasks, 1");
@@ -78,7 +78,7 @@ test("shows a due task on Home when the notification permission is denied", asyn
   await expect(getTaskRow(app, "Today, 6:00 PM")).toBeVisible();
 });
 
-test("moves no row when a switch is flipped", async ({ app }) => {
+test("moves no row when a switch is toggled", async ({ app }) => {
   await app.openUrl("/reminders", NEW_HUMIDOR_SEED);
   const lastRow = app.getButton(/^Check the hygrometer/);
   const expectedBox = await lastRow.boundingBox();

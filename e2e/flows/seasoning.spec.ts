@@ -2,7 +2,7 @@ import { buildHumidorSeed, buildSeasoningSeed, DETAIL_URL } from "@/e2e/support/
 
 import { expect, test } from "../support/test";
 
-test("leads a beginner from Home to the first step", async ({ app }) => {
+test("navigates from Home to step 1 for an unseasoned humidor", async ({ app }) => {
   await app.openUrl("/", buildHumidorSeed([45], { setupDismissed: false }));
 
   await app.pressButton("Open the guide");

@@ -39,7 +39,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     expectedText: "Replaces 1 humidor, 1 reading",
   },
   {
-    name: "settings-restore-refused",
+    name: "settings-restore-rejected",
     url: "/settings",
     runSteps: (app) => app.pickRestoreFile(SAMPLE_EXPORT.slice(0, 500)),
     expectedText: "cannot be restored",

@@ -1,6 +1,6 @@
 import type { SqlValue } from "./connection";
 
-/** Columns carry the names of the record fields. SQLite has no type for the fields listed here. */
+/** Column names equal the record's field names. SQLite has no type for the fields listed here. */
 const BOOLEAN_COLUMNS = [
   "calibrationSkipped",
   "duringSeasoning",

@@ -6,7 +6,7 @@ import { recordCare } from "../tasks/completions";
 import { loadBuiltInTask } from "../tasks/operations";
 import { patchHumidor, type WriteContext } from "../writeHumidor";
 
-async function loadInstrument({ transaction, now }: WriteContext, change: HygrometerChange) {
+async function loadHygrometerFields({ transaction, now }: WriteContext, change: HygrometerChange) {
   if (change.type === "moved") {
     const { offset, offsetCalibratedAt, hygrometerType } = await getRecord(
       transaction,
@@ -25,7 +25,7 @@ export async function applyHygrometerChange(
   const { transaction, humidorId, now } = context;
   const { saltTestStartedAt } = await getRecord(transaction, "humidors", humidorId);
   await patchHumidor(context, {
-    ...(await loadInstrument(context, change)),
+    ...(await loadHygrometerFields(context, change)),
     hygrometerChangedAt: now.toISOString(),
     calibrationSkipped: false,
     // A test that is still running may be the new hygrometer's.

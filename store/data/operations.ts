@@ -4,7 +4,7 @@ import type { LocalePreferences } from "@/services/types";
 
 import { loadSettings } from "../snapshot";
 
-/** Receives the completed share of an operation, from 0 to 1. */
+/** Receives the completed fraction of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
 export async function loadReadingHistories(

@@ -102,7 +102,7 @@ export function checkExportOffer(): AppThunk<boolean> {
   };
 }
 
-/** Resolves to null when the picker is canceled. Rejects with `InvalidExportError` for a bad file. */
+/** Resolves to null on cancel. Rejects with `InvalidExportError` for an invalid file. */
 export function pickExportFile(): AppThunk<ExportFile | null> {
   return async (_dispatch, _getState, { files }) => {
     const pickedFile = await files.pickFile(MAX_EXPORT_BYTES);
@@ -122,17 +122,17 @@ export function restoreData(data: AppData, onProgress?: ProgressListener): AppTh
     });
     dispatch(snapshotLoaded(snapshot));
 
-    // A new phone has not prompted yet. There, a restored `notificationsAsked` would mean a refusal.
+    // On a device that has not prompted yet, a restored `notificationsAsked` would mean a denial.
     const { upcoming } = planNotifications(snapshot, clock.getNow());
     const needsPermission = upcoming.length > 0 || snapshot.settings.notificationsAsked;
     void dispatch(needsPermission ? requestNotificationPermission() : syncNotifications());
   };
 }
 
-/** `isPurged` is false when the records are deleted, but traces of them remain in files. */
+/** `isPurged` is false when the records are deleted, but the purge or the cache cleanup failed. */
 export function deleteAllData(): AppThunk<{ isPurged: boolean }> {
   return async (dispatch, _getState, { repository, quarantine, files, getLocalePreferences }) => {
-    // First, so that a termination midway cannot leave them behind in an app that looks empty.
+    // Runs first, so that an interruption cannot leave quarantined files beside an empty database.
     await quarantine.deleteQuarantinedDatabases();
     const snapshot = await repository.runTransaction(async (transaction) => {
       await transaction.deleteAllRecords();

@@ -97,7 +97,7 @@ export async function loadGroupMembers(reader: Reader, taskId: string): Promise<
   return (await reader.listRecords("reminderTasks")).filter(({ isGrouped }) => isGrouped);
 }
 
-/** Leaves an interval that the owner has changed. */
+/** Preserves an `intervalDays` that differs from the default of `previous`. */
 export async function updateDefaultRefillInterval(
   context: WriteContext,
   previous: Equipment,

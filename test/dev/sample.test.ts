@@ -105,7 +105,7 @@ describe.each([
     ]);
   });
 
-  it("has an open setup checklist for Travel case only", () => {
+  it("has an incomplete setup checklist for Travel case only", () => {
     const humidors = data.humidors.filter(({ id }) =>
       getSetupChecklist(getOverview(id), data.reminderTasks).some(({ isDone }) => !isDone),
     );

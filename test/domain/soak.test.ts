@@ -6,7 +6,7 @@ describe("getElapsedSeconds", () => {
   it.each([
     ["rounds down", { seconds: -599.9 }, 599],
     ["is 0 when the clock was set back", { minutes: 5 }, 0],
-    ["is the true duration of a forgotten timer", { hours: -30 }, 108_000],
+    ["is not capped for a timer that was never stopped", { hours: -30 }, 108_000],
   ])("%s", (_description, startOffset, expected) => {
     expect(getElapsedSeconds(getTimestamp(startOffset), DEFAULT_NOW)).toBe(expected);
   });

@@ -108,7 +108,7 @@ export function createSimulation(app: TestStore, generate: fc.GeneratorValue) {
     enableAllTasks: (id) => dispatchThunk(tasks.enableAllTasks(id)),
     addTask: (humidorId) =>
       dispatchThunk(tasks.addTask(buildTaskInput({ humidorId, intervalDays: pickInterval() }))),
-    switchTask: () =>
+    toggleTask: () =>
       dispatchThunk(tasks.updateTask(pickTask(), { enabled: pickItem([true, false]) })),
     changeInterval: () =>
       dispatchThunk(tasks.updateTask(pickTask(), { intervalDays: pickInterval() })),

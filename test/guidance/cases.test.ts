@@ -110,7 +110,7 @@ describe("the first finding", () => {
       "Too dry. Your last care did not help. Check the seal.",
     ],
     [
-      "a refill that worked and ran out",
+      "a refill whose effect has ended",
       { readings: [67, 63, 63], refillDaysAgo: 12 },
       "Too dry. The humidifier may be dry. Soak it.",
     ],
@@ -260,29 +260,29 @@ describe("the first finding", () => {
 describe("the list of findings", () => {
   it.each([
     [
-      "keeps a ready salt test behind a falling trend",
+      "lists a ready salt test after a falling trend",
       { readings: [70, 68, 66], humidor: SALT_TEST_READY },
       ["falling", "saltTestReady"],
     ],
     [
-      "keeps a falling trend behind warmth",
+      "lists a falling trend after a high temperature",
       { readings: [70, 68, buildWarmReading(66, 26)] },
       ["tooWarm", "falling"],
     ],
     [
-      "keeps warmth behind an offset change",
+      "lists a high temperature after an offset change",
       { readings: [buildWarmReading(66, 26)], humidor: { offset: -5 } },
       ["offsetChanged", "tooWarm"],
     ],
     ["has one finding for a shared remedy", { readings: [67, 69, 71] }, ["slightlyHigh"]],
     ["has no rise below the range", { readings: [58, 60, 62] }, ["tooDry"]],
     [
-      "puts a paused guide after the salt test",
+      "lists a paused seasoning after the salt test",
       { readings: [68], humidor: SALT_TEST_READY, seasoning: { state: "paused" } },
       ["saltTestReady", "seasoningPaused"],
     ],
     [
-      "puts a soak of over an hour last",
+      "lists a soak of over an hour last",
       {
         readings: [60],
         openSoak: buildSoakSession({ startedAt: getTimestamp({ hours: -1 }), stoppedAt: null }),

@@ -7,7 +7,7 @@ import { buildActiveStep, buildSituation, listGuidance } from "@/test/support/si
 
 /** A sentence that begins with an instruction to add water. */
 const ADD_WATER_PATTERN = /(^|\. )(Soak|Refill|Top up|Top them up|Fill)\b/;
-const HOLD_WATER_PATTERN =
+const WITHHOLD_WATER_PATTERN =
   /Add no water|Take the (humidifier|beads or gel) out|Lower the unit|Air the box|before you (re-soak|top up|refill)/;
 
 const offset = fc.constantFrom(0, 0, 0, -4, 3);
@@ -62,7 +62,7 @@ const samples = fc.sample(situation, { seed: 12, numRuns: 4000 }).map((fields) =
 });
 
 const asksForWater = ({ texts }) => texts.some((text) => ADD_WATER_PATTERN.test(text));
-const withholdsWater = ({ texts }) => texts.some((text) => HOLD_WATER_PATTERN.test(text));
+const withholdsWater = ({ texts }) => texts.some((text) => WITHHOLD_WATER_PATTERN.test(text));
 
 /** Expects no counterexample among the samples that `isRelevant` selects, and that there are some. */
 function expectNoViolation(isRelevant, isViolation) {

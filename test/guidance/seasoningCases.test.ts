@@ -138,7 +138,7 @@ describe("with seasoning packs", () => {
     ]);
   });
 
-  it("asks for the swap after 14 days", () => {
+  it("recommends swapping the packs after 14 days", () => {
     expect(listLines({ seasoning: buildPacks(14) })).toEqual([
       "Seasoning, day 14 of 14. Take the seasoning packs out.",
     ]);

@@ -84,7 +84,7 @@ describe("notifications", () => {
     expect(notifications.findFireDate("Remove now").toTimeString()).toMatch(/^12:15/);
   });
 
-  it("are not requested again after a refusal and a restart", async () => {
+  it("are not requested again after a denial and a restart", async () => {
     notifications.state.isPromptAccepted = false;
     await startFirstSoak();
 
@@ -141,7 +141,7 @@ describe("an export restored on a new installation", () => {
   }
 
   it.each(Platform.select({ ios: ["Share"], android: ["Share", "Save to this phone"] }))(
-    "brings the records through %j",
+    "has the records that were exported with %j",
     async (destination) => {
       await moveToNewInstallation(destination);
 

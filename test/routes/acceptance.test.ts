@@ -15,7 +15,7 @@ import {
   returnFromBackground,
   saveReading,
 } from "@/test/support/interactions";
-import { DETAIL_ROUTE, refusePermission, renderApp } from "@/test/support/renderApp";
+import { DETAIL_ROUTE, denyPermission, renderApp } from "@/test/support/renderApp";
 import { createSqlJsDatabase } from "@/test/support/sqlJsConnection";
 
 const humidors = [buildHumidor()];
@@ -150,9 +150,9 @@ it("shows cleaning one day later than a reading with the same date", async () =>
   expect(getButton(/^Clean the humidor.*Thu, Mar 18 · moved 1 day later/)).toBeOnTheScreen();
 });
 
-describe("a refused notification permission", () => {
+describe("a denied notification permission", () => {
   it("shows the banner on Reminders", async () => {
-    await renderApp({ route: "/reminders", humidors, beforeLaunch: refusePermission });
+    await renderApp({ route: "/reminders", humidors, beforeLaunch: denyPermission });
 
     await pressSwitch("Take a reading");
 
@@ -160,7 +160,7 @@ describe("a refused notification permission", () => {
   });
 
   it("leaves due tasks on Home", async () => {
-    await renderApp({ route: "/reminders", humidors, beforeLaunch: refusePermission });
+    await renderApp({ route: "/reminders", humidors, beforeLaunch: denyPermission });
 
     await pressSwitch("Take a reading");
     await returnFromBackground({ days: 7 });
@@ -182,7 +182,7 @@ it("flags readings 70, 68, 66 as falling on Home", async () => {
 });
 
 it.each(ADVICE_ENTRIES.filter(({ kind }) => kind === "article"))(
-  "opens the article $title through to its last words",
+  "renders the article $title to its end",
   async ({ title, body }) => {
     const lastWords = body.trim().split(/\s+/).slice(-4).join(" ");
     await renderApp({ route: "/advice" });

@@ -105,7 +105,7 @@ describe("the statistics", () => {
     expect(screen.root).toHaveTextContent(/67%in range3readings66%average64–68low–high/);
   });
 
-  it("show a dash as the in-range share of an empty period", async () => {
+  it("show a dash as the in-range percentage of an empty period", async () => {
     await renderApp({ ...detail, readings: readings.slice(0, 1) });
 
     expect(screen.root).toHaveTextContent(/—in range/);

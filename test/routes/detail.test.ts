@@ -19,7 +19,7 @@ const route = DETAIL_ROUTE;
 describe("the chart", () => {
   const readings = buildDailyReadings([66, 68]);
 
-  it("loads on a second try after a failed query", async () => {
+  it("loads on retry after a failed query", async () => {
     const { repository } = await renderApp({ humidors, readings });
     repository.rejectNextQuery();
     await captureWarnings(() => pressButton(/^Desktop/));

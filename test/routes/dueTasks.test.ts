@@ -17,7 +17,7 @@ it("shows each upcoming task once on a Home with one humidor", async () => {
   expect(screen.getAllByRole("button", { name: / · Desktop · / })).toHaveLength(2);
 });
 
-it("counts a task on the bell from midnight on", async () => {
+it("includes a task in the due count from midnight on", async () => {
   await renderApp({ humidors, reminderTasks: [buildTask({ intervalDays: 1 })] });
   expect(getButton("Due tasks")).toBeOnTheScreen();
 
@@ -26,7 +26,7 @@ it("counts a task on the bell from midnight on", async () => {
   expect(getButton("Due tasks, 1")).toBeOnTheScreen();
 });
 
-it("lists due and upcoming tasks in the bell's panel", async () => {
+it("lists due and upcoming tasks in the due panel", async () => {
   await renderApp({ humidors, reminderTasks: [buildDueTask("humidifier", 2), buildTask()] });
 
   await pressButton("Due tasks, 1");
@@ -36,7 +36,7 @@ it("lists due and upcoming tasks in the bell's panel", async () => {
   );
 });
 
-it("closes the bell's panel when a task's sheet opens another screen", async () => {
+it("closes the due panel when a task's sheet opens another screen", async () => {
   await renderApp({ humidors, reminderTasks: [buildDueTask("humidifier")] });
   await pressButton("Due tasks, 1");
   await pressButton(/^Refill the humidifier/);

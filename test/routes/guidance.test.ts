@@ -21,7 +21,7 @@ describe("the next step", () => {
     [[70, 68, 66], "Start soaking", "/soak"],
     [[45], "Open the guide", `${DETAIL_ROUTE}/seasoning`],
     [[80], "I see mould", "/first-aid/mould"],
-  ])("for readings %j leads from %j to %s", async (values, label, expectedPathname) => {
+  ])("for readings %j navigates from %j to %s", async (values, label, expectedPathname) => {
     const app = await renderApp({ humidors, readings: buildDailyReadings(values) });
 
     await pressButton(label);
@@ -29,7 +29,7 @@ describe("the next step", () => {
     expect(app.getPathname()).toBe(expectedPathname);
   });
 
-  it("stops asking for new packs once they are recorded", async () => {
+  it("stops recommending new packs once they are recorded", async () => {
     await renderApp({
       route: DETAIL_ROUTE,
       humidors: [buildHumidor({ humidifierType: "packs", createdAt: getTimestamp({ days: -9 }) })],
@@ -69,7 +69,7 @@ describe("the next step", () => {
 });
 
 describe("the setup checklist", () => {
-  it("moves on to the next open item", async () => {
+  it("advances to the next pending item", async () => {
     await renderApp({ route: DETAIL_ROUTE, humidors });
 
     await pressButton(/^Test the hygrometer/);

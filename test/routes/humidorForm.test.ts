@@ -105,7 +105,7 @@ describe("adding a humidor", () => {
   it.each([
     ["Keep editing", "/humidors/new"],
     ["Discard", "/"],
-  ])("asks before leaving, and after %j shows %s", async (answer, expectedPathname) => {
+  ])("shows the unsaved-changes prompt, and after %j shows %s", async (answer, expectedPathname) => {
     const app = await openForm();
 
     await pressButton("Back");
@@ -115,7 +115,7 @@ describe("adding a humidor", () => {
   });
 });
 
-it("leaves an unchanged form without asking", async () => {
+it("skips the unsaved-changes prompt for an unchanged form", async () => {
   const app = await renderApp({ route: DETAIL_ROUTE, humidors });
   await pressButton("Edit humidor");
 

@@ -120,7 +120,7 @@ it("plays a haptic on saving", async () => {
 it.each([
   ["68.4", "68.4 rounds to 68"],
   ["7", "Far from the last one, 68%"],
-])("notes for the input %j: %s", async (text, expectedNote) => {
+])("shows for the input %j the note %j", async (text, expectedNote) => {
   await renderApp({ route, humidors, readings: buildDailyReadings([69, 68]) });
 
   await fillField("Humidity", text);
@@ -137,7 +137,7 @@ it("sets When back to Now", async () => {
   expect(screen.getByLabelText("When")).toHaveAccessibilityValue({ text: "Now" });
 });
 
-it("leaves no saved form behind Home when it was opened by a link", async () => {
+it("unmounts a saved form that was opened by a deep link", async () => {
   await renderApp({ route, humidors });
 
   await fillField("Humidity", "66");
@@ -152,7 +152,7 @@ describe("the hint sheet", () => {
   it.each([
     ["OK", "/"],
     ["Still re-soak", "/soak"],
-  ])("leads from %j to %s", async (answer, expectedPathname) => {
+  ])("navigates from %j to %s", async (answer, expectedPathname) => {
     const app = await renderApp({ humidors, readings });
     await saveReading("66");
 
@@ -161,7 +161,7 @@ describe("the hint sheet", () => {
     expect(app.getPathname()).toBe(expectedPathname);
   });
 
-  it("leads to Home on Android's back button", async () => {
+  it("navigates to Home on Android's back button", async () => {
     const app = await renderApp({ humidors, readings });
     await saveReading("66");
 
@@ -180,7 +180,7 @@ describe("the hint sheet", () => {
     );
   });
 
-  it("says not to add water while the humidity is at the maximum", async () => {
+  it("recommends no water while the humidity is at the maximum", async () => {
     await renderApp({ humidors, readings: buildDailyReadings([75, 73]) });
 
     await saveReading("70");

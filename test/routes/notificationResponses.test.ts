@@ -79,7 +79,7 @@ it("stays on Home for a deleted task", async () => {
   expect(app.getPathname()).toBe("/");
 });
 
-it("does not carry over the digits typed for another humidor", async () => {
+it("does not reuse the input of another humidor's form", async () => {
   const { notifications } = await renderApp({
     route: "/readings/new?humidorId=cabinet",
     humidors: [...humidors, buildHumidor({ id: "cabinet" })],
@@ -108,7 +108,7 @@ it("returns to the previous form's input after the reading is saved", async () =
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Cellar");
 });
 
-it("opens the task's screen in front of the bell's panel", async () => {
+it("opens the task's screen in front of the due panel", async () => {
   const { notifications } = await renderApp({ humidors, reminderTasks: [task] });
   await pressButton("Due tasks, 1");
 

@@ -48,7 +48,7 @@ it("visits each humidor once across midnight", async () => {
   expect(await listReadHumidorIds()).toEqual(NAMES);
 });
 
-it("carries the chosen time over to the next form", async () => {
+it("passes the chosen takenAt to the next form", async () => {
   const takenAt = getTimestamp({ days: -1 });
 
   await pickDate("When", takenAt);

@@ -13,7 +13,7 @@ import {
   pressSwitch,
   returnFromBackground,
 } from "@/test/support/interactions";
-import { grantPermission, refusePermission, renderApp } from "@/test/support/renderApp";
+import { grantPermission, denyPermission, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 const route = "/reminders";
@@ -23,7 +23,7 @@ async function openTaskForm(rowName) {
   await pressButton("Edit");
 }
 
-it("turns on all four built-in tasks", async () => {
+it("enables all four built-in tasks", async () => {
   await renderApp({ route, humidors });
 
   await pressButton("Turn on all");
@@ -95,7 +95,7 @@ it("shows a notice when the intervals need more than one task a day", async () =
 describe("a custom task", () => {
   const reminderTasks = [buildTask({ kind: "custom", title: "Air the box" })];
 
-  it("is added switched on", async () => {
+  it("is enabled when it is added", async () => {
     await renderApp({ route, humidors });
 
     await pressButton("Add task");
@@ -147,15 +147,15 @@ describe("a custom task", () => {
   });
 });
 
-describe("after a refused permission", () => {
-  async function enableAndRefuse() {
-    const app = await renderApp({ route, humidors, beforeLaunch: refusePermission });
+describe("after a denied permission", () => {
+  async function enableTaskWithoutPermission() {
+    const app = await renderApp({ route, humidors, beforeLaunch: denyPermission });
     await pressSwitch("Take a reading");
     return app;
   }
 
   it("links to the system settings", async () => {
-    const { systemSettings } = await enableAndRefuse();
+    const { systemSettings } = await enableTaskWithoutPermission();
 
     await pressButton(/Open settings$/);
 
@@ -163,7 +163,7 @@ describe("after a refused permission", () => {
   });
 
   it("schedules on return once it was granted in the settings", async () => {
-    const app = await enableAndRefuse();
+    const app = await enableTaskWithoutPermission();
 
     grantPermission(app);
     await returnFromBackground();

@@ -66,7 +66,7 @@ describe("the form for the next humidor", () => {
   });
 });
 
-it("moves on after a hint is dismissed", async () => {
+it("advances to the next humidor after a hint is dismissed", async () => {
   const readings = buildDailyReadings([70, 68], { humidorId: "Study" });
   await renderApp({ route: "/readings/new?humidorId=Study", humidors, readings });
 

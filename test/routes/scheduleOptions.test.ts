@@ -18,7 +18,7 @@ describe("Read all together", () => {
   const twoHumidors = [...humidors, buildHumidor({ id: "cabinet", name: "Cabinet" })];
   const getGroupSwitch = () => screen.getByRole("switch", { name: "Read all together" });
 
-  it("is offered when a second reading reminder is switched on", async () => {
+  it("is offered when a second reading reminder is enabled", async () => {
     await renderApp({
       route: "/humidors/cabinet/reminders",
       humidors: twoHumidors,

@@ -46,7 +46,7 @@ it("preselects the pack method for a humidor on packs", async () => {
   expect(screen.getByRole("img", { name: "Day 1 of 14" })).toBeOnTheScreen();
 });
 
-it("says that an airtight box needs none", async () => {
+it("shows No seasoning needed for an airtight box", async () => {
   await renderApp({ route: SEASONING_ROUTE, humidors: [buildHumidor({ boxType: "airtight" })] });
 
   expect(screen.getByText("No seasoning needed")).toBeOnTheScreen();
@@ -84,7 +84,7 @@ it("advances one step on a double tap", async () => {
   expect(getButton("Step 3, current")).toBeOnTheScreen();
 });
 
-it("takes a step back through Undo, with its time spent", async () => {
+it("restores the previous step and its day number on Undo", async () => {
   await renderStep(2);
   await pressButton("Next step");
 
@@ -96,7 +96,7 @@ it("takes a step back through Undo, with its time spent", async () => {
 it.each([
   ["Go back", 1],
   ["Cancel", 2],
-])("asks before Previous step, and after %j is at step %i", async (answer, expectedStep) => {
+])("requests a confirmation for Previous step, and after %j is at step %i", async (answer, expectedStep) => {
   await renderStep(2);
 
   await pressButton("Previous step");
@@ -105,7 +105,7 @@ it.each([
   expect(getButton(`Step ${expectedStep}, current`)).toBeOnTheScreen();
 });
 
-it("says on Home when a step is met", async () => {
+it("shows on Home that a step is met", async () => {
   await renderStep(2, [72], "/");
 
   expect(screen.getByText("Ready for step 3.")).toBeOnTheScreen();

@@ -137,7 +137,7 @@ describe("restoring", () => {
     return app;
   }
 
-  it("shows what the file holds and what it replaces", async () => {
+  it("shows the record counts of the file and of the stored data", async () => {
     await pickFile(exportText);
 
     expect(screen.getByText("1 humidor, 2 readings")).toBeOnTheScreen();

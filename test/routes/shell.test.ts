@@ -80,7 +80,7 @@ it.each([
   expect(screen.getByText(`${expectedSubject} not found`)).toBeOnTheScreen();
 });
 
-it("leads from the not-found screen to Home", async () => {
+it("navigates from the not-found screen to Home", async () => {
   await renderApp({ route: "/unknown", humidors });
 
   await pressButton("Back to Home");
@@ -88,7 +88,7 @@ it("leads from the not-found screen to Home", async () => {
   expect(getButton(/^Desktop/)).toBeOnTheScreen();
 });
 
-it("leads from a screen that fails to render to Home", async () => {
+it("navigates from a screen that fails to render to Home", async () => {
   function FailingInput(): never {
     throw new Error("Simulated rendering failure");
   }

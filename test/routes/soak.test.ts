@@ -10,7 +10,7 @@ import {
   queryButton,
   returnFromBackground,
 } from "@/test/support/interactions";
-import { refusePermission, renderApp } from "@/test/support/renderApp";
+import { denyPermission, renderApp } from "@/test/support/renderApp";
 
 const humidors = [buildHumidor()];
 
@@ -117,7 +117,7 @@ it("opens from its notification", async () => {
 });
 
 it("shows the notice to keep the app open without the notification permission", async () => {
-  await startTimer({ beforeLaunch: refusePermission });
+  await startTimer({ beforeLaunch: denyPermission });
 
   expect(screen.getByText(/Keep the app open/)).toBeOnTheScreen();
 });

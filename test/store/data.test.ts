@@ -142,7 +142,7 @@ describe("restoreData", () => {
     expect(app.getTask("cleaning", "restored").nextDueDate).toBe("2027-03-18");
   });
 
-  it("reports the saved share of the records after each batch", async () => {
+  it("reports the saved fraction of the records after each batch", async () => {
     const readings = Array.from({ length: 994 }, () => buildReading({ humidorId: "restored" }));
     const onProgress = jest.fn();
 

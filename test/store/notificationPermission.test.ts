@@ -90,7 +90,7 @@ it("reports a denial when the permission is revoked in the system settings", asy
   expect(selectIsPermissionDenied(app.getState())).toBe(true);
 });
 
-describe("a refused prompt", () => {
+describe("a denied prompt", () => {
   beforeEach(() => {
     app.notifications.setPromptResult(false);
     return enableTask();

@@ -85,7 +85,7 @@ it("becomes an ordinary task when one humidor is left", async () => {
   expect(listPending(app, "task")).toMatchObject([{ title: "Take a reading" }]);
 });
 
-it("becomes six tasks from Sunday to Friday when it is switched off", async () => {
+it("becomes six tasks from Sunday to Friday when it is disabled", async () => {
   await app.dispatchThunk(setReadingsGrouped(false));
 
   expect(listReadingTasks().map((task) => parseISO(task.nextDueDate).getDay())).toEqual([
@@ -128,7 +128,7 @@ describe("over a year with every task enabled and a three-week absence until Sun
   const RETURN_DATE = "2027-07-04";
 
   /** Does each due task every evening before `endDate`. Resolves to the delivered notifications. */
-  async function simulateOwner(endDate) {
+  async function simulateDailyUse(endDate) {
     for (const id of HUMIDOR_IDS) await app.dispatchThunk(enableAllTasks(id));
     const deliveries = [];
     while (getToday() < endDate) {
@@ -145,8 +145,8 @@ describe("over a year with every task enabled and a three-week absence until Sun
     return deliveries;
   }
 
-  it("has a reading reminder on each of the 50 Sundays at home, and on no other day", async () => {
-    const deliveries = await simulateOwner("2028-03-14");
+  it("has a reading reminder on each of the 50 Sundays outside the absence, and on no other day", async () => {
+    const deliveries = await simulateDailyUse("2028-03-14");
 
     const readingReminders = deliveries.filter(({ title }) => title === "Read all 6 humidors");
     expect(readingReminders.map(({ fireAt }) => format(fireAt, "EEEE"))).toEqual(
@@ -155,7 +155,7 @@ describe("over a year with every task enabled and a three-week absence until Sun
   });
 
   it("has nothing overdue on the day of return", async () => {
-    await simulateOwner(RETURN_DATE);
+    await simulateDailyUse(RETURN_DATE);
 
     await enterForeground(app);
 
@@ -163,7 +163,7 @@ describe("over a year with every task enabled and a three-week absence until Sun
   });
 
   it("delivers at most one reminder a day, also in the weeks after the return", async () => {
-    const dates = (await simulateOwner("2027-08-15")).map(({ fireAt }) => format(fireAt, "MM-dd"));
+    const dates = (await simulateDailyUse("2027-08-15")).map(({ fireAt }) => format(fireAt, "MM-dd"));
 
     expect(dates).toEqual([...new Set(dates)]);
   });

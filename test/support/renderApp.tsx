@@ -71,6 +71,6 @@ export function grantPermission({ notifications }: ReturnType<typeof createTestS
   notifications.setPermission({ granted: true, canAskAgain: true });
 }
 
-export function refusePermission({ notifications }: ReturnType<typeof createTestServices>) {
+export function denyPermission({ notifications }: ReturnType<typeof createTestServices>) {
   notifications.setPromptResult(false);
 }

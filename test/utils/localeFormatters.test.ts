@@ -2,17 +2,17 @@ import { TEST_LOCALE } from "@/test/support/createTestServices";
 import { DEFAULT_NOW, getTimestamp } from "@/test/support/fakeClock";
 import { createFormatters } from "@/utils/localeFormatters";
 
-const german = createFormatters(
+const germanFormatters = createFormatters(
   { ...TEST_LOCALE, decimalSeparator: ",", digitGroupingSeparator: "." },
   "C",
 );
 
 it("writes a temperature with the region's decimal separator", () => {
-  expect(german.formatTemperature(20.5)).toBe("20,5 °C");
+  expect(germanFormatters.formatTemperature(20.5)).toBe("20,5 °C");
 });
 
 it("groups a count with the region's separator", () => {
-  expect(german.formatLargeCount(1200, "reading")).toBe("1.200 readings");
+  expect(germanFormatters.formatLargeCount(1200, "reading")).toBe("1.200 readings");
 });
 
 it.each([
@@ -21,5 +21,5 @@ it.each([
   [6, "since Thursday"],
   [7, "since Mar 3"],
 ])("describes a start %i days ago as %j", (days, expected) => {
-  expect(german.formatSince(getTimestamp({ days: -days }), DEFAULT_NOW)).toBe(expected);
+  expect(germanFormatters.formatSince(getTimestamp({ days: -days }), DEFAULT_NOW)).toBe(expected);
 });

@@ -53,7 +53,7 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
     saveInput: (input) => dispatch(saveCalibration(humidor.id, input)),
     onSaved: showResult,
   });
-  // Before there is a result to enter, a keyboard would only cover the instructions.
+  // Controls `autoFocus`: until the salt test ends, the keyboard would cover the instructions.
   const hasResult = isSaltTestReady(humidor.saltTestStartedAt, now);
   const hasTest =
     humidor.offset !== 0 || !!humidor.offsetCalibratedAt || !!humidor.saltTestStartedAt;

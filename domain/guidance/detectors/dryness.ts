@@ -15,12 +15,12 @@ import { isSeasoningInProgress, STEPS } from "@/domain/seasoning/transitions";
 
 import { detectSuspectReading } from "./readingValidity";
 
-/** A refill that has had no effect for up to this long points to a leak, not to an empty humidifier. */
+/** Within this period, a refill without effect indicates a leak, not an empty humidifier. */
 const LEAK_WINDOW_DAYS = 14;
 
-function needsFirstSeasoning({ humidor, readings, openSetupItems }: CareContext): boolean {
+function needsFirstSeasoning({ humidor, readings, pendingSetupItems }: CareContext): boolean {
   return (
-    openSetupItems.includes("seasoning") &&
+    pendingSetupItems.includes("seasoning") &&
     readings.every(({ correctedRh }) => correctedRh < humidor.targetMin)
   );
 }
@@ -79,7 +79,7 @@ export function detectDryness(context: CareContext): Finding | null {
   const drop = latest.correctedRh <= humidor.targetMax && detectSuddenDrop(readings);
   if (drop) return { type: "dropped", evidence: drop, remedy };
 
-  // A box is seasoned because it is dry, so that alone is no finding then.
+  // During an active seasoning, readings below `targetMin` are expected.
   const [firstBelow] = takeLastWhile(
     readings,
     ({ correctedRh }) => correctedRh < humidor.targetMin,

@@ -13,7 +13,7 @@ const MAX_SLIGHT_EXCESS = 2;
 /** A refill can raise the humidity for this long. */
 const SETTLING_DAYS = 7;
 
-/** Returns the first reading of the unbroken run above `thresholdRh` that ends the history. */
+/** Returns the first reading of the longest suffix of `readings` above `thresholdRh`. */
 function findFirstAbove(
   { readings, currentReading, seasoning }: CareContext,
   thresholdRh: number,

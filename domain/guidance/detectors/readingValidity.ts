@@ -21,14 +21,14 @@ const SETUP_REMEDIES: Record<SetupItem["name"], Remedy> = {
   reminders: "takeReading",
 };
 
-function detectMissingReading({ humidor, seasoning, openSetupItems }: CareContext): Finding | null {
+function detectMissingReading({ humidor, seasoning, pendingSetupItems }: CareContext): Finding | null {
   if (seasoning.method === "packs" && seasoning.state === "done") {
     return { type: "packSeasoningEnded", evidence: null, remedy: "takeReading" };
   }
-  const [nextItem = "reading"] = openSetupItems;
-  // A guide or a salt test that has begun has a finding of its own.
-  const hasBegun = isSeasoningInProgress(seasoning) || humidor.saltTestStartedAt !== null;
-  return hasBegun ? null : { type: "startHere", evidence: null, remedy: SETUP_REMEDIES[nextItem] };
+  const [nextItem = "reading"] = pendingSetupItems;
+  // A seasoning or a salt test in progress has a finding of its own.
+  const isSetupInProgress = isSeasoningInProgress(seasoning) || humidor.saltTestStartedAt !== null;
+  return isSetupInProgress ? null : { type: "startHere", evidence: null, remedy: SETUP_REMEDIES[nextItem] };
 }
 
 /** Reports why there is no current reading. */
@@ -66,9 +66,9 @@ export function findContradictingReading(
         takenAt >= (seasoning.finishedAt ?? "") &&
         takenAt >= (humidor.hygrometerChangedAt ?? ""),
     );
-  const isFar = (reading: Reading) =>
+  const isSuspectChange = (reading: Reading) =>
     Math.abs(calculateHumidityChange(reading, candidate)) >= MIN_SUSPECT_CHANGE;
-  if (seasoning.state === "active" || !comparableReadings.every(isFar)) return null;
+  if (seasoning.state === "active" || !comparableReadings.every(isSuspectChange)) return null;
   return comparableReadings.at(-1) ?? null;
 }
 

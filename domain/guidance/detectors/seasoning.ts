@@ -26,7 +26,7 @@ export function detectSeasoningStep(context: CareContext): Finding | null {
   return { type: "seasoningStep", evidence: null, remedy: getStepRemedy(context) };
 }
 
-/** The step outranks a decline that has not left the range, unless the dish step still needs a rise. */
+/** From `targetMin` up, a step that is met or follows `STEPS.dish` has priority over a decline. */
 export function detectStepOnTarget(context: CareContext): Finding | null {
   const { humidor, seasoning, currentReading } = context;
   if (!currentReading || currentReading.correctedRh < humidor.targetMin) return null;

@@ -3,7 +3,7 @@ import { getElapsedHours } from "@/domain/dates";
 import type { CareContext } from "@/domain/guidance/context";
 import type { Finding } from "@/domain/guidance/findings";
 
-/** A timer that has run for longer was forgotten. */
+/** From this duration on, a running timer counts as expired. */
 const MAX_SOAK_HOURS = 1;
 
 export function detectSoak({ openSoak, now }: CareContext): Finding | null {

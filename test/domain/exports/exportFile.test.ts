@@ -30,7 +30,7 @@ const FILE = { formatVersion: 2, exportedAt: getTimestamp(), ...DATA };
 const TEXT = JSON.stringify(FILE);
 
 /** Returns the message for the user, or null when `text` is accepted. */
-function getRejection(text) {
+function getErrorMessage(text) {
   try {
     parseExport(text);
     return null;
@@ -84,18 +84,18 @@ describe("a valid file", () => {
 
 describe("an unreadable file", () => {
   it.each(["", " \r\n"])("is reported as empty: %j", (text) => {
-    expect(getRejection(text)).toBe("This file is empty.");
+    expect(getErrorMessage(text)).toBe("This file is empty.");
   });
 
   it.each(["Humidor,Local time\r\n", "%PDF-1.7", "[]", "null", '{"name":"other-app"}'])(
     "is reported as another format: %j",
     (text) => {
-      expect(getRejection(text)).toContain("This is not a Humidor Care export.");
+      expect(getErrorMessage(text)).toContain("This is not a Humidor Care export.");
     },
   );
 
   it.each([1, 200, TEXT.length - 1])("is reported as incomplete when cut at %d", (length) => {
-    expect(getRejection(TEXT.slice(0, length))).toContain("It is incomplete");
+    expect(getErrorMessage(TEXT.slice(0, length))).toContain("It is incomplete");
   });
 
   it.each([
@@ -103,11 +103,11 @@ describe("an unreadable file", () => {
     ["nested too deeply", '{"a":'.repeat(17)],
     ["too many entries", `[${"{},".repeat(2_000_000)}{}]`],
   ])("is rejected with the cause: %s", (expected, text) => {
-    expect(getRejection(text)).toContain(expected);
+    expect(getErrorMessage(text)).toContain(expected);
   });
 
   it("is reported as newer, whatever its shape", () => {
-    expect(getRejection('{"formatVersion":3}')).toContain("a newer version of Humidor Care");
+    expect(getErrorMessage('{"formatVersion":3}')).toContain("a newer version of Humidor Care");
   });
 
   it.each([
@@ -121,7 +121,7 @@ describe("an unreadable file", () => {
     ["reminderTasks", "list of reminders"],
     ["taskCompletions", "care history"],
   ])("names the missing %s", (key, expectedLabel) => {
-    expect(getRejection(serializeWith({ [key]: undefined }))).toContain(expectedLabel);
+    expect(getErrorMessage(serializeWith({ [key]: undefined }))).toContain(expectedLabel);
   });
 });
 
@@ -129,7 +129,7 @@ describe("an invalid record", () => {
   it("is named by its position, counted from 1", () => {
     const text = serializeWith({ readings: [...FILE.readings, null] });
 
-    expect(getRejection(text)).toBe("This export is damaged. Reading 2 cannot be read.");
+    expect(getErrorMessage(text)).toBe("This export is damaged. Reading 2 cannot be read.");
   });
 
   it.each([
@@ -159,7 +159,7 @@ describe("an invalid record", () => {
   ])("has its field named: %s.%s = %j", (table, field, value, expectedLabel) => {
     const text = serializeWithFirstRecord(table, { [field]: value });
 
-    expect(getRejection(text)).toContain(`1 has a missing or invalid ${expectedLabel}.`);
+    expect(getErrorMessage(text)).toContain(`1 has a missing or invalid ${expectedLabel}.`);
   });
 
   it.each([
@@ -171,7 +171,7 @@ describe("an invalid record", () => {
     ["seasonings", { completedSteps: [1, 1] }, "Seasoning 1 has earlier steps that do not match"],
     ["seasonings", { completedSteps: [3] }, "Seasoning 1 has earlier steps that do not match"],
   ])("has its contradiction named: %s with %j", (table, changes, expected) => {
-    expect(getRejection(serializeWithFirstRecord(table, changes))).toContain(expected);
+    expect(getErrorMessage(serializeWithFirstRecord(table, changes))).toContain(expected);
   });
 });
 
@@ -179,13 +179,13 @@ describe("records that contradict each other", () => {
   it.each(TABLE_NAMES)("reports a duplicate key in %s", (table) => {
     const text = serializeWith({ [table]: [FILE[table][0], ...FILE[table]] });
 
-    expect(getRejection(text)).toContain("2 is a duplicate of an earlier one.");
+    expect(getErrorMessage(text)).toContain("2 is a duplicate of an earlier one.");
   });
 
   it.each(CHILD_TABLE_NAMES)("reports an unknown humidor in %s", (table) => {
     const text = serializeWithFirstRecord(table, { humidorId: "unknown" });
 
-    expect(getRejection(text)).toContain("1 belongs to a humidor that is not in the file.");
+    expect(getErrorMessage(text)).toContain("1 belongs to a humidor that is not in the file.");
   });
 
   const buildOpenSoak = () => buildSoakSession({ stoppedAt: null });
@@ -200,6 +200,6 @@ describe("records that contradict each other", () => {
     ],
     ["two open soaks", { soakSessions: [buildOpenSoak(), buildOpenSoak()] }, "has more than one"],
   ])("reports a humidor with %s", (_description, changes, expected) => {
-    expect(getRejection(serializeWith(changes))).toContain(`Humidor 1 ${expected}`);
+    expect(getErrorMessage(serializeWith(changes))).toContain(`Humidor 1 ${expected}`);
   });
 });

@@ -23,7 +23,7 @@ function estimateDuration(periods) {
 
 const buildDryPeriod = (dryDay) => ({ 1: 69, [dryDay - 3]: 66, [dryDay]: 64 });
 const DRY_AT_FIRST_READING = { 7: 60 };
-const LASTING = { 1: 69, 15: 68, 30: 66 };
+const NEVER_DRY_PERIOD = { 1: 69, 15: 68, 30: 66 };
 
 it.each([
   ["10, 8 and 12 days", [10, 8, 12].map(buildDryPeriod), { precision: "about", days: 10 }],
@@ -39,7 +39,7 @@ it.each([
   ],
   [
     "three short periods, then three that stay in range",
-    [...[10, 8, 12].map(buildDryPeriod), ...Array(3).fill(LASTING)],
+    [...[10, 8, 12].map(buildDryPeriod), ...Array(3).fill(NEVER_DRY_PERIOD)],
     { precision: "atLeast", days: 30 },
   ],
   [

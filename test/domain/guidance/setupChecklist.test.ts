@@ -18,7 +18,7 @@ const SEASONED = { seasoning: buildSeasoning({ state: "done" }) };
 const WITH_READING = { recentReadings: [buildReading()] };
 const WITH_REMINDER = { tasks: [buildTask({ enabled: true })] };
 
-it("lists four open items for a new humidor", () => {
+it("lists four pending items for a new humidor", () => {
   expect(getChecklist({})).toEqual([
     { name: "calibration", isDone: false },
     { name: "seasoning", isDone: false },

@@ -83,7 +83,7 @@ describe("assignColumn", () => {
     expect(assignColumn(choices, "temperature", table.columns[3]).unit).toBe("F");
   });
 
-  it("reopens a required role whose column is reassigned", () => {
+  it("unassigns a required role whose column is reassigned", () => {
     expect(assignColumn(choices, "temperature", table.columns[1]).mapping.humidity).toBeUndefined();
   });
 });

@@ -88,7 +88,7 @@ describe("date order", () => {
     [["02/01/26", "02/02/26", "02/13/26"], ["monthFirst"]],
     [["12/02/26", "13/02/26", "31/02/26"], ["dayFirst"]],
     [["03/04/2027", "03/05/2027"], ["monthFirst"]],
-  ])("decides %j as %j", (dateCells, expected) => {
+  ])("detects the order of %j as %j", (dateCells, expected) => {
     expect(listOrders(dateCells)).toEqual(expected);
   });
 
@@ -97,11 +97,11 @@ describe("date order", () => {
     ["13/01/2026 01/14/2026 01/15/2026", "dayFirst monthFirst"],
     ["26-11-13 26-11-14", "dayFirst yearFirst"],
     ["26-11-13", "dayFirst yearFirst"],
-  ])("leaves %s open between %s", (dateCells, expected) => {
+  ])("reports %s as ambiguous between %s", (dateCells, expected) => {
     expect(listOrders(dateCells.split(" "))).toEqual(expected.split(" "));
   });
 
-  it("has no days until an open order is chosen", () => {
+  it("has no days while the order is ambiguous", () => {
     const preview = previewDates(["1/5/2026"]);
 
     expect(preview.questions).toEqual(["dateOrder"]);
@@ -115,7 +115,7 @@ describe("date order", () => {
     expect(previewDates(["1/5/2026"], { dateOrder }).days[0].takenAt).toBe(getLocalTimestamp(date));
   });
 
-  it("asks nothing when both orders give the same days", () => {
+  it("needs no choice when both orders give the same days", () => {
     expect(previewDates(["05/05/2026"]).questions).toEqual([]);
   });
 

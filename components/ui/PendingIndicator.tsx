@@ -7,7 +7,7 @@ import { spacing } from "@/styles/metrics";
 import { AppText } from "./AppText";
 import { Inset } from "./Inset";
 
-export function BusyIndicator({ label }: { label: string }) {
+export function PendingIndicator({ label }: { label: string }) {
   return (
     <Inset style={styles.row}>
       <ActivityIndicator accessible accessibilityLabel={label} color={useColors().primary} />
