@@ -1,3 +1,5 @@
+import { MOULD_RISK_RH } from "@/domain/guidance/detectors/excess";
+
 import type { FirstAidGuide, IllustratedItem } from "./adviceTypes";
 
 const MOULD_GUIDE: FirstAidGuide = {
@@ -39,7 +41,7 @@ const MOULD_GUIDE: FirstAidGuide = {
     {
       drawing: "highDial",
       title: "Find the cause",
-      body: "The risk of mould rises steeply above about 75%.",
+      body: `The risk of mould rises steeply above about ${MOULD_RISK_RH}%.`,
       href: "advice/humidity-too-high",
     },
     {

@@ -37,10 +37,16 @@
   touch-action: pan-y !important;
 }
 
-/* A phone draws no focus ring around a text input. */
+/* On a phone, a text input has no focus ring and no intrinsic minimum width. */
 input,
 textarea {
+  min-width: 0;
   outline: none;
+}
+
+/* On a phone, a long press does not select a button's label. */
+[role="button"] {
+  user-select: none;
 }
 
 /* react-native-web draws a thin switch. These rules give it the shape of a phone's. */

@@ -75,12 +75,6 @@ export function calculateMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-export function calculateMedian(values: number[]): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  const middleIndex = (sorted.length - 1) / 2;
-  return calculateMean(sorted.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
-}
-
 /** Replaces −0 with 0. */
 function normalizeZero(value: number): number {
   return value === 0 ? 0 : value;

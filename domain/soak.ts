@@ -5,7 +5,7 @@ export const SOAK_ALARM_MINUTES = 15;
 export const SOAK_WARNING_SECONDS = SOAK_WARNING_MINUTES * 60;
 export const SOAK_ALARM_SECONDS = SOAK_ALARM_MINUTES * 60;
 
-export type SoakPhase = "soaking" | "warning" | "alarm";
+type SoakPhase = "soaking" | "warning" | "alarm";
 
 /** Returns the whole seconds since `startedAt`, or 0 when the clock was set back. */
 export function getElapsedSeconds(startedAt: string, now: Date): number {

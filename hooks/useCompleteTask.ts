@@ -8,7 +8,7 @@ import { useAppStore } from "./useStore";
 /** Marks a task as done and offers Undo. */
 export function useCompleteTask() {
   const { dispatch, getState } = useAppStore();
-  const { runAction, showSuccessFeedback, isPending } = useAction();
+  const { runAction, showSuccessFeedback } = useAction();
 
   async function completeWithUndo(task: ReminderTask, options?: CompletionOptions): Promise<void> {
     const undo = await dispatch(completeTask(task, options));
@@ -22,6 +22,5 @@ export function useCompleteTask() {
     completeWithUndo,
     handleDone: (task: ReminderTask) =>
       runAction("mark the task as done", () => completeWithUndo(task)),
-    isPending,
   };
 }

@@ -10,7 +10,7 @@ export interface NotificationPermission {
   canAskAgain: boolean;
 }
 
-export interface PendingNotification {
+interface PendingNotification {
   id: string;
   /** `getFingerprint` of the notification as it was scheduled. */
   fingerprint: string;
@@ -50,7 +50,7 @@ export interface TextFile {
   content: string;
 }
 
-export type PickedFile =
+type PickedFile =
   | { status: "canceled" }
   | { status: "tooLarge" }
   | { status: "picked"; name: string; bytes: Uint8Array };

@@ -8,7 +8,7 @@ export interface TapPosition {
   y: number;
 }
 
-export interface Tap {
+interface Tap {
   controlId: string;
   /** Null for an activation by screen reader or keyboard. */
   position: TapPosition | null;

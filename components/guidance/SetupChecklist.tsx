@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { SALT_TEST_HOURS } from "@/domain/calibration";
 import { getSetupChecklist, type SetupItem } from "@/domain/guidance/setupChecklist";
 import type { HumidorOverview } from "@/domain/records";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
@@ -32,7 +33,7 @@ const ITEM_DESCRIPTIONS: Record<SetupItem["name"], ItemDescription> = {
   calibration: {
     icon: "flask",
     title: "Test the hygrometer",
-    hint: "A salt test takes 24 hours",
+    hint: `A salt test takes ${SALT_TEST_HOURS} hours`,
     getRoute: getCalibrationRoute,
   },
   seasoning: {

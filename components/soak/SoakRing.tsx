@@ -4,7 +4,13 @@ import Animated, { useAnimatedProps, withTiming } from "react-native-reanimated"
 import Svg, { G, Path } from "react-native-svg";
 
 import { SvgLabel } from "@/components/ui/SvgLabel";
-import { getSoakPhase, SOAK_ALARM_SECONDS, SOAK_WARNING_SECONDS } from "@/domain/soak";
+import {
+  getSoakPhase,
+  SOAK_ALARM_MINUTES,
+  SOAK_ALARM_SECONDS,
+  SOAK_WARNING_MINUTES,
+  SOAK_WARNING_SECONDS,
+} from "@/domain/soak";
 import { useColors } from "@/hooks/useColors";
 import { TRANSITION_MS } from "@/styles/metrics";
 import { buildArcPath, getPointOnCircle } from "@/utils/arc";
@@ -15,8 +21,8 @@ const RING = { centerX: WIDTH / 2, centerY: 140, radius: 122 };
 const SWEEP_DEGREES = 270;
 const LABELS = [
   { seconds: 0, text: "0" },
-  { seconds: SOAK_WARNING_SECONDS, text: "10 min" },
-  { seconds: SOAK_ALARM_SECONDS, text: "15 min" },
+  { seconds: SOAK_WARNING_SECONDS, text: `${SOAK_WARNING_MINUTES} min` },
+  { seconds: SOAK_ALARM_SECONDS, text: `${SOAK_ALARM_MINUTES} min` },
 ];
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -42,5 +42,5 @@ export function BareInput({
 }
 
 const styles = StyleSheet.create({
-  input: { padding: 0, minWidth: 0 },
+  input: { padding: 0 },
 });

@@ -6,7 +6,7 @@ import { spacing } from "@/styles/metrics";
 
 import { AppText } from "./AppText";
 
-export interface FigureProps {
+interface FigureProps {
   value: string | number;
   unit?: string;
   caption?: string;

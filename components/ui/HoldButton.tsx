@@ -64,10 +64,10 @@ export function HoldButton({ label, tone, onPress }: HoldButtonProps) {
       style={[styles.button, { backgroundColor: colors[TONES[tone].color] }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.onDarkShade }, fillStyle]} />
-      <AppText variant="button" color="onFilled" isCentered selectable={false}>
+      <AppText variant="button" color="onFilled" isCentered>
         {label}
       </AppText>
-      <AppText variant="caption" color="onFilled" isCentered selectable={false}>
+      <AppText variant="caption" color="onFilled" isCentered>
         {hint}
       </AppText>
     </Pressable>

@@ -26,7 +26,7 @@ const REFILL_INTERVAL_DAYS = 14;
 const REFILLED_RH = 70;
 const DAILY_LOSS_POINTS = 0.4;
 
-export interface BulkOptions {
+interface BulkOptions {
   humidorCount: number;
   readingsPerHumidor: number;
   now: Date;

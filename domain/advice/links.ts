@@ -14,7 +14,7 @@ const HUMIDOR_SCREENS = [
 export type FirstAidTopic = (typeof FIRST_AID_TOPICS)[number];
 export type HumidorScreen = (typeof HUMIDOR_SCREENS)[number];
 
-export type AdviceLink =
+type AdviceLink =
   | { kind: "entry"; entryId: string }
   | { kind: "firstAid"; topic: FirstAidTopic }
   | { kind: "humidor"; screen: HumidorScreen }

@@ -22,7 +22,7 @@ const NON_TEXT_PATTERNS = Object.values({
   errorValue: /^#(n\/a|[\w/]+[!?])$/i,
 });
 
-export interface CsvOptions {
+interface CsvOptions {
   unit: TemperatureUnit;
   decimalSeparator: "." | ",";
 }

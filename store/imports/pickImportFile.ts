@@ -13,7 +13,7 @@ export function pickImportFile(): AppThunk<boolean> {
       dispatch(importFilePicked({ id: createId(), status: file.status }));
     } else {
       // Bytes that are invalid in UTF-8 become U+FFFD, which the parser tolerates.
-      const text = new globalThis.TextDecoder().decode(file.bytes);
+      const text = new TextDecoder().decode(file.bytes);
       dispatch(importFilePicked({ id: createId(), status: file.status, name: file.name, text }));
     }
     return true;

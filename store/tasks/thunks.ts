@@ -13,7 +13,7 @@ import { recordCare, type SavedCompletion } from "./completions";
 import { loadGroupMembers, saveTasks } from "./operations";
 
 /** What `undoTaskAction` needs to reverse `completeTask` or `postponeTask`. */
-export interface TaskUndo {
+interface TaskUndo {
   humidorId: string;
   previousTasks: ReminderTask[];
   completion: SavedCompletion | null;

@@ -80,7 +80,7 @@ describe.each([
   });
 
   it("moves Study's cleaning by a day", () => {
-    expect(getShiftDays(getBuiltInTask(data.reminderTasks, "study", "cleaning"))).toBe(1);
+    expect(getShiftDays(getBuiltInTask(data.reminderTasks, "study", "cleaning"), null)).toBe(1);
   });
 
   it("has one soak with a caution mark", () => {

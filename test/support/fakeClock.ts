@@ -6,7 +6,7 @@ import type { Clock } from "@/services/types";
 /** Noon on Wednesday, 10 March 2027, in the local time zone. */
 export const DEFAULT_NOW = new Date(2027, 2, 10, 12);
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setNow(now: Date): void;
   /** A negative `duration` sets the clock back. */
   advanceTime(duration: Duration): void;

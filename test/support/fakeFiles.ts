@@ -1,6 +1,6 @@
 import type { FileService, TextFile } from "@/services/types";
 
-export interface FakeFiles extends FileService {
+interface FakeFiles extends FileService {
   /** Every file that reached the share sheet, in order. */
   sharedFiles: TextFile[];
   /** The shared files that `deleteCachedFiles` has not deleted yet. */

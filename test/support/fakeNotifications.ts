@@ -9,13 +9,13 @@ import type {
 /** iOS discards the requests above this count without an error. */
 const MAX_PENDING_COUNT = 64;
 
-export type NotificationCall =
+type NotificationCall =
   | { method: "requestPermission"; granted: boolean }
   | { method: "scheduleNotification"; notification: PlannedNotification }
   | { method: "cancelNotification"; id: string }
   | { method: "dismissDelivered"; ids: string[] };
 
-export interface FakeNotifications extends NotificationService {
+interface FakeNotifications extends NotificationService {
   /** Every call that can change state, in order, including the rejected ones. */
   calls: NotificationCall[];
   /** Returns the pending notifications, sorted by `fireAt`. */

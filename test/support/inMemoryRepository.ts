@@ -18,7 +18,7 @@ import {
 
 import { findLatestRecordTime } from "./latestRecordTime";
 
-export interface InMemoryRepository extends Repository {
+interface InMemoryRepository extends Repository {
   /** Makes the next transaction fail at its commit. */
   rejectNextWrite(): void;
   rejectNextQuery(error?: Error): void;

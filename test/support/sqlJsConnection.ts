@@ -5,7 +5,7 @@ import type { SqlConnection, SqlValue } from "@/services/database/connection";
 export const STATEMENT_FAILURE_MESSAGE = "Simulated statement failure";
 
 /** One database file on real SQLite. */
-export interface SqlJsDatabase {
+interface SqlJsDatabase {
   /** Closes any earlier connection first, as the end of its process would. */
   openConnection(): Promise<SqlConnection>;
   /** Closes the connection and returns a copy of every page of the file, free pages included. */

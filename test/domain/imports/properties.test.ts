@@ -1,10 +1,10 @@
+import { median } from "d3-array";
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { set } from "date-fns/set";
 import fc from "fast-check";
 
 import { inspectFile } from "@/domain/imports/inspectFile";
-import { calculateMedian } from "@/domain/numbers";
 import { convertToCelsius } from "@/domain/temperature";
 
 import { decodeWindowsFile, previewText } from "./previewText";
@@ -89,10 +89,10 @@ function serializeDays(days, dialect): string {
 }
 
 function calculateExpectedDay({ dayIndex, rows }, unit) {
-  const temperature = Math.round(calculateMedian(rows.map((row) => row.temperature))) / 10;
+  const temperature = Math.round(median(rows.map((row) => row.temperature))) / 10;
   return {
     takenAt: getRowTime(dayIndex, Math.max(...rows.map((row) => row.minutes))).toISOString(),
-    humidity: Math.round(calculateMedian(rows.map((row) => row.humidity)) / 10),
+    humidity: Math.round(median(rows.map((row) => row.humidity)) / 10),
     tempC: convertToCelsius(temperature, unit),
     offset: null,
   };
