@@ -1,5 +1,5 @@
 import type { HumidifierType, Humidor, SeasoningStep } from "@/domain/records";
-import { DISH_STEP_MIN_DAY, DISH_STEP_TARGET_RH } from "@/domain/seasoning/progress";
+import { DISH_STEP_MIN_DAY, DISH_STEP_TARGET_RH, STABLE_DAYS } from "@/domain/seasoning/progress";
 import { STEPS } from "@/domain/seasoning/transitions";
 import { SOAK_ALARM_MINUTES, SOAK_WARNING_MINUTES } from "@/domain/soak";
 import { formatRange } from "@/utils/plainText";
@@ -100,11 +100,10 @@ export function getStepText(step: SeasoningStep, humidor: Humidor): StepText {
       return {
         title: "Measure daily until stable",
         shortTitle: "Measure daily",
-        instruction:
-          "Take a reading once a day, until the humidity has stayed within your range for two days. The guide tells you if anything should come out.",
+        instruction: `Take a reading once a day, until the humidity has stayed within your range for ${STABLE_DAYS} days. The guide tells you if anything should come out.`,
         target: rangeTarget,
-        duration: { value: "2+", unit: "days" },
-        metMessage: "The humidity has stayed in range for two days.",
+        duration: { value: `${STABLE_DAYS}+`, unit: "days" },
+        metMessage: `The humidity has stayed in range for ${STABLE_DAYS} days.`,
       };
     case STEPS.finish:
       return {

@@ -28,7 +28,9 @@ export function combineDateAndTime(date: LocalDate, timeOfDay: string): Date {
 }
 
 /** Returns the fractional days between two ISO timestamps. */
-export function getElapsedDays(start: string, end: string): number { return getElapsedHours(start, end) / HOURS_PER_DAY; }
+export function getElapsedDays(start: string, end: string): number {
+  return getElapsedHours(start, end) / HOURS_PER_DAY;
+}
 
 /** Returns the fractional hours between two ISO timestamps. */
 export function getElapsedHours(start: string, end: string): number {

@@ -43,6 +43,10 @@ export function useSaveForm<Fields extends FieldValues, Input, Result, Argument 
     ...form,
     markSaved,
     isSaved: () => isSavedRef.current,
-    submitForm: (argument: Argument) => runAction(actionName, form.handleSubmit((input) => saveValidInput(input, argument))),
+    submitForm: (argument: Argument) =>
+      runAction(
+        actionName,
+        form.handleSubmit((input) => saveValidInput(input, argument)),
+      ),
   };
 }

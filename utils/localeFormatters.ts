@@ -63,12 +63,13 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
   }
 
   /** "since today", "since Tuesday", "since Jan 2". */
-function formatSince(instant: Instant, now: Date): string {
- const daysAgo = differenceInCalendarDays(now, instant);
- const day = daysAgo < daysInWeek ? format(instant, "EEEE") : formatDate(instant, now);
- return `since ${["today", "yesterday"][daysAgo] ?? day}`; }
+  function formatSince(instant: Instant, now: Date): string {
+    const daysAgo = differenceInCalendarDays(now, instant);
+    const day = daysAgo < daysInWeek ? format(instant, "EEEE") : formatDate(instant, now);
+    return `since ${["today", "yesterday"][daysAgo] ?? day}`;
+  }
 
-/** "Fri, Jan 15". */
+  /** "Fri, Jan 15". */
   function formatWeekdayDate(instant: Instant, now: Date): string {
     return `${format(instant, "EEE")}, ${formatDate(instant, now)}`;
   }
@@ -120,7 +121,9 @@ function formatSince(instant: Instant, now: Date): string {
     formatDateTime,
     formatAge,
     formatUpcomingTime,
-    formatSince, formatWeekdayDate, formatDueDate,
+    formatSince,
+    formatWeekdayDate,
+    formatDueDate,
     formatInteger,
     formatLargeCount,
     formatDecimal,

@@ -32,9 +32,7 @@ export default function ReadingSequenceRoute() {
   }
 
   function finishSequence(skippedHumidorIds: string[]) {
-    const isPartlyRead =
-      skippedHumidorIds.length > 0 && skippedHumidorIds.length < overviews.length;
-    if (isPartlyRead)
+    if (skippedHumidorIds.length > 0)
       void runAction("complete the reading task", () =>
         dispatch(finishReadingSequence(skippedHumidorIds)),
       );

@@ -86,7 +86,9 @@ export function HygrometerChangeSheet({
       onDismiss={onClose}
     >
       <AppText color="textMuted">
-        An offset belongs to one hygrometer. Your saved readings stay as they are.
+        {isChoosingSource
+          ? "This humidor takes the offset shown. If you swapped two hygrometers, test the other one again."
+          : "An offset belongs to one hygrometer. Your saved readings stay as they are."}
       </AppText>
       {!isChoosingSource && children}
       <View style={styles.rows}>

@@ -61,8 +61,8 @@ export function SetupChecklist({ overview }: { overview: HumidorOverview }) {
   const humidorId = overview.humidor.id;
   const items = getSetupChecklist(overview, useAppSelector(selectTasks));
   const nextItem = items.find((item) => !item.isDone);
-if (!nextItem) return null;
-const { icon, title, hint, getRoute } = ITEM_DESCRIPTIONS[nextItem.name];
+  if (!nextItem) return null;
+  const { icon, title, hint, getRoute } = ITEM_DESCRIPTIONS[nextItem.name];
 
   return (
     <RowGroup>
@@ -87,7 +87,12 @@ const { icon, title, hint, getRoute } = ITEM_DESCRIPTIONS[nextItem.name];
           }
         />
       </View>
-      <ListRow icon={icon} title={title} subtitle={hint} onPress={() => router.navigate(getRoute(humidorId))} />
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={hint}
+        onPress={() => router.navigate(getRoute(humidorId))}
+      />
     </RowGroup>
   );
 }

@@ -12,7 +12,7 @@ export interface LatestSummary {
 }
 
 const INVALID_STATUSES: Record<Exclude<ReadingValidity, "current">, Status> = {
-  missing: { tone: "neutral", icon: "leaf", label: "Seasoning" },
+  missing: { tone: "neutral", icon: "leaf", label: "Not rated" },
   stale: { tone: "neutral", icon: "time", label: "Old reading" },
   offsetChanged: { tone: "neutral", icon: "flask", label: "Old offset" },
   hygrometerChanged: { tone: "neutral", icon: "time", label: "Old reading" },

@@ -31,7 +31,12 @@ interface ImportFooterProps {
   unansweredQuestion?: Question;
 }
 
-export function ImportFooter({ humidorId, newDays, addsOffset, unansweredQuestion }: ImportFooterProps) {
+export function ImportFooter({
+  humidorId,
+  newDays,
+  addsOffset,
+  unansweredQuestion,
+}: ImportFooterProps) {
   const dispatch = useAppDispatch();
   const { formatLargeCount } = useFormatters();
   const { runAction, showSuccessFeedback } = useAction();

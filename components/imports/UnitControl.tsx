@@ -1,11 +1,7 @@
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { UNIT_OPTIONS } from "@/content/temperatureUnits";
 
 import type { ChoiceEditorProps } from "./ColumnPicker";
-
-const UNIT_OPTIONS = [
-  { value: "C", label: "°C" },
-  { value: "F", label: "°F" },
-] as const;
 
 export function UnitControl({ choices, onChange }: ChoiceEditorProps) {
   return (

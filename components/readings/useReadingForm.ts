@@ -13,7 +13,9 @@ interface ReadingFormOptions<Result, Argument> {
   onSaved: (result: Result, argument: Argument) => void;
 }
 
-export function useReadingForm<Result, Argument = void>(options: ReadingFormOptions<Result, Argument>) {
+export function useReadingForm<Result, Argument = void>(
+  options: ReadingFormOptions<Result, Argument>,
+) {
   const { clock } = useServices();
   const schema = createReadingFormSchema(useFormatters().temperatureUnit, () => clock.getNow());
   return useSaveForm({ ...options, schema, actionName: "save the reading" });

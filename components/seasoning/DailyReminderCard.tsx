@@ -1,19 +1,16 @@
-import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
 
 import { PermissionNotice } from "@/components/tasks/PermissionNotice";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { PickerField } from "@/components/ui/PickerField";
+import { TimeOfDayField } from "@/components/ui/TimeOfDayField";
 import { Toggle } from "@/components/ui/Toggle";
-import { useFormatters } from "@/context/FormattersContext";
 import type { Seasoning } from "@/domain/records";
 import { DEFAULT_TIME_OF_DAY } from "@/domain/reminders/tasks";
 import { useAction } from "@/hooks/useAction";
 import { useAppDispatch } from "@/hooks/useStore";
 import { setSeasoningReminder } from "@/store/seasoning/thunks";
 import { spacing } from "@/styles/metrics";
-import { parseTimeOfDay } from "@/utils/localeFormatters";
 
 export function DailyReminderCard({
   seasoning: { humidorId, reminderTime },
@@ -22,7 +19,7 @@ export function DailyReminderCard({
 }) {
   const dispatch = useAppDispatch();
   const { runAction } = useAction();
-  const { formatTime } = useFormatters();
+
   const saveTime = (time: string | null) =>
     runAction("change the reminder", () => dispatch(setSeasoningReminder(humidorId, time)));
 
@@ -42,13 +39,7 @@ export function DailyReminderCard({
       />
       {reminderTime && (
         <View style={styles.details}>
-          <PickerField
-            mode="time"
-            label="Time of day"
-            value={parseTimeOfDay(reminderTime)}
-            valueText={formatTime(parseTimeOfDay(reminderTime))}
-            onChange={(date) => saveTime(format(date, "HH:mm"))}
-          />
+          <TimeOfDayField value={reminderTime} onChange={saveTime} />
           <PermissionNotice body="Home still asks for each day’s reading." />
         </View>
       )}

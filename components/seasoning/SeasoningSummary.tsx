@@ -19,8 +19,16 @@ import { getHumidorRemindersRoute } from "@/utils/routes";
 import { SeasoningCurve } from "./SeasoningCurve";
 import { useSeasoningReadings } from "./useSeasoningReadings";
 
+function describeReadiness({ currentReading, humidor }: CareContext): string {
+  if (!currentReading)
+    return "Let it settle for a day. The cigars can go in once it reads within your range.";
+  return isInRange(currentReading, humidor)
+    ? "The cigars can go in. They may move the reading for a few days."
+    : "Wait until it is in range before cigars go in.";
+}
+
 export function SeasoningSummary({ context }: { context: CareContext }) {
-  const { humidor, seasoning, currentReading, now } = context;
+  const { humidor, seasoning, now } = context;
   const { formatDate } = useFormatters();
 
   const query = useSeasoningReadings(seasoning);
@@ -28,7 +36,7 @@ export function SeasoningSummary({ context }: { context: CareContext }) {
     (task) => task.humidorId === humidor.id,
   );
   const finishedAt = new Date(seasoning.finishedAt ?? seasoning.stepStartedAt);
-  const isOutOfRange = currentReading !== null && !isInRange(currentReading, humidor);
+
   const first = query.data?.[0];
   const last = query.data?.at(-1);
 
@@ -42,10 +50,7 @@ export function SeasoningSummary({ context }: { context: CareContext }) {
           Your humidor is seasoned
         </AppText>
         <AppText variant="small" color="textMuted" isCentered>
-          Finished on {formatDate(finishedAt, now)}.{" "}
-          {isOutOfRange
-            ? "Wait until it is in range before cigars go in."
-            : "The cigars can go in. They may move the reading for a few days."}
+          Finished on {formatDate(finishedAt, now)}. {describeReadiness(context)}
         </AppText>
         <Inset>
           <FigureRow>

@@ -6,9 +6,9 @@ import { deleteAllData } from "@/store/data/thunks";
 import { goHome } from "@/utils/navigation";
 import { showToast } from "@/utils/toast";
 
-import { useStoredContents } from "./dataSummary";
 import { ExportFlow } from "./ExportFlow";
 import { RestoreFlow } from "./RestoreFlow";
+import { useStoredContents } from "./useStoredContents";
 
 export function DataCard() {
   const dispatch = useAppDispatch();

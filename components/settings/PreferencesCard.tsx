@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { type ChoiceProps, SegmentedControl } from "@/components/ui/SegmentedControl";
+import { UNIT_OPTIONS } from "@/content/temperatureUnits";
 import type { Settings } from "@/domain/records";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectTemperatureUnit, selectThemeMode } from "@/store/settings/slice";
@@ -12,11 +13,6 @@ import { updateSettings } from "@/store/settings/thunks";
 import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { reportFailure } from "@/utils/toast";
-
-const UNIT_OPTIONS = [
-  { value: "C", label: "°C" },
-  { value: "F", label: "°F" },
-] as const;
 
 const THEME_OPTIONS = [
   { value: "system", label: "System" },

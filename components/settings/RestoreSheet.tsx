@@ -7,7 +7,8 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectStartupStatus } from "@/store/startup/slice";
 
-import { describeContents, useStoredContents } from "./dataSummary";
+import { describeContents } from "./dataSummary";
+import { useStoredContents } from "./useStoredContents";
 
 interface RestoreSheetProps {
   file: ExportFile;

@@ -3,6 +3,8 @@ import { useDeferredValue, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { listPastReadings } from "@/domain/readings/history";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectOverviews } from "@/store/humidors/selectors";
 import type { IconName } from "@/styles/icons";
@@ -43,6 +45,7 @@ function NestedRow({ route, correctedRh, onNavigate, ...rowProps }: NestedRowPro
 
 export function HumidorMenuGroup({ onNavigate }: { onNavigate: () => void }) {
   const overviews = useDeferredValue(useAppSelector(selectOverviews));
+  const now = useDeferredValue(useCurrentTime());
   const [isExpanded, setIsExpanded] = useState(true);
   return (
     <>
@@ -70,7 +73,7 @@ export function HumidorMenuGroup({ onNavigate }: { onNavigate: () => void }) {
             icon="cube-outline"
             label={humidor.name}
             route={getHumidorRoute(humidor.id)}
-            correctedRh={recentReadings.at(-1)?.correctedRh}
+            correctedRh={listPastReadings(recentReadings, now).at(-1)?.correctedRh}
             onNavigate={onNavigate}
           />
         ))}

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -10,10 +9,10 @@ import { Card } from "@/components/ui/Card";
 import { DeleteButton } from "@/components/ui/DeleteButton";
 import { HumidorChips } from "@/components/ui/HumidorChips";
 import { ListRow } from "@/components/ui/ListRow";
-import { PickerField } from "@/components/ui/PickerField";
 import { KeyboardScreen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { NumberField, TextField } from "@/components/ui/TextField";
+import { TimeOfDayField } from "@/components/ui/TimeOfDayField";
 import { Toggle } from "@/components/ui/Toggle";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { useFormatters } from "@/context/FormattersContext";
@@ -30,7 +29,6 @@ import {
 } from "@/store/tasks/selectors";
 import { addTask, updateTask } from "@/store/tasks/thunks";
 import { layout } from "@/styles/layout";
-import { parseTimeOfDay } from "@/utils/localeFormatters";
 import { goBack } from "@/utils/navigation";
 import { showToast } from "@/utils/toast";
 
@@ -153,15 +151,7 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
         <Controller
           control={control}
           name="timeOfDay"
-          render={({ field }) => (
-            <PickerField
-              mode="time"
-              label="Time of day"
-              value={parseTimeOfDay(field.value)}
-              valueText={formatTime(parseTimeOfDay(field.value))}
-              onChange={(date) => field.onChange(format(date, "HH:mm"))}
-            />
-          )}
+          render={({ field }) => <TimeOfDayField value={field.value} onChange={field.onChange} />}
         />
         <AppText variant="caption" color="textMuted">
           The interval counts from the day the task was last done. If that date already has a task,

@@ -45,7 +45,8 @@ export function TaskSheet({ task, now, onClose, onNavigate }: TaskSheetProps) {
   const overview = useAppSelector((state) => selectOverview(state, task.humidorId));
   const latestReading = listPastReadings(overview?.recentReadings ?? [], now).at(-1);
   const today = toLocalDate(now);
-  const latestReadingText = humidorName && latestReading && `last read ${latestReading.correctedRh}%`;
+  const latestReadingText =
+    humidorName && latestReading && `last read ${latestReading.correctedRh}%`;
 
   function openRoute(route: Href) {
     onClose();

@@ -12,7 +12,8 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 const TEXT_VARIANTS = {
   block: "button",
-  largePill: "button", pill: "smallStrong",
+  largePill: "button",
+  pill: "smallStrong",
   compactPill: "captionStrong",
 } as const;
 
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   block: { minHeight: 52, borderRadius: radius.row },
-  largePill: { borderRadius: radius.pill }, pill: { borderRadius: radius.pill },
+  largePill: { borderRadius: radius.pill },
+  pill: { borderRadius: radius.pill },
   compactPill: { borderRadius: radius.pill, paddingHorizontal: spacing.sm, gap: spacing.xs },
 });

@@ -8,10 +8,10 @@ import {
 import { useAction } from "@/hooks/useAction";
 
 import { AppText } from "./AppText";
-import { PendingIndicator } from "./PendingIndicator";
 import { Button } from "./Button";
 import { HoldButton } from "./HoldButton";
 import { OverlayHost } from "./OverlayHost";
+import { PendingIndicator } from "./PendingIndicator";
 import { Sheet } from "./Sheet";
 
 function ConfirmSheet({ request, onClose }: { request: Confirmation; onClose: () => void }) {

@@ -9,13 +9,17 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-interface DisclosureProps { title: string; subtitle?: string;
-/** Expands the content, as for an error inside it. */
-mustExpand?: boolean; children: ReactNode }
+interface DisclosureProps {
+  title: string;
+  subtitle?: string;
+  /** Expands the content, as for an error inside it. */
+  mustExpand?: boolean;
+  children: ReactNode;
+}
 
 export function Disclosure({ title, subtitle, mustExpand, children }: DisclosureProps) {
-const [isExpanded, setIsExpanded] = useState(false);
-if (mustExpand && !isExpanded) setIsExpanded(true);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (mustExpand && !isExpanded) setIsExpanded(true);
 
   return (
     <View>
@@ -25,7 +29,14 @@ if (mustExpand && !isExpanded) setIsExpanded(true);
         onPress={() => setIsExpanded(!isExpanded)}
         style={[layout.row, styles.header]}
       >
-        <View style={layout.fill}><AppText variant="bodyStrong">{title}</AppText>{subtitle && <AppText variant="caption" color="textMuted">{subtitle}</AppText>}</View>
+        <View style={layout.fill}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {subtitle && (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textMuted" />
       </Touchable>
       {isExpanded && (

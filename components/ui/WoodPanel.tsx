@@ -20,7 +20,7 @@ const GRAIN_PATH = Array.from({ length: GRAIN_LINE_COUNT }, (_, index) => {
 interface WoodPanelProps {
   color: CardColor;
   hasGrain?: boolean;
-style?: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -33,10 +33,18 @@ export function WoodPanel({ color, hasGrain = true, style, children }: WoodPanel
       end={{ x: 0.7, y: 1 }}
       style={[styles.panel, style]}
     >
-      {hasGrain && <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 0 360 160" preserveAspectRatio="xMidYMid slice">
-          <Path d={GRAIN_PATH} fill="none" stroke={colors.onDarkGrain} strokeWidth={1.5} />
-        </Svg></View>}
+      {hasGrain && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox="0 0 360 160"
+            preserveAspectRatio="xMidYMid slice"
+          >
+            <Path d={GRAIN_PATH} fill="none" stroke={colors.onDarkGrain} strokeWidth={1.5} />
+          </Svg>
+        </View>
+      )}
       {children}
     </LinearGradient>
   );

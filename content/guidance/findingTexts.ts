@@ -7,6 +7,7 @@ import type { Evidence, Finding, FindingType } from "@/domain/guidance/findings"
 import { isInUpperHalf } from "@/domain/readings/history";
 import type { TemperatureHint, Trend } from "@/domain/readings/trends";
 import { PACK_SEASONING_DAYS } from "@/domain/seasoning/packs";
+import { STALL_WINDOW_DAYS } from "@/domain/seasoning/stall";
 import { getStepDayNumber, isSeasoningInProgress } from "@/domain/seasoning/transitions";
 import { getElapsedSeconds } from "@/domain/soak";
 import type { IconName } from "@/styles/icons";
@@ -126,7 +127,7 @@ const FINDING_TEXTS: FindingTable = {
     tone: "warning",
     icon: "alert-circle",
     headline: "Stalled",
-    evidence: "Flat for three days, with no rise since.",
+    evidence: `Flat for ${formatCount(STALL_WINDOW_DAYS, "day")}, with no rise since.`,
   }),
   seasoningStep: (_evidence, { seasoning, now }) => ({
     tone: "primary",

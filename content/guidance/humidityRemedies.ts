@@ -27,7 +27,9 @@ export function describeRemeasuring(
   { humidor }: CareContext,
   { restorePhrase }: HumidifierText,
 ): string {
-  const restoreSentence = restorePhrase ? ` ${restorePhrase} at ${humidor.targetMax}% or less.` : "";
+  const restoreSentence = restorePhrase
+    ? ` ${restorePhrase} at ${humidor.targetMax}% or less.`
+    : "";
   return `Measure again tomorrow.${restoreSentence}`;
 }
 

@@ -92,7 +92,9 @@ function findTableProblem<Table extends TableName>(
 function findHumidorProblem(tables: Tables, humidorId: string): string | null {
   const belongsToHumidor = (record: { humidorId: string }) => record.humidorId === humidorId;
   const taskKinds = tables.reminderTasks.filter(belongsToHumidor).map((task) => task.kind);
-  const openSoaks = tables.soakSessions.filter((soak) => belongsToHumidor(soak) && soak.stoppedAt === null);
+  const openSoaks = tables.soakSessions.filter(
+    (soak) => belongsToHumidor(soak) && soak.stoppedAt === null,
+  );
   const hasBuiltInTasks = BUILT_IN_TASK_KINDS.every(
     (builtInKind) => taskKinds.filter((kind) => kind === builtInKind).length === 1,
   );

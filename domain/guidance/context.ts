@@ -49,6 +49,12 @@ function listUsableReadings({ recentReadings, seasoning }: HumidorOverview, now:
   return packsEndedAt ? readings.filter(({ takenAt }) => takenAt > packsEndedAt) : readings;
 }
 
+/** Two instruments are not comparable, so the first reading after a change starts a new series. */
+function filterByHygrometer(readings: Reading[], { hygrometerChangedAt }: Humidor): Reading[] {
+  const laterReadings = readings.filter(({ takenAt }) => takenAt >= (hygrometerChangedAt ?? ""));
+  return laterReadings.length > 0 ? laterReadings : readings;
+}
+
 function getValidity(
   humidor: Humidor,
   latest: Reading | undefined,
@@ -76,7 +82,7 @@ export function createCareContext(
     hygrometerChangedAt: ignoreFuture(overview.humidor.hygrometerChangedAt),
   };
   const readingTask = getBuiltInTask(tasks, humidor.id, "reading");
-  const readings = listUsableReadings(overview, now);
+  const readings = filterByHygrometer(listUsableReadings(overview, now), humidor);
   const latest = readings.at(-1);
   const freshSince = getWindowStart(now, STALE_INTERVAL_COUNT * readingTask.intervalDays);
   const validity = getValidity(humidor, latest, freshSince);

@@ -10,7 +10,6 @@ interface ImportTarget {
   seasoning: Seasoning;
   /** False when the file's values are already correct. */
   addsOffset: boolean;
-  now: Date;
 }
 
 /**
@@ -41,7 +40,8 @@ export function createImportedReading(id: string, day: ImportedDay, target: Impo
     tempC: day.tempC,
     takenAt: day.takenAt,
     duringSeasoning: isWithinSeasoning(day.takenAt, target.seasoning),
-    createdAt: target.now.toISOString(),
+    // A seasoning step selects its readings by this field, so it must not be the import time.
+    createdAt: day.takenAt,
   };
 }
 

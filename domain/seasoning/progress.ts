@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameDay } from "date-fns/isSameDay";
 
-import { getElapsedHours } from "@/domain/dates";
+import { getElapsedDays, getElapsedHours } from "@/domain/dates";
 import { type CareContext, isRefillRecent } from "@/domain/guidance/context";
 import { getRangeStatus, isInRange } from "@/domain/readings/history";
 import { alignReadings, detectFallingTrend, takeLastWhile } from "@/domain/readings/trends";
@@ -14,7 +14,7 @@ export const DISH_STEP_TARGET_RH = 70;
 /** The air reaches the target within hours, and the wood not before this day of the step. */
 export const DISH_STEP_MIN_DAY = 3;
 const WIPE_STEP_HOURS = 24;
-const STABLE_HOURS = 48;
+export const STABLE_DAYS = 2;
 const DAYS_WITHOUT_DISH = 2;
 
 export type StepRemedy =
@@ -97,11 +97,7 @@ function getStabilizeRemedy(context: CareContext): StepRemedy {
     ({ correctedRh }) => correctedRh > humidor.targetMax,
   );
 
-  if (
-    latest &&
-    firstInRange &&
-    getElapsedHours(firstInRange.takenAt, latest.takenAt) >= STABLE_HOURS
-  )
+  if (latest && firstInRange && getElapsedDays(firstInRange.takenAt, latest.takenAt) >= STABLE_DAYS)
     return "advanceStep";
   if (latest && secondAbove) {
     const dayCount = differenceInCalendarDays(latest.takenAt, secondAbove.takenAt);

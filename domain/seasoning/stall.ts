@@ -1,15 +1,15 @@
-import { getElapsedHours } from "@/domain/dates";
+import { getElapsedDays } from "@/domain/dates";
 import { type AlignedReading, alignReadings, detectFallingTrend } from "@/domain/readings/trends";
 import type { Reading } from "@/domain/records";
 
-const STALL_WINDOW_HOURS = 72;
+export const STALL_WINDOW_DAYS = 3;
 const MAX_STALL_SPREAD = 1;
 export const MIN_RISE_POINTS = 2;
 
 /** The window starts at the newest of `earlierReadings` that is 72 h or more before `reading`. */
 function isWindowFlat(earlierReadings: AlignedReading[], reading: AlignedReading): boolean {
   const startIndex = earlierReadings.findLastIndex(
-    (earlier) => getElapsedHours(earlier.takenAt, reading.takenAt) >= STALL_WINDOW_HOURS,
+    (earlier) => getElapsedDays(earlier.takenAt, reading.takenAt) >= STALL_WINDOW_DAYS,
   );
   if (startIndex === -1) return false;
 

@@ -154,7 +154,7 @@ const READING_FORM_STATES: ScreenState[] = [
     url: "/readings/new",
     data: buildSeasoningSeed(2, [62, 62, 62, 62]),
     runSteps: (app) => app.submitForm({ Humidity: "63" }),
-    expectedText: "Flat for three days",
+    expectedText: "Flat for 3 days",
   },
   { ...EDIT_READING, name: "reading-edit", expectedText: "saved 68" },
   {

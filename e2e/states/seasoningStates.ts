@@ -25,7 +25,7 @@ export const SEASONING_STATES: ScreenState[] = [
   {
     name: "seasoning-step-2-stalled",
     data: buildSeasoningSeed(2, [54, 58, 62, 62, 62, 63]),
-    expectedText: "Flat for three days",
+    expectedText: "Flat for 3 days",
   },
   {
     name: "seasoning-step-2-met",

@@ -43,12 +43,12 @@ export function importDays(
   { days, addsOffset }: { days: ImportedDay[]; addsOffset: boolean },
   onProgress?: ProgressListener,
 ): AppThunk<string[]> {
-  return writeHumidor(humidorId, async ({ transaction, now, createId }) => {
+  return writeHumidor(humidorId, async ({ transaction, createId }) => {
     const humidor = await getRecord(transaction, "humidors", humidorId);
     const seasoning = await getRecord(transaction, "seasonings", humidorId);
     const existingReadings = await transaction.listHistory("readings", { humidorId });
     const readings = filterNewDays(days, existingReadings).map((day) =>
-      createImportedReading(createId(), day, { humidor, seasoning, addsOffset, now }),
+      createImportedReading(createId(), day, { humidor, seasoning, addsOffset }),
     );
     let savedCount = 0;
     await transaction.saveRecords("readings", readings, (recordCount) => {

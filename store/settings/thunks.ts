@@ -2,6 +2,7 @@ import type { Settings } from "@/domain/records";
 
 import type { AppThunk } from "../createStore";
 import { loadSettings } from "../snapshot";
+
 import { settingsWritten } from "./slice";
 
 export function updateSettings(changes: Partial<Settings>): AppThunk {

@@ -6,17 +6,17 @@ import { pickExportFile, restoreData } from "@/store/data/thunks";
 import { buildPopulatedData } from "@/test/support/populatedData";
 import { startStore } from "@/test/support/startStore";
 
-import { VERSION_1_EXPORT } from "./fixtures";
+import { VERSION_2_EXPORT } from "./fixtures";
 import { expectInvariants } from "./invariants";
 
-const original = JSON.parse(VERSION_1_EXPORT);
+const original = JSON.parse(VERSION_2_EXPORT);
 const originalBytes = Buffer.from(JSON.stringify(original));
 
 const listObjects = (file) => [file, file.settings, ...TABLE_NAMES.flatMap((table) => file[table])];
 
 /** Returns the export's text after `mutateFile` has changed a copy of it. */
 function editExport(mutateFile) {
-  const file = JSON.parse(VERSION_1_EXPORT);
+  const file = JSON.parse(VERSION_2_EXPORT);
   mutateFile(file);
   return JSON.stringify(file);
 }
@@ -62,6 +62,9 @@ const CORRUPT_FILES = {
   "a boundary value": fc.tuple(field, boundaryValue).map(replaceValue),
   "a random JSON value": fc.tuple(field, fc.jsonValue()).map(replaceValue),
   "the value of another record": fieldWithOtherValue.map(replaceValue),
+  "a version 1 header and a boundary value": fc
+    .tuple(field, boundaryValue)
+    .map((change) => JSON.stringify({ ...JSON.parse(replaceValue(change)), formatVersion: 1 })),
   "a missing record": recordPosition.map(([table, index]) =>
     editExport((file) => file[table].splice(index % file[table].length, 1)),
   ),

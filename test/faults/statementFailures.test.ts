@@ -2,16 +2,18 @@ import * as calibration from "@/store/calibration/thunks";
 import { deleteAllData, restoreData } from "@/store/data/thunks";
 import { addCare, deleteHistoryRecord, moveCompletion } from "@/store/history/thunks";
 import { addHumidor, deleteHumidor, dismissSetup, updateHumidor } from "@/store/humidors/thunks";
+import { importDays, undoImport } from "@/store/imports/thunks";
 import { selectSyncFailureCount } from "@/store/notifications/selectors";
 import { syncNotifications } from "@/store/notifications/thunks";
 import { addReading, updateReading } from "@/store/readings/thunks";
-import { updateSeasoning } from "@/store/seasoning/thunks";
+import { setSeasoningReminder, updateSeasoning } from "@/store/seasoning/thunks";
 import { updateSettings } from "@/store/settings/thunks";
 import { discardSoak, startSoak, stopSoak } from "@/store/soak/thunks";
 import { setAbsence, setReadingsGrouped } from "@/store/tasks/scheduleThunks";
 import * as tasks from "@/store/tasks/thunks";
 import { buildAppData, buildHumidor, HUMIDOR_ID } from "@/test/support/builders";
 import { captureWarnings } from "@/test/support/captureWarnings";
+import { getTimestamp } from "@/test/support/fakeClock";
 import { buildHumidorInput, buildReadingInput, buildTaskInput } from "@/test/support/formInputs";
 import { buildPopulatedData } from "@/test/support/populatedData";
 import { STATEMENT_FAILURE_MESSAGE } from "@/test/support/sqlJsConnection";
@@ -39,6 +41,13 @@ const WRITES = {
   startSaltTest: calibration.startSaltTest("idle"),
   cancelSaltTest: calibration.cancelSaltTest(HUMIDOR_ID),
   updateSeasoning: updateSeasoning(HUMIDOR_ID, "completeStep"),
+  changeHygrometer: calibration.changeHygrometer(HUMIDOR_ID, { type: "adjusted" }, "analog"),
+  importDays: importDays(HUMIDOR_ID, {
+    days: [{ takenAt: getTimestamp({ years: -1 }), humidity: 66, offset: null, tempC: null }],
+    addsOffset: true,
+  }),
+  undoImport: undoImport(HUMIDOR_ID, [data.readings[0].id]),
+  setSeasoningReminder: setSeasoningReminder(HUMIDOR_ID, "09:00"),
   startSoak: startSoak("idle"),
   stopSoak: stopSoak(HUMIDOR_ID),
   addTask: tasks.addTask(buildTaskInput()),

@@ -190,6 +190,11 @@ describe("the first finding", () => {
       "Hygrometer changed. Take a reading.",
     ],
     [
+      "a lower value from a new hygrometer",
+      { readings: [73, 72, 65], humidor: { hygrometerChangedAt: getTimestamp({ days: -1 }) } },
+      "In range. Nothing to adjust.",
+    ],
+    [
       "a fall across an offset change",
       { readings: [70, 68, 66, { rawRh: 64, offsetApplied: 1 }], humidor: { offset: 1 } },
       "Falling. The humidifier may be dry. Soak it.",

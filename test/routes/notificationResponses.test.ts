@@ -3,11 +3,11 @@ import { act, screen } from "@testing-library/react-native";
 import { buildHumidor, buildTask, HUMIDOR_ID } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
 import {
-  advanceTimers,
   fillField,
   getButton,
   pressBackButton,
   pressButton,
+  returnFromBackground,
 } from "@/test/support/interactions";
 import { DETAIL_ROUTE, renderApp } from "@/test/support/renderApp";
 
@@ -40,7 +40,7 @@ it("pushes one route when a response is delivered twice", async () => {
 
 it("completes the task once when its Done action is delivered twice", async () => {
   const app = await launchWithResponse({ action: "done", target });
-  await advanceTimers({ seconds: 1 });
+  await returnFromBackground({ days: 1 });
 
   await act(async () => app.notifications.emitResponse({ action: "done", target }));
 

@@ -96,14 +96,17 @@ it("restores the previous step and its day number on Undo", async () => {
 it.each([
   ["Go back", 1],
   ["Cancel", 2],
-])("requests a confirmation for Previous step, and after %j is at step %i", async (answer, expectedStep) => {
-  await renderStep(2);
+])(
+  "requests a confirmation for Previous step, and after %j is at step %i",
+  async (answer, expectedStep) => {
+    await renderStep(2);
 
-  await pressButton("Previous step");
-  await pressButton(answer);
+    await pressButton("Previous step");
+    await pressButton(answer);
 
-  expect(getButton(`Step ${expectedStep}, current`)).toBeOnTheScreen();
-});
+    expect(getButton(`Step ${expectedStep}, current`)).toBeOnTheScreen();
+  },
+);
 
 it("shows on Home that a step is met", async () => {
   await renderStep(2, [72], "/");
@@ -155,7 +158,7 @@ describe("a stall", () => {
 
     await pressButton("Pause");
 
-    expect(screen.queryByText(/Flat for three days/)).toBeNull();
+    expect(screen.queryByText(/Flat for 3 days/)).toBeNull();
   });
 });
 

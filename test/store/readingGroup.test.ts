@@ -163,7 +163,9 @@ describe("over a year with every task enabled and a three-week absence until Sun
   });
 
   it("delivers at most one reminder a day, also in the weeks after the return", async () => {
-    const dates = (await simulateDailyUse("2027-08-15")).map(({ fireAt }) => format(fireAt, "MM-dd"));
+    const dates = (await simulateDailyUse("2027-08-15")).map(({ fireAt }) =>
+      format(fireAt, "MM-dd"),
+    );
 
     expect(dates).toEqual([...new Set(dates)]);
   });

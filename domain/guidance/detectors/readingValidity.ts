@@ -21,14 +21,20 @@ const SETUP_REMEDIES: Record<SetupItem["name"], Remedy> = {
   reminders: "takeReading",
 };
 
-function detectMissingReading({ humidor, seasoning, pendingSetupItems }: CareContext): Finding | null {
+function detectMissingReading({
+  humidor,
+  seasoning,
+  pendingSetupItems,
+}: CareContext): Finding | null {
   if (seasoning.method === "packs" && seasoning.state === "done") {
     return { type: "packSeasoningEnded", evidence: null, remedy: "takeReading" };
   }
   const [nextItem = "reading"] = pendingSetupItems;
   // A seasoning or a salt test in progress has a finding of its own.
   const isSetupInProgress = isSeasoningInProgress(seasoning) || humidor.saltTestStartedAt !== null;
-  return isSetupInProgress ? null : { type: "startHere", evidence: null, remedy: SETUP_REMEDIES[nextItem] };
+  return isSetupInProgress
+    ? null
+    : { type: "startHere", evidence: null, remedy: SETUP_REMEDIES[nextItem] };
 }
 
 /** Reports why there is no current reading. */

@@ -1,0 +1,4 @@
+export const UNIT_OPTIONS = [
+  { value: "C", label: "°C" },
+  { value: "F", label: "°F" },
+] as const;
