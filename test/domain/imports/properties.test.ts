@@ -2,7 +2,7 @@ import { median } from "d3-array";
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { set } from "date-fns/set";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { inspectFile } from "@/domain/imports/inspectFile";
 import { convertToCelsius } from "@/domain/temperature";
