@@ -126,7 +126,7 @@ function SoakScreen({ overview }: { overview: HumidorOverview }) {
       <EmptyState
         icon="timer"
         title="Nothing to soak here"
-        body="This timer is only for a humidifier that is put in water. Packs, beads, gel and electronic units never are."
+        body="This timer is only for a humidifier that is put in water. Packs, beads, gel and electronic units are never soaked."
         action={
           <Button
             label="Edit humidor"

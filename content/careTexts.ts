@@ -11,14 +11,15 @@ export function describeCompletion({
   kind,
   title,
   humidifierType,
-}: Pick<TaskCompletion, "kind" | "title" | "humidifierType">): string {
+  sourceId,
+}: Pick<TaskCompletion, "kind" | "title" | "humidifierType"> & Partial<TaskCompletion>): string {
   switch (kind) {
     case "humidifier":
       return REFILL_TITLES[humidifierType];
     case "cleaning":
       return "Humidor cleaned";
     case "hygrometerCheck":
-      return "Hygrometer tested";
+      return sourceId ? "Hygrometer tested" : "Hygrometer checked";
     case "custom":
       return title;
   }

@@ -36,6 +36,8 @@ export interface HumidifierText {
   whenHumid: Instructions;
   /** Reverses `whenHumid`, and completes "… at 70% or less". */
   restorePhrase: string | null;
+  /** Reverses `whenHumid` once the box is back in range. */
+  restoreInstruction: string;
   moreCapacity: string;
   adviceEntryId: string;
 }
@@ -61,6 +63,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       steps: ["Take the humidifier out.", AIRING_STEP],
     },
     restorePhrase: "Put the humidifier back",
+    restoreInstruction: "If the humidifier is out, put it back.",
     moreCapacity: "add a second humidifier",
     adviceEntryId: "humidity-too-low",
   },
@@ -85,6 +88,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       ],
     },
     restorePhrase: null,
+    restoreInstruction: "Leave the packs in.",
     moreCapacity: "use more packs, or swap them all for a higher level",
     adviceEntryId: "choosing-packs",
   },
@@ -103,6 +107,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       steps: ["Take the beads or gel out to dry.", AIRING_STEP],
     },
     restorePhrase: "Put the beads or gel back",
+    restoreInstruction: "If the beads or gel are out, put them back.",
     moreCapacity: "add more beads or gel",
     adviceEntryId: "beads-and-gel",
   },
@@ -124,6 +129,7 @@ export const HUMIDIFIER_TEXTS: Record<HumidifierType, HumidifierText> = {
       steps: ["Lower the unit’s set point. It cannot remove water.", "Air the box for an hour."],
     },
     restorePhrase: null,
+    restoreInstruction: "Set the unit to the middle of your range.",
     moreCapacity: "check the power and any drain hole, then raise the set point",
     adviceEntryId: "electronic-units",
   },

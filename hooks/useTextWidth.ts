@@ -15,3 +15,8 @@ export function useIsNarrow(): boolean {
 export function useHasLargeText(): boolean {
   return useTextWidth() < 290;
 }
+
+/** With large text, each detail has its own line, so that none wraps in the middle. */
+export function useDetailSeparator(): string {
+  return useHasLargeText() ? "\n" : " · ";
+}

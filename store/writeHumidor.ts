@@ -3,9 +3,11 @@ import type { Transaction } from "@/services/database/repository";
 
 import { humidorWritten } from "./actions";
 import type { AppThunk } from "./createStore";
+import { selectOverview } from "./humidors/selectors";
 import { requestNotificationPermission, syncNotifications } from "./notifications/thunks";
 import { getRecord, loadOverview } from "./snapshot";
 import { refreshTasks, updateDefaultRefillInterval } from "./tasks/operations";
+import { resumeRefillTask } from "./tasks/resumeRefillTask";
 
 export interface WriteContext {
   transaction: Transaction;
@@ -25,15 +27,19 @@ export function writeHumidor<Result>(
   operation: (context: WriteContext) => Promise<Result>,
   { needsNotificationPermission = false } = {},
 ): AppThunk<Result> {
-  return async (dispatch, _getState, { repository, clock, createId }) => {
+  return async (dispatch, getState, { repository, clock, createId }) => {
     const { result, overview, tasks } = await repository.runTransaction(async (transaction) => {
       const now = clock.getNow();
-      const result = await operation({ transaction, humidorId, now, createId });
+      const context = { transaction, humidorId, now, createId };
+      const result = await operation(context);
       const humidor = await transaction.findRecord("humidors", humidorId);
+      const before = selectOverview(getState(), humidorId);
+      const after = humidor && (await loadOverview(transaction, humidor));
+      const tasks = await refreshTasks(transaction, now);
       return {
         result,
-        overview: humidor && (await loadOverview(transaction, humidor)),
-        tasks: await refreshTasks(transaction, now),
+        overview: after,
+        tasks: before && after ? await resumeRefillTask(context, { before, after }, tasks) : tasks,
       };
     });
     dispatch(humidorWritten({ humidorId, overview, tasks }));

@@ -78,5 +78,5 @@ export const CARD_GRADIENTS: Record<CardColor, readonly [string, string]> = {
   cedar: ["#8F4E22", "#4A2410"],
   mahogany: ["#7A2E22", "#38130F"],
   walnut: ["#5E4430", "#291B12"],
-  slate: ["#44566A", "#1C2732"],
+  slate: ["#44566A", "#2C3A49"],
 };

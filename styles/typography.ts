@@ -49,5 +49,5 @@ export type TextVariant = keyof typeof textVariants;
 export function getMaxFontScale(variant: TextVariant): number {
   const { fontSize } = textVariants[variant];
   if (fontSize >= textVariants.numberHero.fontSize) return 1.1;
-  return fontSize >= textVariants.title.fontSize ? 1.5 : 2;
+  return fontSize >= textVariants.title.fontSize ? 1.6 : 2;
 }

@@ -62,11 +62,11 @@ export function createFormatters(locale: LocalePreferences, unit: TemperatureUni
     return `${day ?? `on ${formatDate(date, now)}`} at ${formatTime(date)}`;
   }
 
-  /** "since today", "since Tuesday", "since Jan 2". */
+  /** "since earlier today", "since Tuesday", "since Jan 2". */
   function formatSince(instant: Instant, now: Date): string {
     const daysAgo = differenceInCalendarDays(now, instant);
     const day = daysAgo < daysInWeek ? format(instant, "EEEE") : formatDate(instant, now);
-    return `since ${["today", "yesterday"][daysAgo] ?? day}`;
+    return `since ${["earlier today", "yesterday"][daysAgo] ?? day}`;
   }
 
   /** "Fri, Jan 15". */

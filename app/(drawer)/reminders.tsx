@@ -29,7 +29,7 @@ export default function RemindersRoute() {
       initialNumToRender={2}
     >
       <SectionHeading title="Reminders" action={addTaskButton} />
-      <ScheduleOptions />
+      {humidors.length > 0 && <ScheduleOptions />}
       {humidors.length === 0 && (
         <EmptyState
           icon="alarm"

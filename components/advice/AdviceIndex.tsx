@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { ARTICLES } from "@/content/advice/articles";
 import { SHORT_ANSWER_GROUPS } from "@/content/advice/shortAnswers";
 import { useHasLargeText } from "@/hooks/useTextWidth";
+import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
 import { getAdviceEntryRoute } from "@/utils/routes";
 
@@ -43,8 +44,10 @@ export function AdviceIndex() {
           <RowGroup>
             {group.answers.map(({ id, title, body }) => (
               <Disclosure key={id} title={title}>
-                <AdviceMarkdown body={body} />
-                <Disclaimer />
+                <View style={layout.stack}>
+                  <AdviceMarkdown body={body} />
+                  <Disclaimer />
+                </View>
               </Disclosure>
             ))}
           </RowGroup>

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   text: { lineHeight: 1.5 * textVariants.body.fontSize },
   link: { fontFamily: fontFamilies.semiBold, textDecorationLine: "underline" },
   listItem: { flexDirection: "row", gap: spacing.xs, marginVertical: spacing.xs },
-  marker: { minWidth: spacing.lg },
+  marker: { minWidth: spacing.lg, marginRight: spacing.xs },
 });
 
 const markdownStyles = StyleSheet.create({

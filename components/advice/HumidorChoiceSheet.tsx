@@ -24,7 +24,9 @@ export function HumidorChoiceSheet({ humidors, onSelect, onDismiss }: HumidorCho
   if (humidors.length === 0) {
     return (
       <Sheet icon="add" tone="primary" title="Add a humidor first" onDismiss={onDismiss}>
-        <AppText color="textMuted">This step belongs to a humidor. A name is all it needs.</AppText>
+        <AppText color="textMuted">
+          This step needs a humidor. Adding one only takes a name.
+        </AppText>
         <Button label="Add humidor" onPress={openHumidorForm} />
         {cancelButton}
       </Sheet>

@@ -60,7 +60,11 @@ export function CareEntrySheet({ completion, details, onClose }: CareEntrySheetP
         range={getPastDateRange(today)}
         onChange={(date) => runAction("change the day", () => changeDate(date))}
       >
-        <SheetRow icon="calendar-outline" title="Change the day" subtitle="Its reminder follows" />
+        <SheetRow
+          icon="calendar-outline"
+          title="Change the day"
+          subtitle="The reminder moves with it"
+        />
       </DayPicker>
       <Button
         label="Delete entry"

@@ -6,6 +6,7 @@ import Svg, { Circle, Line } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
 import type { SeriesPoint } from "@/domain/readings/chartSeries";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
 import type { Scale } from "@/utils/linearScale";
 
@@ -16,6 +17,7 @@ const DRAG_THRESHOLD = 8;
 
 function Selection({ x, y, label, area }: Point & { label: string; area: PlotArea }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <Svg width="100%" height="100%">
@@ -30,7 +32,13 @@ function Selection({ x, y, label, area }: Point & { label: string; area: PlotAre
         <Circle cx={x} cy={y} r={6} fill={colors.primary} stroke={colors.surface} strokeWidth={2} />
       </Svg>
       {/* The two spacers move the label with the cursor, and keep it inside the chart. */}
-      <View style={styles.labelRow}>
+      <View
+        style={[
+          styles.labelRow,
+          hasLargeText ? styles.belowPlot : styles.abovePlot,
+          { backgroundColor: colors.surface },
+        ]}
+      >
         <View style={{ flex: x - area.left }} />
         <View style={[styles.label, { backgroundColor: colors.text }]}>
           <AppText
@@ -99,12 +107,15 @@ export function ChartCursor({ series, scaleX, scaleY, area, describePoint }: Cha
 
 const styles = StyleSheet.create({
   /** Anchored at its bottom edge, so that further lines extend upwards and cover no data. */
+  abovePlot: { bottom: "100%", marginBottom: -spacing.lg },
+  belowPlot: { top: "100%" },
   labelRow: {
     position: "absolute",
-    bottom: "100%",
+    minHeight: 28,
+    alignItems: "flex-end",
     left: 0,
     right: 0,
-    marginBottom: -spacing.xl,
+
     flexDirection: "row",
     pointerEvents: "none",
   },

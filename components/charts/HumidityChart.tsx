@@ -154,6 +154,7 @@ export function HumidityChart(props: HumidityChartProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  // The cursor's label can overlap the content below the chart.
+  container: { gap: spacing.sm, zIndex: 1 },
   empty: { alignItems: "center", paddingVertical: spacing.xl },
 });

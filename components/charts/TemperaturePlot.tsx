@@ -39,7 +39,7 @@ export function TemperaturePlot({
 
   const { min, max } = getSeriesExtent(series);
   const domain: Interval = [
-    Math.floor(convertToUnit(Math.min(min, maxTempC - MIN_SPAN_CELSIUS))),
+    Math.floor(convertToUnit(Math.min(min - 0.5, maxTempC - MIN_SPAN_CELSIUS))),
     Math.ceil(convertToUnit(Math.max(max, maxTempC))),
   ];
   const scaleDegrees = createValueScale(domain, area);

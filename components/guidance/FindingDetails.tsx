@@ -20,6 +20,7 @@ export interface FindingProps {
 export function FindingDetails({ finding, context }: FindingProps) {
   const guidance = useGuidance(finding, context);
   const { tone, icon, headline, evidence, summary, steps } = guidance;
+  const showsSummary = steps.length < 2 && summary !== `${guidance.action?.label}.`;
   const hasLargeText = useHasLargeText();
   return (
     <>
@@ -34,7 +35,7 @@ export function FindingDetails({ finding, context }: FindingProps) {
           </AppText>
         </View>
       </View>
-      {steps.length < 2 && <AppText variant="bodyStrong">{summary}</AppText>}
+      {showsSummary && <AppText variant="bodyStrong">{summary}</AppText>}
       <RemedySteps remedy={guidance} humidorId={context.humidor.id} />
     </>
   );

@@ -98,5 +98,5 @@ export function SetupChecklist({ overview }: { overview: HumidorOverview }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: { paddingVertical: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
 });

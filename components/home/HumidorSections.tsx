@@ -12,8 +12,10 @@ import {
   needsAttention,
 } from "@/domain/guidance/assessment";
 import type { HumidorOverview } from "@/domain/records";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { isAway } from "@/domain/reminders/absence";
+import { useCurrentTime, useToday } from "@/hooks/useCurrentTime";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectAwayUntil } from "@/store/settings/slice";
 import { selectTasks } from "@/store/tasks/selectors";
 
 /** More humidors than this do not fit on the screen as cards. */
@@ -47,15 +49,20 @@ function SingleHumidor({ assessment }: { assessment: Assessment }) {
 }
 
 function GroupedHumidors({ assessments }: { assessments: Assessment[] }) {
-  const urgentAssessments = assessments.filter(needsAttention).sort(compareUrgency);
-  const otherAssessments = assessments.filter((assessment) => !needsAttention(assessment));
+  const isAbsent = isAway(useAppSelector(selectAwayUntil), useToday());
+  const urgentAssessments = assessments
+    .filter((assessment) => needsAttention(assessment, isAbsent))
+    .sort(compareUrgency);
+  const otherAssessments = assessments.filter(
+    (assessment) => !urgentAssessments.includes(assessment),
+  );
   return (
     <>
       {urgentAssessments.length > 0 && <SectionHeading title="Needs attention" />}
       <HumidorCards assessments={urgentAssessments} />
       {otherAssessments.length > 0 && (
         <>
-          <SectionHeading title="Doing well" />
+          <SectionHeading title={isAbsent ? "Your humidors" : "Doing well"} />
           <RowGroup>
             {otherAssessments.map((assessment) => (
               <HumidorRow key={assessment.context.humidor.id} assessment={assessment} />

@@ -13,7 +13,7 @@ import { WoodPanel } from "@/components/ui/WoodPanel";
 import { type Assessment, hasFinding } from "@/domain/guidance/assessment";
 import { listPastReadings } from "@/domain/readings/history";
 import { isSeasoningInProgress, SEASONING_STEPS } from "@/domain/seasoning/transitions";
-import { useHasLargeText, useIsNarrow } from "@/hooks/useTextWidth";
+import { useDetailSeparator, useHasLargeText, useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { formatRange, joinDetails } from "@/utils/plainText";
@@ -36,14 +36,16 @@ function HumidorPanel({ assessment }: { assessment: Assessment }) {
   const latest = useLatestSummary(assessment.context);
   const sparklineWidth = useIsNarrow() ? 80 : 128;
   const hasLargeText = useHasLargeText();
-  const details = joinDetails(latest?.age, `Target ${formatRange(humidor)}%`);
+  const separator = useDetailSeparator();
+  const target = `Target ${formatRange(humidor)}%`;
   const flagLabel = getFlagLabel(assessment);
   const label = joinDetails(
     humidor.name,
     latest ? `${latest.correctedRh}%` : "No reading yet",
     latest?.temperature,
     latest?.status.label,
-    details,
+    latest?.age,
+    target,
     flagLabel,
   );
 
@@ -71,7 +73,8 @@ function HumidorPanel({ assessment }: { assessment: Assessment }) {
         </View>
         <View style={layout.spaceBetweenRow}>
           <AppText variant="caption" color="onDark">
-            {details}
+            {latest && `${latest.age}${separator}`}
+            {target}
           </AppText>
           {flagLabel && (
             <AppText variant="captionStrong" color="onDark">

@@ -1,6 +1,5 @@
 import { Controller } from "react-hook-form";
 
-import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -14,12 +13,11 @@ import { BOX_TYPES, HUMIDIFIER_TYPES, type Humidor, type HumidorOverview } from 
 import { useConfirm } from "@/hooks/useConfirm";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deleteHumidor } from "@/store/humidors/thunks";
-import { formatRange } from "@/utils/plainText";
 
 import { EquipmentTiles } from "./EquipmentTiles";
 import { HygrometerField } from "./HygrometerField";
 import { MoreOptions } from "./MoreOptions";
-import { DEFAULT_RANGE, useHumidorForm } from "./useHumidorForm";
+import { useHumidorForm } from "./useHumidorForm";
 
 const BOX_OPTIONS = BOX_TYPES.map((value) => ({ value, label: BOX_LABELS[value] }));
 const HUMIDIFIER_OPTIONS = HUMIDIFIER_TYPES.map((value) => ({
@@ -61,7 +59,7 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
           control={control}
           name="name"
           label="Name"
-          placeholder="Study, cabinet, travel case…"
+          placeholder="Study, cabinet…"
           autoFocus={!humidor}
         />
         <Controller
@@ -102,9 +100,7 @@ export function HumidorForm({ overview }: { overview?: HumidorOverview }) {
           />
           <NumberField control={control} name="targetMax" label="Maximum humidity" unit="%" />
         </FieldRow>
-        <AppText variant="caption" color="textMuted">
-          Most owners aim for {formatRange(DEFAULT_RANGE)}%.
-        </AppText>
+
         <HygrometerField control={control} humidor={humidor} />
       </Card>
       <MoreOptions control={control} />

@@ -6,9 +6,10 @@ import { WoodPanel } from "@/components/ui/WoodPanel";
 import { getDisplayedRange } from "@/domain/calibration";
 import type { CareContext } from "@/domain/guidance/context";
 import type { Humidor } from "@/domain/records";
+import { useDetailSeparator } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
-import { formatRange, joinDetails } from "@/utils/plainText";
+import { formatRange } from "@/utils/plainText";
 
 import { LatestReading } from "./LatestReading";
 import { useLatestSummary } from "./useLatestSummary";
@@ -17,12 +18,13 @@ import { useLatestSummary } from "./useLatestSummary";
 function describeDisplayedRange(humidor: Humidor): string | null {
   if (humidor.offset === 0) return null;
   const instrument = humidor.hygrometerType === "analog" ? "dial" : "display";
-  return `With the offset, your ${instrument} should show ${formatRange(getDisplayedRange(humidor))}`;
+  return `So your ${instrument} should show ${formatRange(getDisplayedRange(humidor))}`;
 }
 
 export function HumidorHero({ context }: { context: CareContext }) {
   const { humidor } = context;
   const latest = useLatestSummary(context);
+  const separator = useDetailSeparator();
   const displayedRange = describeDisplayedRange(humidor);
   return (
     <WoodPanel color={humidor.cardColor} style={styles.panel}>
@@ -31,7 +33,7 @@ export function HumidorHero({ context }: { context: CareContext }) {
         {latest && <StatusBadge {...latest.status} isOnWood />}
       </View>
       <AppText variant="caption" color="onDark">
-        {joinDetails(latest?.age, `Target ${formatRange(humidor)}%`)}
+        {latest && `${latest.age}${separator}`}Target {formatRange(humidor)}%
       </AppText>
       {displayedRange && (
         <AppText variant="caption" color="onDark">
@@ -43,5 +45,10 @@ export function HumidorHero({ context }: { context: CareContext }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm, borderRadius: radius.card },
+  panel: {
+    gap: spacing.xs,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    borderRadius: radius.card,
+  },
 });

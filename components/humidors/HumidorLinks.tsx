@@ -50,6 +50,6 @@ export function HumidorLinks({ humidor }: { humidor: Humidor }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   equal: { flex: 1 },
-  half: { flexGrow: 1, minWidth: "45%" },
+  half: { flexGrow: 1, flexBasis: "45%" },
   link: { alignItems: "center", gap: 2, paddingVertical: spacing.md },
 });

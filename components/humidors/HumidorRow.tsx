@@ -8,6 +8,7 @@ import { WoodPanel } from "@/components/ui/WoodPanel";
 import { describeFinding } from "@/content/guidance/findingTexts";
 import { useFormatters } from "@/context/FormattersContext";
 import type { Assessment } from "@/domain/guidance/assessment";
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
 import { joinDetails } from "@/utils/plainText";
@@ -20,8 +21,9 @@ export function HumidorRow({ assessment: { context, findings } }: { assessment: 
   const { id, name, cardColor } = context.humidor;
   const latest = useLatestSummary(context);
   const { headline } = describeFinding(findings[0], context, useFormatters());
+  const isNarrow = useIsNarrow();
   const status = findings[0].remedy === "none" ? latest?.status.label : headline;
-  const details = joinDetails(status, latest?.temperature, latest?.age);
+  const details = joinDetails(status, !isNarrow && latest?.temperature, latest?.age);
 
   return (
     <Touchable

@@ -4,12 +4,18 @@ import { useController } from "react-hook-form";
 import { HygrometerChangeSheet } from "@/components/calibration/HygrometerChangeSheet";
 import { AppText } from "@/components/ui/AppText";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { HYGROMETER_OPTIONS } from "@/content/equipment";
+import { HYGROMETER_LABELS } from "@/content/equipment";
 import type { HygrometerType } from "@/domain/calibration";
 import type { HygrometerChange } from "@/domain/hygrometerChange";
 import type { Humidor } from "@/domain/records";
 
 import type { HumidorControl } from "./useHumidorForm";
+
+/** The first label names the control. */
+const OPTIONS = [
+  { value: "analog", label: `${HYGROMETER_LABELS.analog} hygrometer` },
+  { value: "digital", label: HYGROMETER_LABELS.digital },
+] as const;
 
 /** The hygrometer's type. Changing it for a stored `humidor` opens `HygrometerChangeSheet`. */
 export function HygrometerField({
@@ -36,10 +42,9 @@ export function HygrometerField({
 
   return (
     <>
-      <AppText variant="bodyStrong">What kind of hygrometer?</AppText>
       <SegmentedControl
         label="Hygrometer"
-        options={HYGROMETER_OPTIONS}
+        options={OPTIONS}
         value={typeField.value}
         onChange={selectType}
       />

@@ -16,7 +16,7 @@ import { addHumidor, updateHumidor } from "@/store/humidors/thunks";
 import { goBack } from "@/utils/navigation";
 import { getHumidorRoute } from "@/utils/routes";
 
-export const DEFAULT_RANGE = { targetMin: 65, targetMax: 70 };
+const DEFAULT_RANGE = { targetMin: 65, targetMax: 70 };
 
 export type HumidorControl = Control<HumidorFields, unknown, HumidorFormOutput>;
 

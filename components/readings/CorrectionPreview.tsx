@@ -27,7 +27,7 @@ function describeStatus(
     return {
       tone: "warning",
       icon: "help-circle",
-      label: `Far from the last one, ${contradiction.correctedRh}%`,
+      label: `Far from last, ${contradiction.correctedRh}%`,
     };
 
   const rangeStatus = getRangeStatus(correctedRh, range);

@@ -13,7 +13,8 @@ import { getGuidance, type Guidance } from "@/content/guidance/guidance";
 import { describeRemedy } from "@/content/guidance/remedies";
 import { useFormatters } from "@/context/FormattersContext";
 import { usesSoakTimer } from "@/domain/equipment";
-import type { ReadingHints } from "@/domain/guidance/readingHints";
+import { type ReadingHints, TREND_TYPES } from "@/domain/guidance/readingHints";
+import { isAboveRange } from "@/domain/guidance/refillNeed";
 import type { Reading } from "@/domain/records";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { layout } from "@/styles/layout";
@@ -53,7 +54,15 @@ function listMessages(
 
   const headline = describeTemperatureHint(temperatureHint, formatters);
   const remedy = describeRemedy("measureWhenSettled", context);
-  return [{ ...remedy, tone: "warning", icon: "thermometer", headline, evidence: "" }, ...messages];
+  const urgentCount = findings.filter(({ type }) => !TREND_TYPES.includes(type)).length;
+  const hint: Guidance = {
+    ...remedy,
+    tone: "warning",
+    icon: "thermometer",
+    headline,
+    evidence: "",
+  };
+  return [...messages.slice(0, urgentCount), hint, ...messages.slice(urgentCount)];
 }
 
 export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
@@ -72,6 +81,9 @@ export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
         </Inset>
       )}
       <AppText color="textMuted">Your reading is saved. {first.evidence}</AppText>
+      {!temperatureHint && first.steps.length < 2 && (
+        <AppText variant="bodyStrong">{first.summary}</AppText>
+      )}
       <StepList steps={first.steps} />
       {others.map(({ tone, icon, headline, evidence, summary }) => (
         <Notice
@@ -83,7 +95,7 @@ export function HintSheet({ hints, onDismiss, onSoak }: HintSheetProps) {
         />
       ))}
       <Button label="OK" onPress={onDismiss} />
-      {usesSoakTimer(context.humidor) && !hasDishRemedy && (
+      {usesSoakTimer(context.humidor) && !hasDishRemedy && !isAboveRange(context) && (
         <Button label="Still re-soak" variant="text" onPress={onSoak} />
       )}
     </Sheet>

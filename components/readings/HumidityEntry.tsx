@@ -14,6 +14,10 @@ import { fontFamilies } from "@/styles/typography";
 
 import { CorrectionPreview, type CorrectionProps } from "./CorrectionPreview";
 
+const MIN_INPUT_WIDTH = 104;
+const DIGIT_WIDTH = 42;
+const MAX_VISIBLE_LENGTH = 4;
+
 export type ReadingControl = Control<ReadingFields, unknown, ReadingInput>;
 
 interface HumidityEntryProps extends CorrectionProps {
@@ -63,7 +67,15 @@ export function HumidityEntry({
           onBlur={onBlur}
           placeholder="––"
           placeholderTextColor={colors.divider}
-          style={[styles.input, value.length > 2 && styles.wideInput]}
+          style={[
+            styles.input,
+            {
+              width: Math.max(
+                MIN_INPUT_WIDTH,
+                DIGIT_WIDTH * Math.min(value.length, MAX_VISIBLE_LENGTH),
+              ),
+            },
+          ]}
         />
         <AppText aria-hidden variant="number" style={styles.unit}>
           %
@@ -92,8 +104,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     borderBottomWidth: 3,
   },
-  input: { width: 104, textAlign: "right" },
-  wideInput: { width: 156 },
+  input: { textAlign: "right" },
+
   unit: { fontFamily: fontFamilies.regular, paddingLeft: spacing.xs, paddingBottom: spacing.sm },
   preview: {
     minHeight: 68,

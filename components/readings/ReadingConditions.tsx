@@ -72,6 +72,7 @@ function TimeField({ control }: { control: ReadingControl }) {
           variant="tonal"
           shape="pill"
           onPress={() => onChange(null)}
+          style={styles.nowButton}
         />
       )}
     </View>
@@ -93,6 +94,7 @@ export function ReadingConditions({ control }: { control: ReadingControl }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  timeRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  timeRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  nowButton: { marginTop: 6 },
   signButton: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
 });

@@ -11,7 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/context/FormattersContext";
 import { getRangeStatus } from "@/domain/readings/history";
 import type { Reading, TargetRange } from "@/domain/records";
-import { useIsNarrow } from "@/hooks/useTextWidth";
+import { useHasLargeText, useIsNarrow } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 import { TONES } from "@/styles/palettes";
@@ -41,11 +41,23 @@ export function ReadingRow({ reading, range, now }: ReadingRowProps) {
   const time = formatDateTime(reading.takenAt, now);
   const details = joinDetails(
     formatTemperature(reading.tempC),
-    `displayed ${reading.rawRh}`,
+    reading.offsetApplied !== 0 && `displayed ${reading.rawRh}`,
     reading.duringSeasoning && "seasoning",
     isFuture && "not counted: check its date",
   );
+  const hasLargeText = useHasLargeText();
   const editReading = () => router.navigate(getEditReadingRoute(reading.id));
+
+  const texts = (
+    <>
+      <AppText variant="bodyStrong">{time}</AppText>
+      {details !== "" && (
+        <AppText variant="caption" color="textMuted">
+          {details}
+        </AppText>
+      )}
+    </>
+  );
 
   return (
     <StripedCard stripeColor={color} onEdit={editReading} onDelete={() => confirmDeletion(reading)}>
@@ -53,22 +65,22 @@ export function ReadingRow({ reading, range, now }: ReadingRowProps) {
         label={joinDetails("Edit reading", `${reading.correctedRh}%`, status.label, time)}
         accessibilityHint={details}
         onPress={editReading}
-        style={[layout.row, styles.row]}
+        style={styles.row}
       >
-        <Figure value={reading.correctedRh} unit="%" />
-        <View style={layout.fill}>
-          <AppText variant="bodyStrong">{time}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {details}
-          </AppText>
+        <View style={layout.row}>
+          <View style={styles.figure}>
+            <Figure value={reading.correctedRh} unit="%" />
+          </View>
+          <View style={layout.fill}>{!hasLargeText && texts}</View>
+          <View style={styles.status}>
+            <Icon name={status.icon} size={18} color={color} />
+            <AppText variant="captionStrong" color={color}>
+              {isFuture ? "Future" : SHORT_LABELS[rangeStatus]}
+            </AppText>
+          </View>
+          {!isNarrow && <Icon name="pencil" size={18} color="primary" />}
         </View>
-        <View style={styles.status}>
-          <Icon name={status.icon} size={18} color={color} />
-          <AppText variant="captionStrong" color={color}>
-            {isFuture ? "Future" : SHORT_LABELS[rangeStatus]}
-          </AppText>
-        </View>
-        {!isNarrow && <Icon name="pencil" size={18} color="primary" />}
+        {hasLargeText && texts}
       </Touchable>
     </StripedCard>
   );
@@ -76,5 +88,6 @@ export function ReadingRow({ reading, range, now }: ReadingRowProps) {
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md },
+  figure: { minWidth: 40 },
   status: { minWidth: 52, alignItems: "center" },
 });

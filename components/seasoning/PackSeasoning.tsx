@@ -39,16 +39,18 @@ export function PackSeasoning({ assessment }: { assessment: Assessment }) {
       <GuideNotices assessment={assessment} />
       <Card>
         <DayRing dayNumber={dayNumber} dayCount={PACK_SEASONING_DAYS} />
-        <View>
-          <AppText variant="title" role="heading" isCentered>
-            {isComplete ? "Take the seasoning packs out" : "Keep the lid closed"}
-          </AppText>
-          <AppText variant="small" color="textMuted" isCentered>
-            {isComplete
-              ? "The wood has had its water. A reading of about 65% is normal now."
-              : "The wood is taking up water. Readings mean little until it is done."}
-          </AppText>
-        </View>
+        {seasoning.state === "active" && (
+          <View>
+            <AppText variant="title" role="heading" isCentered>
+              {isComplete ? "Take the seasoning packs out" : "Keep the lid closed"}
+            </AppText>
+            <AppText variant="small" color="textMuted" isCentered>
+              {isComplete
+                ? "The wood has had its water. A reading of about 65% is normal now."
+                : "The wood is taking up water. Readings mean little until it is done."}
+            </AppText>
+          </View>
+        )}
       </Card>
       <RowGroup>
         <ListRow

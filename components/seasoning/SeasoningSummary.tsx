@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Figure, FigureRow } from "@/components/ui/Figure";
 import { Inset } from "@/components/ui/Inset";
+import { WAIT_FOR_RANGE } from "@/content/guidance/seasoningRemedies";
 import { useFormatters } from "@/context/FormattersContext";
 import type { CareContext } from "@/domain/guidance/context";
 import { isInRange } from "@/domain/readings/history";
@@ -24,7 +25,7 @@ function describeReadiness({ currentReading, humidor }: CareContext): string {
     return "Let it settle for a day. The cigars can go in once it reads within your range.";
   return isInRange(currentReading, humidor)
     ? "The cigars can go in. They may move the reading for a few days."
-    : "Wait until it is in range before cigars go in.";
+    : WAIT_FOR_RANGE;
 }
 
 export function SeasoningSummary({ context }: { context: CareContext }) {
@@ -37,8 +38,10 @@ export function SeasoningSummary({ context }: { context: CareContext }) {
   );
   const finishedAt = new Date(seasoning.finishedAt ?? seasoning.stepStartedAt);
 
-  const first = query.data?.[0];
-  const last = query.data?.at(-1);
+  // Readings between seasoning packs measure the packs, not the box.
+  const readings = seasoning.method === "dish" ? query.data : [];
+  const first = readings?.[0];
+  const last = readings?.at(-1);
 
   return (
     <>

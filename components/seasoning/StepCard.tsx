@@ -16,6 +16,7 @@ import {
   getStepDayNumber,
   getStepState,
   SEASONING_STEPS,
+  STEPS,
 } from "@/domain/seasoning/transitions";
 import { getElapsedSeconds } from "@/domain/soak";
 import { layout } from "@/styles/layout";
@@ -71,9 +72,10 @@ export function StepCard({ context, step, children }: StepCardProps) {
         <FigureRow>
           <Figure {...target} caption="target" />
           <Figure {...duration} caption="expected" />
-          {state === "current" && <ProgressFigure context={context} />}
+          {state === "current" && step !== STEPS.humidifier && <ProgressFigure context={context} />}
         </FigureRow>
       </Inset>
+      {children}
       <View style={layout.spaceBetweenRow}>
         <AppText variant="caption" color="textMuted" style={styles.nextStep}>
           Next:{" "}
@@ -89,7 +91,6 @@ export function StepCard({ context, step, children }: StepCardProps) {
           onPress={() => router.navigate(getSeasoningReadingRoute(humidor.id))}
         />
       </View>
-      {children}
     </Card>
   );
 }

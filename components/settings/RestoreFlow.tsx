@@ -68,7 +68,7 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps) {
           title="This file cannot be restored"
           onDismiss={() => setErrorMessage(null)}
         >
-          <AppText color="textMuted">{errorMessage} Nothing was changed.</AppText>
+          <AppText color="textMuted">{errorMessage} Your data is untouched.</AppText>
           <Button label="OK" onPress={() => setErrorMessage(null)} />
         </Sheet>
       )}

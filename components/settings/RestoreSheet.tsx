@@ -35,7 +35,7 @@ export function RestoreSheet({ file, onConfirm, onClose }: RestoreSheetProps) {
           tone="danger"
           icon="alert-circle"
           title={`Replaces ${storedContents}`}
-          body="Everything now on this phone is replaced, reminders and settings too. This cannot be undone."
+          body="Everything now in the app is replaced, reminders and settings too. This cannot be undone."
         />
       )}
       {isDatabaseUnreadable && (

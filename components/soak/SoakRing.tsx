@@ -18,6 +18,7 @@ import { buildArcPath, getPointOnCircle } from "@/utils/arc";
 const WIDTH = 326;
 const HEIGHT = 262;
 const RING = { centerX: WIDTH / 2, centerY: 140, radius: 122 };
+const TRACK_OPACITY = 0.28;
 const SWEEP_DEGREES = 270;
 const LABELS = [
   { seconds: 0, text: "0" },
@@ -74,10 +75,15 @@ export function SoakRing({
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           <G fill="none" strokeWidth={16} strokeLinecap="round">
-            <Path d={buildZonePath(0, SOAK_WARNING_SECONDS)} stroke={colors.primaryContainer} />
+            <Path
+              d={buildZonePath(0, SOAK_WARNING_SECONDS)}
+              stroke={colors.primary}
+              strokeOpacity={TRACK_OPACITY}
+            />
             <Path
               d={buildZonePath(SOAK_WARNING_SECONDS, SOAK_ALARM_SECONDS)}
-              stroke={colors.warningContainer}
+              stroke={colors.wood}
+              strokeOpacity={TRACK_OPACITY}
             />
             {elapsedSeconds > 0 && (
               <ZoneProgress

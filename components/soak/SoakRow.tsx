@@ -32,7 +32,7 @@ export function SoakRow({ soak, now }: { soak: SoakSession; now: Date }) {
       deletion={{
         subject: "soak",
         consequence: isFullSoak(soak)
-          ? "Its refill leaves the care history too, and the reminder counts from the latest one that is left."
+          ? "Its refill is deleted too. The reminder counts from the latest remaining refill."
           : "It leaves this list.",
         onConfirm: () => dispatch(deleteHistoryRecord("soakSessions", soak)),
       }}

@@ -37,7 +37,7 @@ export function PostponeOptions({ task, now, onPostpone }: PostponeOptionsProps)
     date: addLocalDays(today, dayCount),
   })).filter(({ date }) => date > task.nextDueDate);
   const skipDate = addLocalDays(today, task.intervalDays);
-  const skipHint = `Nothing is recorded. Next from ${formatWeekdayDate(parseISO(skipDate), now)}`;
+  const skipHint = `Nothing is recorded. Next on ${formatWeekdayDate(parseISO(skipDate), now)}`;
   const title = task.isGrouped && !isTaskDue(task, today) ? "Next date" : "Later";
 
   return (

@@ -7,11 +7,10 @@ import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useFormatters } from "@/context/FormattersContext";
-import { type LocalDate, toLocalDate } from "@/domain/dates";
+import type { LocalDate } from "@/domain/dates";
 import type { ReminderTask } from "@/domain/records";
-import { listRefillsBeforeReturn } from "@/domain/reminders/absence";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectIsTaskUnneeded, selectTasks } from "@/store/tasks/selectors";
+import { selectRefillsBeforeLeaving } from "@/store/guidance/selectors";
 import { joinDetails } from "@/utils/plainText";
 
 import { TaskSheet } from "./TaskSheet";
@@ -37,13 +36,9 @@ function RefillRow({ task, now }: { task: ReminderTask; now: Date }) {
   );
 }
 
-/** The refills that would fall due before `returnDate`, except those that would be wrong now. */
 export function RefillsBeforeLeaving({ returnDate, now }: { returnDate: LocalDate; now: Date }) {
   const refills = useAppSelector(
-    (state) =>
-      listRefillsBeforeReturn(selectTasks(state), returnDate, toLocalDate(now)).filter(
-        (task) => !selectIsTaskUnneeded(state, task, now),
-      ),
+    (state) => selectRefillsBeforeLeaving(state, returnDate, now),
     shallowEqual,
   );
   return (
@@ -59,7 +54,7 @@ export function RefillsBeforeLeaving({ returnDate, now }: { returnDate: LocalDat
       ) : (
         <>
           <AppText variant="small" color="textMuted">
-            {refills.length === 1 ? "This" : "These"} would be due before you are back.
+            {refills.length === 1 ? "This" : "These"} would be needed before you are back.
           </AppText>
           <RowGroup>
             {refills.map((task) => (

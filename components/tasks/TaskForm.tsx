@@ -154,8 +154,8 @@ export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
           render={({ field }) => <TimeOfDayField value={field.value} onChange={field.onChange} />}
         />
         <AppText variant="caption" color="textMuted">
-          The interval counts from the day the task was last done. If that date already has a task,
-          it moves to the next free day.
+          The interval counts from the day the task was last done. If the due day is taken, it moves
+          to the next free one.
         </AppText>
       </Card>
       {task?.kind === "custom" && (

@@ -22,7 +22,7 @@ export function BackHeader({ title, subtitle, action }: BackHeaderProps) {
         {title}
       </AppText>
       {!!subtitle && (
-        <AppText variant="caption" color="textMuted" isCentered numberOfLines={1}>
+        <AppText variant="caption" color="textMuted" isCentered numberOfLines={2}>
           {subtitle}
         </AppText>
       )}

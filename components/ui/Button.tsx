@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
@@ -12,7 +13,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 const TEXT_VARIANTS = {
   block: "button",
-  largePill: "button",
+  largePill: "bodyStrong",
   pill: "smallStrong",
   compactPill: "captionStrong",
 } as const;
@@ -33,6 +34,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { color, container } = TONES[tone];
   const contentColor = variant === "filled" ? "onFilled" : color;
   const backgroundColor = {
@@ -44,7 +46,9 @@ export function Button({
 
   return (
     <Touchable {...props} style={[styles.button, styles[shape], { backgroundColor }, style]}>
-      {icon && <Icon name={icon} size={shape === "block" ? 20 : 17} color={contentColor} />}
+      {icon && !hasLargeText && (
+        <Icon name={icon} size={shape === "block" ? 20 : 17} color={contentColor} />
+      )}
       <AppText variant={TEXT_VARIANTS[shape]} color={contentColor} isCentered style={layout.shrink}>
         {props.label}
       </AppText>

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   chip: { minWidth: TOUCH_TARGET, borderRadius: radius.pill },
   text: {
     ...textVariants.smallStrong,
-    maxWidth: 200,
+    maxWidth: 250,
     marginVertical: (TOUCH_TARGET - textVariants.smallStrong.lineHeight) / 2,
   },
 });

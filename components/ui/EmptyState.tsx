@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/styles/icons";
 import { spacing } from "@/styles/metrics";
@@ -27,11 +27,12 @@ export function EmptyState({ icon, tone, title, body, action }: EmptyStateProps)
       <AppText variant="small" color="textMuted" isCentered>
         {body}
       </AppText>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { maxWidth: "100%", marginTop: spacing.sm },
   content: { alignItems: "center", gap: spacing.sm, padding: spacing.xl },
 });

@@ -46,5 +46,5 @@ export function FieldBox({
 const styles = StyleSheet.create({
   box: { flexDirection: "row", alignItems: "center", borderRadius: radius.row },
   content: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.md },
-  withoutAccessory: { paddingRight: spacing.xs },
+  withoutAccessory: { paddingRight: spacing.sm },
 });

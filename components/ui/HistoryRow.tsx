@@ -46,7 +46,7 @@ export function HistoryRow({
       <View style={styles.row}>
         <View style={[layout.spaceBetweenRow, styles.content]}>
           <View accessible style={[layout.row, layout.shrink]}>
-            {leading}
+            <View style={styles.leading}>{leading}</View>
             <View style={layout.shrink}>
               <AppText variant="bodyStrong">{title}</AppText>
               <AppText variant="caption" color="textMuted">
@@ -71,5 +71,6 @@ export function HistoryRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  leading: { minWidth: 48 },
   content: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { layout } from "@/styles/layout";
 import { spacing } from "@/styles/metrics";
 
@@ -21,10 +22,11 @@ interface IllustratedRowProps {
 }
 
 export function IllustratedRow({ drawing, title, caption, body }: IllustratedRowProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[layout.row, styles.row]}>
+    <View style={[hasLargeText ? layout.stack : layout.row, styles.row]}>
       <Illustration>{drawing}</Illustration>
-      <View accessible style={layout.fill}>
+      <View accessible style={!hasLargeText && layout.fill}>
         <AppText variant="bodyStrong">{title}</AppText>
         {caption && (
           <AppText variant="captionStrong" color="primary">

@@ -34,7 +34,7 @@ export function ListRow(props: ListRowProps) {
   const contentStyle = [layout.row, styles.content, !!accessory && styles.contentBeforeAccessory];
   const content = (
     <>
-      {!(isNarrow && accessory) && <IconCircle name={icon} tone={tone} />}
+      {!isNarrow && <IconCircle name={icon} tone={tone} />}
       <View style={layout.fill}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import type { IconName } from "@/styles/icons";
 import { layout } from "@/styles/layout";
 import { radius, spacing } from "@/styles/metrics";
@@ -18,10 +19,11 @@ export interface NoticeContent {
 
 /** A tinted message. One with actions is a `Banner`. */
 export function Notice({ tone, icon, title, body }: NoticeContent) {
+  const hasLargeText = useHasLargeText();
   const { color, container } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: useColors()[container] }]}>
-      <Icon name={icon} size={22} color={color} />
+      {!hasLargeText && <Icon name={icon} size={22} color={color} />}
       <View accessible style={layout.fill}>
         <AppText variant="bodyStrong" color={color}>
           {title}

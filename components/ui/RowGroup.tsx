@@ -26,5 +26,5 @@ export function RowGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  divider: { marginHorizontal: spacing.lg },
+  divider: { marginHorizontal: spacing.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useIsNarrow } from "@/hooks/useTextWidth";
 import type { IconName } from "@/styles/icons";
 import type { Tone } from "@/styles/palettes";
 
@@ -16,9 +17,10 @@ interface SheetProps {
 }
 
 export function Sheet({ icon, tone, title, onDismiss, children }: SheetProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Overlay edge="bottom" label={title} onDismiss={onDismiss}>
-      <IconCircle name={icon} tone={tone} />
+      {!isNarrow && <IconCircle name={icon} tone={tone} />}
       <AppText variant="sheetTitle" role="heading">
         {title}
       </AppText>

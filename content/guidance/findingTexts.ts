@@ -1,10 +1,12 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
 import { HUMIDIFIER_TEXTS } from "@/content/equipment";
 import { describeSoak } from "@/content/soakTexts";
 import { MAX_TYPICAL_OFFSET, SALT_TEST_HOURS } from "@/domain/calibration";
 import type { CareContext } from "@/domain/guidance/context";
 import { MOULD_RISK_RH } from "@/domain/guidance/detectors/excess";
 import type { Evidence, Finding, FindingType } from "@/domain/guidance/findings";
-import { isInUpperHalf } from "@/domain/readings/history";
+import { isInRange } from "@/domain/readings/history";
 import type { TemperatureHint, Trend } from "@/domain/readings/trends";
 import { PACK_SEASONING_DAYS } from "@/domain/seasoning/packs";
 import { STALL_WINDOW_DAYS } from "@/domain/seasoning/stall";
@@ -13,7 +15,7 @@ import { getElapsedSeconds } from "@/domain/soak";
 import type { IconName } from "@/styles/icons";
 import type { Tone } from "@/styles/palettes";
 import type { Formatters } from "@/utils/localeFormatters";
-import { formatCount, formatDuration } from "@/utils/plainText";
+import { formatCount, formatDaysAgo, formatDuration } from "@/utils/plainText";
 
 export interface FindingText {
   tone: Tone;
@@ -45,7 +47,7 @@ function createRangeText(
 ): FindingTable["tooDry"] {
   return ({ distance, since }, { now }, { formatSince }) => ({
     ...appearance,
-    evidence: `${formatCount(distance, "point")} ${direction} your range. Outside it ${formatSince(since, now)}.`,
+    evidence: `${formatCount(distance, "point")} ${direction} your range. Out of range ${formatSince(since, now)}.`,
   });
 }
 
@@ -54,13 +56,13 @@ function describeTrend(direction: "Up" | "Down", { points, readingCount }: Trend
 }
 
 const FINDING_TEXTS: FindingTable = {
-  soaking({ startedAt }, { now }, { formatTime }) {
+  soaking({ startedAt }, { now }) {
     const elapsedSeconds = getElapsedSeconds(startedAt, now);
     return {
       tone: describeSoak(elapsedSeconds).tone,
       icon: "timer",
       headline: `Soaking for ${formatDuration(elapsedSeconds)}`,
-      evidence: `Started at ${formatTime(startedAt)}.`,
+      evidence: "The timer is running.",
     };
   },
   timerRunning: ({ startedAt }, { now }, { formatSince }) => ({
@@ -79,13 +81,13 @@ const FINDING_TEXTS: FindingTable = {
     tone: "success",
     icon: "leaf",
     headline: "Seasoned",
-    evidence: "Give the box a day to settle before you measure.",
+    evidence: "No reading since the seasoning packs came out.",
   }),
   startHere: () => ({
     tone: "primary",
     icon: "flag",
     headline: "Start here",
-    evidence: "Advice begins with your first reading.",
+    evidence: "A few steps set up your box.",
   }),
   staleReading: ({ takenAt, wasFalling }, { now }, { formatDate }) => ({
     tone: "primary",
@@ -103,13 +105,13 @@ const FINDING_TEXTS: FindingTable = {
     tone: "primary",
     icon: "speedometer",
     headline: "Hygrometer changed",
-    evidence: "The last reading is from before the change.",
+    evidence: "Let it settle in the closed box before you read it.",
   }),
   suspectReading: ({ previous, latest }) => ({
     tone: "warning",
     icon: "help-circle",
     headline: "Check that reading",
-    evidence: `${latest.correctedRh}%, right after ${previous.correctedRh}%.`,
+    evidence: `${latest.correctedRh}%. The one before was ${previous.correctedRh}%.`,
   }),
   mouldRisk: ({ since }, { now }, { formatSince }) => ({
     tone: "danger",
@@ -117,17 +119,17 @@ const FINDING_TEXTS: FindingTable = {
     headline: "Mould risk",
     evidence: `Above ${MOULD_RISK_RH}% ${formatSince(since, now)}.`,
   }),
-  tooWarm: ({ tempC }, { humidor }, { formatTemperature }) => ({
+  tooWarm: ({ tempC, takenAt }, { humidor, now }, { formatTemperature }) => ({
     tone: "warning",
     icon: "thermometer",
     headline: "Too warm",
-    evidence: `${formatTemperature(tempC)}, above your limit of ${formatTemperature(humidor.maxTempC)}.`,
+    evidence: `${formatTemperature(tempC)} ${formatDaysAgo(differenceInCalendarDays(now, takenAt)).toLowerCase()}.\nYour limit is ${formatTemperature(humidor.maxTempC)}.`,
   }),
   stalled: () => ({
     tone: "warning",
     icon: "alert-circle",
     headline: "Stalled",
-    evidence: `Flat for ${formatCount(STALL_WINDOW_DAYS, "day")}, with no rise since.`,
+    evidence: `Flat for ${formatCount(STALL_WINDOW_DAYS, "day")} or more, within a point.`,
   }),
   seasoningStep: (_evidence, { seasoning, now }) => ({
     tone: "primary",
@@ -145,7 +147,7 @@ const FINDING_TEXTS: FindingTable = {
     const isSettling =
       !!currentReading &&
       currentReading.correctedRh + trend.points > humidor.targetMax &&
-      isInUpperHalf(currentReading, humidor);
+      isInRange(currentReading, humidor);
     const warning = isSeasoningInProgress(seasoning)
       ? ""
       : ` If it goes on, ${HUMIDIFIER_TEXTS[humidor.humidifierType].dryingWarning}.`;
@@ -169,7 +171,7 @@ const FINDING_TEXTS: FindingTable = {
     evidence: `Down ${formatCount(points, "point")} ${formatSince(startedAt, now)}.`,
     firstCheck: {
       summary: "Was the lid open, or are there new cigars?",
-      step: "An open lid or new cigars lower it for a few days. If that is the cause, just close the lid and wait.",
+      step: "Lid left open, or new cigars? Then close the lid and wait a few days. If not:",
     },
   }),
   tooDry: createRangeText("below", { tone: "warning", icon: "sunny", headline: "Too dry" }),
@@ -184,6 +186,12 @@ const FINDING_TEXTS: FindingTable = {
     icon: "trending-up",
     headline: "Rising",
     evidence: `${describeTrend("Up", trend)}, without a refill.`,
+  }),
+  backInRange: () => ({
+    tone: "success",
+    icon: "checkmark-circle",
+    headline: "Back in range",
+    evidence: "It is no longer too humid.",
   }),
   saltTestReady: () => ({
     tone: "primary",

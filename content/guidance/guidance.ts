@@ -28,6 +28,7 @@ function isHygrometerSuspect({ type }: Finding, { humidor, currentReading }: Car
   return (
     RANGE_FINDING_TYPES.includes(type) &&
     humidor.offsetCalibratedAt === null &&
+    humidor.saltTestStartedAt === null &&
     currentReading !== null &&
     getRangeDistance(currentReading.correctedRh, humidor) >= MIN_SUSPECT_DISTANCE
   );

@@ -1,9 +1,13 @@
 import { isSameDay } from "date-fns/isSameDay";
 
 import type { HumidifierText } from "@/content/equipment";
+import { getElapsedDays } from "@/domain/dates";
 import { usesSoakTimer } from "@/domain/equipment";
 import { type CareContext, REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
+import { LEAK_WINDOW_DAYS } from "@/domain/guidance/detectors/dryness";
 import { findCurrentTemperature } from "@/domain/guidance/detectors/excess";
+import { isInRange } from "@/domain/readings/history";
+import { takeLastWhile } from "@/domain/readings/trends";
 import { isSeasoningInProgress } from "@/domain/seasoning/transitions";
 import { formatCount } from "@/utils/plainText";
 import { getFirstAidTopicRoute, getSoakRoute } from "@/utils/routes";
@@ -18,6 +22,7 @@ import {
 /** From this temperature on, the steps include looking for beetles. */
 const BEETLE_RISK_TEMP_C = 27;
 
+const MEASURE_AGAIN_STEP = "Measure again in two or three days.";
 const SEASONING_SOURCES = { dish: "the water dish", packs: "the seasoning packs" };
 
 export const PAPER_STRIP_TEST =
@@ -31,6 +36,11 @@ export function describeRemeasuring(
     ? ` ${restorePhrase} at ${humidor.targetMax}% or less.`
     : "";
   return `Measure again tomorrow.${restoreSentence}`;
+}
+
+function isLongDry({ readings, humidor, now }: CareContext): boolean {
+  const [first] = takeLastWhile(readings, ({ correctedRh }) => correctedRh < humidor.targetMin);
+  return !!first && getElapsedDays(first.takenAt, now.toISOString()) >= LEAK_WINDOW_DAYS;
 }
 
 export const HUMIDITY_REMEDIES = {
@@ -56,20 +66,31 @@ export const HUMIDITY_REMEDIES = {
       steps: [
         `Keep the lid closed. Your last care can take ${formatCount(REFILL_EFFECT_DAYS, "day")} to show.`,
         instruction,
+        ...(isLongDry(context)
+          ? ["It has been low for weeks. If earlier refills did not help, test the lid’s seal."]
+          : []),
       ],
       action: isTooEarly ? undefined : createReadingLink(context),
     };
   },
 
-  checkSeal(context, { moreCapacity }) {
+  checkSeal(context, { moreCapacity, whenDry, refilledLabel }) {
+    // "Done" on the packs' task may mean that they were checked, not replaced.
+    const hasPacks = context.humidor.humidifierType === "packs";
     const canSeason =
       context.humidor.boxType === "wood" && !isSeasoningInProgress(context.seasoning);
     return {
       summary: "Your last care did not help. Check the seal.",
+      refilledLabel: hasPacks ? refilledLabel : undefined,
       steps: [
-        PAPER_STRIP_TEST,
+        ...(hasPacks ? [whenDry.steps[0]] : []),
+        context.humidor.boxType === "airtight"
+          ? "Check that the lid’s gasket is clean and whole, and that every catch closes."
+          : PAPER_STRIP_TEST,
         `If it seals, ${moreCapacity}.`,
-        ...(canSeason ? ["If it stays low, the wood has dried out: season the box again."] : []),
+        ...(canSeason && !hasPacks
+          ? ["If it stays low, the wood has dried out: season the box again."]
+          : []),
       ],
       links: [
         createAdviceLink(context, "lid-seal"),
@@ -78,21 +99,21 @@ export const HUMIDITY_REMEDIES = {
     };
   },
 
-  addNoWater({ humidor, freshReadings }, { restorePhrase }) {
-    const wasTooHumid = freshReadings
-      .slice(0, -1)
-      .some(({ correctedRh }) => correctedRh > humidor.targetMax);
-    return {
-      summary: "Add no water yet.",
-      steps: [
-        "Add no water yet: the box is humid enough.",
-        ...(wasTooHumid && restorePhrase
-          ? [`Did you take anything out? ${restorePhrase} at ${humidor.targetMax}% or less.`]
-          : []),
-        "Measure again in two or three days.",
-      ],
-    };
-  },
+  addNoWater: ({ humidor, currentReading }) => ({
+    summary: "Add no water yet.",
+    steps: [
+      "Add no water yet: the box is humid enough.",
+      ...(humidor.boxType === "airtight" && currentReading && !isInRange(currentReading, humidor)
+        ? ["Open the lid for a few minutes, about once a week."]
+        : []),
+      MEASURE_AGAIN_STEP,
+    ],
+  }),
+
+  restoreHumidifier: (_context, { restoreInstruction }) => ({
+    summary: restoreInstruction,
+    steps: [MEASURE_AGAIN_STEP],
+  }),
 
   measureWhenSettled({ humidor, currentReading }, { refillPhrase }) {
     const isHumid = currentReading !== null && currentReading.correctedRh > humidor.targetMax;
@@ -127,7 +148,7 @@ export const HUMIDITY_REMEDIES = {
 
   lowerTemperature(context) {
     const { id, boxType } = context.humidor;
-    const hasBeetleRisk = (findCurrentTemperature(context) ?? 0) >= BEETLE_RISK_TEMP_C;
+    const hasBeetleRisk = (findCurrentTemperature(context)?.tempC ?? 0) >= BEETLE_RISK_TEMP_C;
     const [summary, firstStep] =
       boxType === "electric"
         ? ["Cool it down", "Lower the cabinet’s temperature setting, or move it to a cooler room."]

@@ -1,3 +1,5 @@
+import { isSameDay } from "date-fns/isSameDay";
+
 import { HUMIDIFIER_TEXTS } from "@/content/equipment";
 import { describeSoak } from "@/content/soakTexts";
 import { toLocalDate } from "@/domain/dates";
@@ -77,12 +79,11 @@ const REMEDIES: RemedyTable = {
     action: { label: "Enter the result", route: getCalibrationRoute(humidor.id) },
   }),
 
-  none: ({ readingTask, now }) => ({
-    summary: isTaskDue(readingTask, toLocalDate(now))
-      ? "Take a reading today."
-      : "Nothing to adjust.",
-    steps: [],
-  }),
+  none({ readingTask, currentReading, now }) {
+    const isReadToday = currentReading !== null && isSameDay(currentReading.takenAt, now);
+    const isReadingDue = isTaskDue(readingTask, toLocalDate(now)) && !isReadToday;
+    return { summary: isReadingDue ? "Take a reading today." : "Nothing to adjust.", steps: [] };
+  },
 };
 
 export function describeRemedy(remedy: Remedy, context: CareContext): RemedyText {

@@ -1,6 +1,6 @@
 import { getStepText, PACK_SWAP_TITLES } from "@/content/seasoningSteps";
-import type { CareContext } from "@/domain/guidance/context";
-import { DISH_STEP_MIN_DAY } from "@/domain/seasoning/progress";
+import { type CareContext, isRefillRecent } from "@/domain/guidance/context";
+import { DISH_STEP_MIN_DAY, isStalled } from "@/domain/seasoning/progress";
 
 import { describeRemeasuring, PAPER_STRIP_TEST } from "./humidityRemedies";
 import {
@@ -11,6 +11,8 @@ import {
 } from "./remedyText";
 
 export const CIGAR_STORAGE_ADVICE = "Keep the cigars in a sealed bag until the box is ready.";
+
+export const WAIT_FOR_RANGE = "Wait until it is in range before cigars go in.";
 
 function createGuideRemedy(context: CareContext, summary: string, steps: string[]): RemedyText {
   return { summary, steps, action: createGuideLink(context) };
@@ -51,7 +53,7 @@ export const SEASONING_REMEDIES = {
 
   removeDish: (context, { noun }) =>
     createGuideRemedy(context, "Take the dish out.", [
-      `It stays above your range. Take the dish out, and leave only ${noun} in.`,
+      `The humidity stays above your range. Leave only ${noun} in, without the dish.`,
       "Keep taking a reading each day.",
     ]),
 
@@ -65,26 +67,32 @@ export const SEASONING_REMEDIES = {
   waitForRange(context) {
     const { currentReading, humidor } = context;
     const isDry = currentReading !== null && currentReading.correctedRh < humidor.targetMin;
-    return createGuideRemedy(context, "Wait until it is in range before cigars go in.", [
+    return createGuideRemedy(context, WAIT_FOR_RANGE, [
       `${isDry ? "Leave the dish in for now" : "Take the dish out"}, and measure again tomorrow.`,
     ]);
   },
 
+  dryBeforeCigars: (context, humidifier) =>
+    createGuideRemedy(context, WAIT_FOR_RANGE, [
+      ...humidifier.whenHumid.steps,
+      describeRemeasuring(context, humidifier),
+    ]),
+
   addCigars: (context, { noun }) =>
-    createGuideRemedy(context, "Remove the dish, and the cigars can go in.", [
-      `The box is in range. Leave ${noun} in place, and finish the guide.`,
+    createGuideRemedy(context, "The cigars can go in.", [
+      `The box is in range. Finish the guide with the dish out and ${noun} in place.`,
     ]),
 
   checkDishAndLid: (context) =>
     createGuideRemedy(context, "Check the water dish and the lid.", [
       "Check whether the water dish is empty and whether the lid seals.",
       PAPER_STRIP_TEST,
-      "Do not simply wait longer.",
+      ...(isStalled(context) ? ["Do not simply wait longer."] : []),
     ]),
 
   followGuide: (context) =>
-    createGuideRemedy(context, "The wood is still taking up water.", [
-      "Keep to the seasoning guide, and take a reading each day.",
+    createGuideRemedy(context, "Keep to the seasoning guide.", [
+      "The level moves while the wood settles. Take a reading each day.",
     ]),
 
   resumeSeasoning: (context) => createGuideRemedy(context, "Carry on any time.", []),
@@ -94,6 +102,18 @@ export const SEASONING_REMEDIES = {
       "Keep the lid closed. Readings mean little until the wood has taken up its water.",
       CIGAR_STORAGE_ADVICE,
     ]),
+
+  measureAfterSwap: (context, { refilledLabel }) => ({
+    summary: "Let it settle for a day, then take a reading.",
+    steps: [],
+    action: createReadingLink(context),
+    refilledLabel: isRefillRecent(
+      context,
+      context.seasoning.finishedAt ?? context.seasoning.startedAt,
+    )
+      ? undefined
+      : refilledLabel,
+  }),
 
   swapPacks: (context) =>
     createGuideRemedy(context, "Take the seasoning packs out.", [

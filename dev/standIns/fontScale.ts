@@ -7,8 +7,12 @@ import { getMaxFontScale, textVariants, type TextVariant } from "@/styles/typogr
  * first render. A `maxFontSizeMultiplier` lower than that of the text's variant has no effect.
  */
 export function simulateFontScale(fontScale: number): void {
-  for (const variant of Object.keys(textVariants) as TextVariant[]) {
-    const multiplier = Math.min(fontScale, getMaxFontScale(variant));
+  // The limits depend on the font sizes, so all are read before any size changes.
+  const entries = (Object.keys(textVariants) as TextVariant[]).map((variant) => ({
+    variant,
+    multiplier: Math.min(fontScale, getMaxFontScale(variant)),
+  }));
+  for (const { variant, multiplier } of entries) {
     textVariants[variant].fontSize *= multiplier;
     textVariants[variant].lineHeight *= multiplier;
   }

@@ -9,6 +9,7 @@ import {
   detectInvalidReading,
   detectSuspectReading,
 } from "@/domain/guidance/detectors/readingValidity";
+import { detectRecovery } from "@/domain/guidance/detectors/recovery";
 import {
   detectPackSeasoning,
   detectPausedSeasoning,
@@ -40,6 +41,7 @@ const DETECTORS: ((context: CareContext) => Finding | null)[] = [
   detectSeasoningStep,
   detectHighHumidity,
   detectRise,
+  detectRecovery,
   detectHygrometerTest,
   detectPausedSeasoning,
   detectExpiredSoak,
@@ -89,10 +91,11 @@ export function hasFinding({ findings }: Assessment, type: FindingType): boolean
   return findings.some((finding) => finding.type === type);
 }
 
-export function needsAttention({ findings }: Assessment): boolean {
-  return findings.some(
-    ({ type, remedy }) => type !== "untestedHygrometer" && !PASSIVE_REMEDIES.includes(remedy),
-  );
+/** While the owner `isAway`, a stale reading is expected. */
+export function needsAttention({ findings }: Assessment, isAway: boolean): boolean {
+  return findings
+    .filter(({ type }) => type !== "untestedHygrometer" && !(isAway && type === "staleReading"))
+    .some(({ remedy }) => !PASSIVE_REMEDIES.includes(remedy));
 }
 
 /** Sorts the humidors whose contents are at risk before those that only need a reading or a step. */

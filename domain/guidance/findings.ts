@@ -13,6 +13,7 @@ export type Remedy =
   | "seasonBox"
   | "checkDishAndLid"
   | "takeReading"
+  | "measureAfterSwap"
   | "correctReading"
   | "confirmReading"
   | "measureWhenSettled"
@@ -21,6 +22,7 @@ export type Remedy =
   | "checkSeal"
   | "refill"
   | "removeMoisture"
+  | "restoreHumidifier"
   | "lowerTemperature"
   | "testHygrometer"
   | "waitForSaltTest"
@@ -38,7 +40,7 @@ export interface Evidence {
   hygrometerChanged: null;
   suspectReading: { previous: Reading; latest: Reading };
   mouldRisk: { since: string };
-  tooWarm: { tempC: number };
+  tooWarm: { tempC: number; takenAt: string };
   stalled: null;
   seasoningStep: null;
   falling: Trend;
@@ -48,6 +50,7 @@ export interface Evidence {
   slightlyHigh: { distance: number; since: string };
   tooHumid: { distance: number; since: string };
   rising: Trend;
+  backInRange: null;
   saltTestReady: null;
   saltTestRunning: { endsAt: Date };
   untestedHygrometer: null;

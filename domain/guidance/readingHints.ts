@@ -12,7 +12,7 @@ export interface ReadingHints {
   findings: Finding[];
 }
 
-const TREND_TYPES: FindingType[] = ["stalled", "falling"];
+export const TREND_TYPES: FindingType[] = ["stalled", "falling"];
 const SHOWN_TYPES: FindingType[] = ["suspectReading", "mouldRisk", "tooWarm", ...TREND_TYPES];
 
 /** Returns null when no hint fires, or when the saved reading is not the current one. */

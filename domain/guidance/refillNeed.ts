@@ -15,11 +15,12 @@ const REMEDIES_WITHOUT_WATER: Remedy[] = [
   "waitForRefill",
   "removeDish",
   "removeHumidifier",
+  "dryBeforeCigars",
   "keepLidClosed",
 ];
 
 /** Under the reading's own offset or the current one, since either may be the right one. */
-function isAboveRange({ freshReadings, humidor }: CareContext): boolean {
+export function isAboveRange({ freshReadings, humidor }: CareContext): boolean {
   const latest = freshReadings.at(-1);
   if (!latest) return false;
   return (
@@ -33,8 +34,10 @@ export function isRefillUnneeded(
   tasks: ReminderTask[],
   now: Date,
 ): boolean {
-  const { state, currentStep } = overview.seasoning;
-  if (state === "active" && currentStep === STEPS.humidifier) return false;
+  const { state, method, currentStep } = overview.seasoning;
+  // The humidifier is not in the box before its own step.
+  if (state === "active" && method === "dish" && currentStep <= STEPS.humidifier)
+    return currentStep < STEPS.humidifier;
 
   const { context, findings } = assessHumidor(overview, tasks, now);
   return (

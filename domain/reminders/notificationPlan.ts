@@ -96,10 +96,19 @@ type ReminderContent = Pick<PlannedNotification, "title" | "body" | "category">;
 /** Derives every notification from the stored records. */
 export function planNotifications(input: PlanInput, now: Date): NotificationPlan {
   const { reminders, summaries } = planTaskNotifications(input, now);
+  // A reading task's own reminder replaces the seasoning's on its due date.
+  const listReadingDates = (humidorId: string) =>
+    input.tasks
+      .filter((task) => task.enabled && task.kind === "reading" && task.humidorId === humidorId)
+      .map((task) => task.nextDueDate);
   const notifications = [
     ...planTimerAlerts(input.overviews),
     ...summaries,
-    ...input.overviews.flatMap((overview) => planSeasoningNotifications(overview, now)),
+    ...input.overviews
+      .filter(({ seasoning }) => seasoning.state === "active")
+      .flatMap((overview) =>
+        planSeasoningNotifications(overview, now, listReadingDates(overview.humidor.id)),
+      ),
     ...reminders,
   ].filter(
     ({ channel, fireAt }) =>

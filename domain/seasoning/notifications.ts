@@ -1,4 +1,4 @@
-import { addLocalDays, combineDateAndTime, toLocalDate } from "@/domain/dates";
+import { addLocalDays, combineDateAndTime, type LocalDate, toLocalDate } from "@/domain/dates";
 import type { HumidorOverview } from "@/domain/records";
 import type { PlannedNotification } from "@/domain/reminders/notifications";
 
@@ -11,6 +11,7 @@ const PLANNED_DAY_COUNT = 7;
 function planDailyReminders(
   { humidor, seasoning, recentReadings }: HumidorOverview,
   now: Date,
+  skippedDates: LocalDate[],
 ): PlannedNotification[] {
   const { reminderTime, currentStep, startedAt } = seasoning;
   if (reminderTime === null) return [];
@@ -20,7 +21,7 @@ function planDailyReminders(
   return Array.from({ length: PLANNED_DAY_COUNT + 1 }, (_, index) =>
     addLocalDays(toLocalDate(now), index),
   )
-    .filter((date) => date > startDate && !readDates.has(date))
+    .filter((date) => date > startDate && !readDates.has(date) && !skippedDates.includes(date))
     .map((date) => ({
       id: `seasoning-${humidor.id}-${date}`,
       channel: "reminders",
@@ -35,10 +36,11 @@ function planDailyReminders(
 export function planSeasoningNotifications(
   overview: HumidorOverview,
   now: Date,
+  skippedDates: LocalDate[] = [],
 ): PlannedNotification[] {
   const { humidor, seasoning } = overview;
   if (seasoning.state !== "active") return [];
-  if (seasoning.method === "dish") return planDailyReminders(overview, now);
+  if (seasoning.method === "dish") return planDailyReminders(overview, now, skippedDates);
   return [
     {
       id: `seasoning-${humidor.id}`,

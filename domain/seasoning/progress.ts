@@ -25,6 +25,7 @@ export type StepRemedy =
   | "removeDish"
   | "removeHumidifier"
   | "waitForRange"
+  | "dryBeforeCigars"
   | "addCigars";
 
 export type SeasoningStatus =
@@ -87,26 +88,36 @@ function getHumidifierRemedy(context: CareContext): StepRemedy {
   return isRefillRecent(context, context.seasoning.stepStartedAt) ? "advanceStep" : "continueStep";
 }
 
+/** Applies from the step's second reading in a row above the range. */
+function findExcessRemedy(context: CareContext): StepRemedy | null {
+  const run = takeLastWhile(
+    getStepReadings(context),
+    ({ correctedRh }) => correctedRh > context.humidor.targetMax,
+  );
+  const second = run[1];
+  const latest = run.at(-1);
+  if (!second || !latest) return null;
+  return differenceInCalendarDays(latest.takenAt, second.takenAt) >= DAYS_WITHOUT_DISH
+    ? "removeHumidifier"
+    : "removeDish";
+}
+
 function getStabilizeRemedy(context: CareContext): StepRemedy {
   const { humidor } = context;
   const readings = getStepReadings(context);
   const latest = readings.at(-1);
   const [firstInRange] = takeLastWhile(readings, (reading) => isInRange(reading, humidor));
-  const [, secondAbove] = takeLastWhile(
-    readings,
-    ({ correctedRh }) => correctedRh > humidor.targetMax,
-  );
 
   if (latest && firstInRange && getElapsedDays(firstInRange.takenAt, latest.takenAt) >= STABLE_DAYS)
     return "advanceStep";
-  if (latest && secondAbove) {
-    const dayCount = differenceInCalendarDays(latest.takenAt, secondAbove.takenAt);
-    return dayCount >= DAYS_WITHOUT_DISH ? "removeHumidifier" : "removeDish";
-  }
-  return isDailyReadingDue(context) ? "takeDailyReading" : "continueStep";
+  return (
+    findExcessRemedy(context) ?? (isDailyReadingDue(context) ? "takeDailyReading" : "continueStep")
+  );
 }
 
-function getFinishRemedy({ currentReading, humidor }: CareContext): StepRemedy {
+function getFinishRemedy(context: CareContext): StepRemedy {
+  const { currentReading, humidor } = context;
+  if (findExcessRemedy(context) === "removeHumidifier") return "dryBeforeCigars";
   return currentReading && isInRange(currentReading, humidor) ? "addCigars" : "waitForRange";
 }
 

@@ -13,7 +13,7 @@ import {
 import type { ScreenState } from "./screenState";
 
 const HUMIDOR_FORM_STATES: ScreenState[] = [
-  { name: "humidor-add", url: "/humidors/new", expectedText: "Most owners aim" },
+  { name: "humidor-add", url: "/humidors/new", expectedText: "What kind of box?" },
   {
     name: "humidor-invalid",
     url: "/humidors/new",

@@ -83,6 +83,16 @@ describe("the first finding", () => {
       { readings: [80, 80], humidor: { humidifierType: "electronic" } },
       "Mould risk. Lower the unit’s set point.",
     ],
+    [
+      "a return from too humid",
+      { readings: [77, 70], intervalDays: 1 },
+      "Back in range. If the humidifier is out, put it back.",
+    ],
+    [
+      "a fall after lowering the set point",
+      { readings: [76, 69, 66], humidor: { humidifierType: "electronic" } },
+      "Falling. Set the unit to the middle of your range.",
+    ],
     ["a fall into the range", { readings: [78, 74, 71, 69] }, "Falling. Add no water yet."],
     [
       "an unchanged reading a day after a refill",

@@ -111,6 +111,12 @@ describe("the first finding with a water dish", () => {
   });
 });
 
+it("takes the humidifier out when step 5 stays too humid", () => {
+  const [{ steps }] = listGuidance({ readings: [84, 84, 85], seasoning: buildActiveStep(5) });
+
+  expect(steps).toContain("Take the humidifier out.");
+});
+
 it("ignores the decline that led to a new seasoning", () => {
   const readings = [70, 62, 55].map((correctedRh, index) => ({ correctedRh, daysAgo: 3 - index }));
 
@@ -146,7 +152,7 @@ describe("with seasoning packs", () => {
 
   it("raises no warning for its last reading afterwards", () => {
     expect(listLines({ readings: [{ correctedRh: 84, daysAgo: 1 }], seasoning: finished })).toEqual(
-      ["Seasoned. Take a reading."],
+      ["Seasoned. Let it settle for a day, then take a reading."],
     );
   });
 

@@ -6,6 +6,7 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import NewReadingRoute from "@/app/readings/new";
+import SoakRoute from "@/app/soak";
 import { buildHumidor, buildReading, buildSoakSession, HUMIDOR_ID } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
 import { advanceTimers, fillField, getButton } from "@/test/support/interactions";
@@ -29,7 +30,10 @@ describe("a timer tick", () => {
       soakSessions,
     });
 
-    const subtrees = await listRenderedSubtrees(() => advanceTimers({ seconds: 1 }));
+    const subtrees = await listRenderedSubtrees(
+      () => advanceTimers({ seconds: 1 }),
+      screen.UNSAFE_getByType(SoakRoute),
+    );
 
     expect(screen.getByRole("timer")).toHaveTextContent("2:01");
     expect(subtrees).toEqual(["RunningTimerCard"]);

@@ -97,7 +97,7 @@ describe("a started soak timer", () => {
     await pressButton("Stop");
 
     expect((await app.loadData()).soakSessions).toMatchObject([{ durationSec: 960 }]);
-    expect(screen.getByText("Over 15 min")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Over 15 min")).toBeOnTheScreen();
   });
 });
 

@@ -119,7 +119,7 @@ it("plays a haptic on saving", async () => {
 
 it.each([
   ["68.4", "68.4 rounds to 68"],
-  ["7", "Far from the last one, 68%"],
+  ["7", "Far from last, 68%"],
 ])("shows for the input %j the note %j", async (text, expectedNote) => {
   await renderApp({ route, humidors, readings: buildDailyReadings([69, 68]) });
 

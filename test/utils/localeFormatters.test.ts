@@ -16,7 +16,7 @@ it("groups a count with the region's separator", () => {
 });
 
 it.each([
-  [0, "since today"],
+  [0, "since earlier today"],
   [1, "since yesterday"],
   [6, "since Thursday"],
   [7, "since Mar 3"],

@@ -15,7 +15,6 @@ import { KeyboardScreen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { NumberField } from "@/components/ui/TextField";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
-import { HYGROMETER_LABELS } from "@/content/equipment";
 import {
   classifyOffset,
   type HygrometerType,
@@ -30,6 +29,7 @@ import { useConfirm } from "@/hooks/useConfirm";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useSaveForm } from "@/hooks/useSaveForm";
 import { useAppDispatch } from "@/hooks/useStore";
+import { useHasLargeText } from "@/hooks/useTextWidth";
 import { changeHygrometer, resetCalibration, saveCalibration } from "@/store/calibration/thunks";
 import { formatOffset } from "@/utils/plainText";
 import { getHumidorRoute } from "@/utils/routes";
@@ -43,6 +43,7 @@ const CHANGE_MESSAGES: Record<HygrometerChange["type"], string> = {
 
 function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOverview }) {
   const dispatch = useAppDispatch();
+  const hasLargeText = useHasLargeText();
   const now = useCurrentTime();
   const { runAction } = useAction();
   const requestConfirmation = useConfirm();
@@ -112,14 +113,9 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
 
   return (
     <KeyboardScreen
-      header={
-        <BackHeader
-          title="Calibration"
-          subtitle={`${humidor.name} · ${HYGROMETER_LABELS[humidor.hygrometerType]} hygrometer`}
-        />
-      }
+      header={<BackHeader title="Calibration" subtitle={humidor.name} />}
       footer={
-        <ActionBar secondary={resetButton}>
+        <ActionBar secondary={!hasLargeText && resetButton}>
           <Button label="Save" onPress={submitForm} />
         </ActionBar>
       }
@@ -146,6 +142,7 @@ function CalibrationScreen({ overview: { humidor } }: { overview: HumidorOvervie
         </FieldRow>
         <OffsetResult control={control} humidor={humidor} onChange={saveChange} />
       </Card>
+      {hasLargeText && resetButton}
       <HygrometerChangeRow humidor={humidor} onChange={saveChange} />
       {hasTest && <SaltTestGuide />}
       <EarlierCalibrations humidor={humidor} />

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { EquipmentDrawing } from "@/components/drawings/EquipmentDrawing";
 import { PackSeasoning } from "@/components/seasoning/PackSeasoning";
@@ -8,17 +9,18 @@ import { SeasoningIntro } from "@/components/seasoning/SeasoningIntro";
 import { SeasoningSteps } from "@/components/seasoning/SeasoningSteps";
 import { SeasoningSummary } from "@/components/seasoning/SeasoningSummary";
 import { useSeasoningEvents } from "@/components/seasoning/useSeasoningEvents";
+import { AppText } from "@/components/ui/AppText";
 import { BackHeader } from "@/components/ui/BackHeader";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { HumidorGate } from "@/components/ui/HumidorGate";
-import { IllustratedRow, ILLUSTRATION_SIZE } from "@/components/ui/IllustratedRow";
 import { Screen } from "@/components/ui/Screen";
 import { HUMIDIFIER_TEXTS } from "@/content/equipment";
 import type { HumidorOverview, SeasoningMethod } from "@/domain/records";
 import { getPackProgress } from "@/domain/seasoning/packs";
 import { canReopen, isSeasoningInProgress, STEPS } from "@/domain/seasoning/transitions";
 import { useAssessment } from "@/hooks/useAssessment";
+import { spacing } from "@/styles/metrics";
 import { joinDetails } from "@/utils/plainText";
 import { getAdviceEntryRoute } from "@/utils/routes";
 
@@ -166,12 +168,15 @@ function AirtightScreen({ overview }: GuideProps) {
         />
       }
     >
-      <Card isFlush>
-        <IllustratedRow
-          drawing={<EquipmentDrawing type="airtight" size={ILLUSTRATION_SIZE} />}
-          title="No seasoning needed"
-          body={`An airtight box has no wood to take up water. Put ${HUMIDIFIER_TEXTS[humidifierType].noun} in, give it a day or two to settle, and the cigars can go in.`}
-        />
+      <Card contentStyle={styles.centered}>
+        <EquipmentDrawing type="airtight" size={112} />
+        <AppText variant="headline" role="heading" isCentered>
+          No seasoning needed
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          An airtight box has no wood to take up water. Put {HUMIDIFIER_TEXTS[humidifierType].noun}{" "}
+          in, give it a day or two to settle, and the cigars can go in.
+        </AppText>
       </Card>
     </Screen>
   );
@@ -197,3 +202,7 @@ function SeasoningScreen({ overview }: GuideProps) {
 export default function SeasoningRoute() {
   return <HumidorGate screen={SeasoningScreen} />;
 }
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center", padding: spacing.xl },
+});

@@ -14,9 +14,10 @@ import type { Reading } from "@/domain/records";
 import { isSeasoningInProgress, STEPS } from "@/domain/seasoning/transitions";
 
 import { detectSuspectReading } from "./readingValidity";
+import { isRecoveringFromExcess, isTooHumid } from "./recovery";
 
 /** Within this period, a refill without effect indicates a leak, not an empty humidifier. */
-const LEAK_WINDOW_DAYS = 14;
+export const LEAK_WINDOW_DAYS = 14;
 
 function needsFirstSeasoning({ humidor, readings, pendingSetupItems }: CareContext): boolean {
   return (
@@ -56,6 +57,7 @@ function chooseRemedy(context: CareContext, latest: Reading): Remedy {
   if (detectTemperatureHint(context.readings)) return "measureWhenSettled";
   if (isInUpperHalf(latest, context.humidor)) return "addNoWater";
   if (isRefillRecent(context, latest.takenAt)) return "waitForRefill";
+  if (isRecoveringFromExcess(context)) return "restoreHumidifier";
   if (needsFirstSeasoning(context)) return "seasonBox";
   return hasRefillFailed(context, latest) ? "checkSeal" : "refill";
 }
@@ -76,7 +78,11 @@ export function detectDryness(context: CareContext): Finding | null {
   if (trend) return { type: "falling", evidence: trend, remedy };
   const decline = findOngoingDecline(context, latest);
   if (decline) return { type: "slowlyDrying", evidence: decline, remedy };
-  const drop = latest.correctedRh <= humidor.targetMax && detectSuddenDrop(readings);
+  // A drop from too humid towards the range is the intended result of the advice.
+  const isIntended =
+    latest.correctedRh >= humidor.targetMin &&
+    readings.slice(-2).some((reading) => isTooHumid(reading, humidor));
+  const drop = !isIntended && detectSuddenDrop(readings);
   if (drop) return { type: "dropped", evidence: drop, remedy };
 
   // During an active seasoning, readings below `targetMin` are expected.

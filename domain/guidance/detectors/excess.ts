@@ -2,14 +2,16 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import { getElapsedDays } from "@/domain/dates";
 import { type CareContext, REFILL_EFFECT_DAYS } from "@/domain/guidance/context";
-import type { Finding } from "@/domain/guidance/findings";
+import type { Evidence, Finding } from "@/domain/guidance/findings";
 import { roundToDecimals } from "@/domain/numbers";
 import { getRangeDistance, isInRange, listPastReadings } from "@/domain/readings/history";
 import { detectRisingTrend, takeLastWhile } from "@/domain/readings/trends";
 import type { Reading } from "@/domain/records";
 
+import { MAX_SLIGHT_EXCESS } from "./recovery";
+
 export const MOULD_RISK_RH = 75;
-const MAX_SLIGHT_EXCESS = 2;
+
 /** A refill can raise the humidity for this long. */
 const SETTLING_DAYS = 7;
 
@@ -70,14 +72,15 @@ export function findCurrentTemperature({
   recentReadings,
   freshSince,
   now,
-}: CareContext): number | null {
-  const reading = listPastReadings(recentReadings, now).findLast(({ tempC }) => tempC !== null);
-  return reading && reading.takenAt >= freshSince ? reading.tempC : null;
+}: CareContext): Evidence["tooWarm"] | null {
+  const { tempC = null, takenAt = "" } =
+    listPastReadings(recentReadings, now).findLast((reading) => reading.tempC !== null) ?? {};
+  return tempC !== null && takenAt >= freshSince ? { tempC, takenAt } : null;
 }
 
 export function detectHighTemperature(context: CareContext): Finding | null {
-  const tempC = findCurrentTemperature(context);
+  const evidence = findCurrentTemperature(context);
   // Rounding removes the error of a conversion from °F.
-  if (tempC === null || roundToDecimals(tempC - context.humidor.maxTempC, 2) <= 0) return null;
-  return { type: "tooWarm", evidence: { tempC }, remedy: "lowerTemperature" };
+  if (!evidence || roundToDecimals(evidence.tempC - context.humidor.maxTempC, 2) <= 0) return null;
+  return { type: "tooWarm", evidence, remedy: "lowerTemperature" };
 }

@@ -27,7 +27,7 @@ function detectMissingReading({
   pendingSetupItems,
 }: CareContext): Finding | null {
   if (seasoning.method === "packs" && seasoning.state === "done") {
-    return { type: "packSeasoningEnded", evidence: null, remedy: "takeReading" };
+    return { type: "packSeasoningEnded", evidence: null, remedy: "measureAfterSwap" };
   }
   const [nextItem = "reading"] = pendingSetupItems;
   // A seasoning or a salt test in progress has a finding of its own.

@@ -4,6 +4,7 @@ import { createForm } from "./createForm";
 
 describe("the task form", () => {
   const { parseFields, getErrors } = createForm(taskFormSchema, {
+    enabled: true,
     humidorId: "humidor-1",
     title: "Test the lid seal",
     intervalDays: "30",
