@@ -40,7 +40,7 @@ function ComparedReading({ reading }: { reading: Reading }) {
   );
 }
 
-/** Returns the message of `temperatureHint`, if there is one, then those of `findings`. */
+/** Returns the messages in order of urgency: `temperatureHint` precedes only the trend findings. */
 function listMessages(
   { temperatureHint, findings, context }: ReadingHints,
   formatters: Formatters,

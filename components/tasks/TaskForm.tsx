@@ -66,7 +66,6 @@ interface TaskFormProps {
 export function TaskForm({ overview: { humidor }, task }: TaskFormProps) {
   const { dispatch, getState } = useAppStore();
   const [isOfferOpen, setIsOfferOpen] = useState(false);
-  const { formatTime } = useFormatters();
   const confirmDeletion = useDeleteTask();
   const { control, submitForm, setValue, isSaved } = useSaveForm({
     schema: taskFormSchema,

@@ -94,7 +94,7 @@ describe("the first finding with a water dish", () => {
     [
       "68 in step 5",
       { readings: [68], seasoning: buildActiveStep(5) },
-      "Seasoning. Remove the dish, and the cigars can go in.",
+      "Seasoning. The cigars can go in.",
     ],
     [
       "a stall",

@@ -33,7 +33,13 @@ describe("the task form", () => {
 });
 
 it("removes unstorable characters from a title, and keeps a surrogate pair", () => {
-  const fields = { humidorId: "id", title: "A\0\ud83d🌿", intervalDays: "7", timeOfDay: "18:00" };
+  const fields = {
+    humidorId: "id",
+    title: "A\0\ud83d🌿",
+    intervalDays: "7",
+    timeOfDay: "18:00",
+    enabled: true,
+  };
 
   expect(taskFormSchema.parse(fields).title).toBe("A🌿");
 });
