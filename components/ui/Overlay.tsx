@@ -17,7 +17,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { useGuardedPress } from "@/hooks/useGuardedPress";
 import { layout } from "@/styles/layout";
-import { MAX_CONTENT_WIDTH, radius, spacing, TRANSITION_MS } from "@/styles/metrics";
+import { radius, spacing, TRANSITION_MS } from "@/styles/metrics";
 
 import { type OverlayEdge, useOverlayRegistration, useToastHeight } from "./OverlayHost";
 
@@ -99,8 +99,6 @@ function OverlaySurface({ edge, label, onDismiss, children }: OverlayProps) {
 function OverlayModal(props: OverlayProps) {
   const { edge, label, onDismiss } = props;
   const guardPress = useGuardedPress();
-  // Explicit sizes, because on iOS Paper splits flex styles between two views.
-  const sheetWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
 
   const isSheet = edge === "bottom";
   useOverlayRegistration(edge);
@@ -119,8 +117,9 @@ function OverlayModal(props: OverlayProps) {
           dismissable={onDismiss !== undefined}
           onDismiss={onDismiss && guardPress(onDismiss)}
           overlayAccessibilityLabel={isSheet ? "Close sheet" : "Close panel"}
-          style={[styles.wrapper, !isSheet && styles.panelWrapper]}
-          contentContainerStyle={isSheet ? { width: sheetWidth } : styles.panel}
+          // The wrapper sets the width, because on iOS Paper splits the content's style over two views.
+          style={[styles.wrapper, isSheet ? layout.column : styles.panelWrapper]}
+          contentContainerStyle={!isSheet && styles.panel}
         >
           <OverlaySurface {...props} />
         </Modal>
@@ -140,14 +139,20 @@ export function Overlay(props: OverlayProps) {
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, overflow: "hidden" },
-  wrapper: { alignItems: "center", justifyContent: "flex-end", marginTop: 0, marginBottom: 0 },
+  wrapper: {
+    position: "relative",
+    flex: 1,
+    justifyContent: "flex-end",
+    marginTop: 0,
+    marginBottom: 0,
+  },
   sheet: {
     flexShrink: 1,
     paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radius.pill,
     borderTopRightRadius: radius.pill,
   },
-  panelWrapper: { left: "auto", width: "90%", maxWidth: 420 },
+  panelWrapper: { alignSelf: "flex-end", width: "90%", maxWidth: 420 },
   panel: { width: "100%", height: "100%" },
   handle: {
     alignSelf: "center",
