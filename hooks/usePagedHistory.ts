@@ -5,7 +5,7 @@ import type { HistoryTableName } from "@/services/database/repository";
 import { useHistory } from "./useQuery";
 
 /** The lists start outside the viewport, so only their first rows load with the screen. */
-const FIRST_PAGE_SIZE = 5;
+const FIRST_PAGE_SIZE = 3;
 const MIN_PAGE_SIZE = 25;
 
 /** Lists a humidor's records newest first. `loadMore` at least doubles the number that is loaded. */

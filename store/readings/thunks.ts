@@ -13,7 +13,10 @@ import { type WriteContext, writeHumidor } from "../writeHumidor";
 
 async function insertReading(context: WriteContext, input: ReadingInput): Promise<Reading> {
   const { transaction, humidorId, now, createId } = context;
-  const { offset } = await getRecord(transaction, "humidors", humidorId);
+  const [{ offset }, seasoning] = await Promise.all([
+    getRecord(transaction, "humidors", humidorId),
+    getRecord(transaction, "seasonings", humidorId),
+  ]);
   const reading: Reading = {
     id: createId(),
     humidorId,
@@ -22,7 +25,7 @@ async function insertReading(context: WriteContext, input: ReadingInput): Promis
     offsetApplied: offset,
     tempC: input.tempC,
     takenAt: (input.takenAt ?? now).toISOString(),
-    duringSeasoning: isSeasoningInProgress(await getRecord(transaction, "seasonings", humidorId)),
+    duringSeasoning: isSeasoningInProgress(seasoning),
     createdAt: now.toISOString(),
   };
   await transaction.saveRecords("readings", [reading]);
