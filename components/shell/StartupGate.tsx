@@ -11,7 +11,6 @@ import { StartupFailureScreen } from "./StartupFailureScreen";
 /** Holds the splash screen until the data and the fonts are ready. */
 export function StartupGate({ children }: { children: ReactNode }) {
   const { display } = useServices();
-
   const status = useAppSelector(selectStartupStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === "loading" || (!areFontsLoaded && !fontError);

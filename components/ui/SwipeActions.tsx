@@ -62,6 +62,5 @@ export function SwipeActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-
   action: { minWidth: 76, padding: spacing.sm, alignItems: "center", justifyContent: "center" },
 });

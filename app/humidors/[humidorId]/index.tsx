@@ -29,13 +29,13 @@ function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
   // Deferred, because most writes happen while a form covers this screen.
   const assessment = useDeferredValue(useAssessment(overview));
   const { humidor, recentReadings, now } = assessment.context;
+  const readingList = usePagedHistory("readings", humidor.id);
   const history = useQuery({ humidorId: humidor.id }, () => loadYearHistory(humidor.id));
   // The recent readings cover the default period, so the chart need not wait for the query.
   const shownHistory = history.data ?? {
     readings: listPastReadings(recentReadings, now),
     completions: [],
   };
-  const readingList = usePagedHistory("readings", humidor.id);
 
   const editButton = (
     <IconButton
@@ -58,7 +58,6 @@ function HumidorDetailScreen({ overview }: { overview: HumidorOverview }) {
       footer={newReadingButton}
       data={readingList.records}
       renderItem={({ item }) => <ReadingRow reading={item} range={humidor} now={now} />}
-
       onEndReached={readingList.loadMore}
     >
       <HumidorHero context={assessment.context} />
