@@ -17,7 +17,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { useGuardedPress } from "@/hooks/useGuardedPress";
 import { layout } from "@/styles/layout";
-import { radius, spacing, TRANSITION_MS } from "@/styles/metrics";
+import { MAX_CONTENT_WIDTH, radius, spacing, TRANSITION_MS } from "@/styles/metrics";
 
 import { type OverlayEdge, useOverlayRegistration, useToastHeight } from "./OverlayHost";
 
@@ -117,9 +117,8 @@ function OverlayModal(props: OverlayProps) {
           dismissable={onDismiss !== undefined}
           onDismiss={onDismiss && guardPress(onDismiss)}
           overlayAccessibilityLabel={isSheet ? "Close sheet" : "Close panel"}
-          // The wrapper sets the width, because on iOS Paper splits the content's style over two views.
-          style={[styles.wrapper, isSheet ? layout.column : styles.panelWrapper]}
-          contentContainerStyle={!isSheet && styles.panel}
+          style={[styles.wrapper, !isSheet && styles.panelWrapper]}
+          contentContainerStyle={isSheet ? styles.sheetFrame : styles.panelFrame}
         >
           <OverlaySurface {...props} />
         </Modal>
@@ -140,20 +139,22 @@ export function Overlay(props: OverlayProps) {
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, overflow: "hidden" },
   wrapper: {
-    position: "relative",
-    flex: 1,
-    justifyContent: "flex-end",
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "center",
     marginTop: 0,
     marginBottom: 0,
   },
+  // `flexShrink` replaces `maxWidth`, which Paper applies to an inner view on iOS.
+  sheetFrame: { width: MAX_CONTENT_WIDTH, flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radius.pill,
     borderTopRightRadius: radius.pill,
   },
-  panelWrapper: { alignSelf: "flex-end", width: "90%", maxWidth: 420 },
-  panel: { width: "100%", height: "100%" },
+  panelWrapper: { left: "10%", justifyContent: "flex-end" },
+  panelFrame: { width: 420, flexShrink: 1, height: "100%" },
   handle: {
     alignSelf: "center",
     width: 40,

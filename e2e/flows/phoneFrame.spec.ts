@@ -35,6 +35,22 @@ test("keeps a sheet inside the frame", async ({ app }) => {
   await expectInsideFrame(app.getButton("Cancel"));
 });
 
+test("covers the whole frame with a sheet's backdrop", async ({ app, page }) => {
+  await app.openUrl("/settings");
+
+  await app.pressButton("Delete all data");
+
+  expect(await page.getByLabel("Close sheet").boundingBox()).toEqual(FRAME);
+});
+
+test("gives the due panel the height of the frame", async ({ app }) => {
+  await app.openUrl("/");
+
+  await app.pressButton("Due tasks");
+
+  expect((await app.getDialog().boundingBox()).height).toBe(FRAME.height);
+});
+
 test("keeps the due panel inside the frame", async ({ app }) => {
   await app.openUrl("/");
 
