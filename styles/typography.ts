@@ -51,3 +51,6 @@ export function getMaxFontScale(variant: TextVariant): number {
   if (fontSize >= textVariants.numberHero.fontSize) return 1.1;
   return fontSize >= textVariants.title.fontSize ? 1.6 : 2;
 }
+
+/** For text beside a plot, whose size is fixed. */
+export const MAX_CHART_FONT_SCALE = 1.3;

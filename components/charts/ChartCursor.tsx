@@ -6,8 +6,8 @@ import Svg, { Circle, Line } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
 import type { SeriesPoint } from "@/domain/readings/chartSeries";
 import { useColors } from "@/hooks/useColors";
-import { useHasLargeText } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
+import { MAX_CHART_FONT_SCALE } from "@/styles/typography";
 import type { Scale } from "@/utils/linearScale";
 
 import type { Point } from "./chartPaths";
@@ -17,7 +17,7 @@ const DRAG_THRESHOLD = 8;
 
 function Selection({ x, y, label, area }: Point & { label: string; area: PlotArea }) {
   const colors = useColors();
-  const hasLargeText = useHasLargeText();
+
   return (
     <>
       <Svg width="100%" height="100%">
@@ -32,19 +32,13 @@ function Selection({ x, y, label, area }: Point & { label: string; area: PlotAre
         <Circle cx={x} cy={y} r={6} fill={colors.primary} stroke={colors.surface} strokeWidth={2} />
       </Svg>
       {/* The two spacers move the label with the cursor, and keep it inside the chart. */}
-      <View
-        style={[
-          styles.labelRow,
-          hasLargeText ? styles.belowPlot : styles.abovePlot,
-          { backgroundColor: colors.surface },
-        ]}
-      >
+      <View style={[styles.labelRow, { backgroundColor: colors.surface }]}>
         <View style={{ flex: x - area.left }} />
         <View style={[styles.label, { backgroundColor: colors.text }]}>
           <AppText
             variant="captionStrong"
             color="surface"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
             numberOfLines={5}
           >
             {label}
@@ -107,15 +101,14 @@ export function ChartCursor({ series, scaleX, scaleY, area, describePoint }: Cha
 
 const styles = StyleSheet.create({
   /** Anchored at its bottom edge, so that further lines extend upwards and cover no data. */
-  abovePlot: { bottom: "100%", marginBottom: -spacing.lg },
-  belowPlot: { top: "100%" },
   labelRow: {
     position: "absolute",
+    bottom: "100%",
+    marginBottom: -spacing.xl,
     minHeight: 28,
     alignItems: "flex-end",
     left: 0,
     right: 0,
-
     flexDirection: "row",
     pointerEvents: "none",
   },

@@ -19,6 +19,7 @@ import { useColors } from "@/hooks/useColors";
 import { useToday } from "@/hooks/useCurrentTime";
 import { useIsNarrow } from "@/hooks/useTextWidth";
 import { spacing } from "@/styles/metrics";
+import { MAX_CHART_FONT_SCALE } from "@/styles/typography";
 import { formatRange } from "@/utils/plainText";
 
 import { ChartCursor } from "./ChartCursor";
@@ -120,7 +121,7 @@ export function HumidityChart(props: HumidityChartProps) {
   return (
     <View style={styles.container}>
       {isWeekly && (
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
           Weekly average, {!isNarrow && "with each week’s "}low and high
         </AppText>
       )}
