@@ -75,16 +75,13 @@ export function SoakRing({
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           <G fill="none" strokeWidth={16} strokeLinecap="round">
-            <Path
-              d={buildZonePath(0, SOAK_WARNING_SECONDS)}
-              stroke={colors.primary}
-              strokeOpacity={TRACK_OPACITY}
-            />
-            <Path
-              d={buildZonePath(SOAK_WARNING_SECONDS, SOAK_ALARM_SECONDS)}
-              stroke={colors.wood}
-              strokeOpacity={TRACK_OPACITY}
-            />
+            <G opacity={TRACK_OPACITY}>
+              <Path d={buildZonePath(0, SOAK_WARNING_SECONDS)} stroke={colors.primary} />
+              <Path
+                d={buildZonePath(SOAK_WARNING_SECONDS, SOAK_ALARM_SECONDS)}
+                stroke={colors.wood}
+              />
+            </G>
             {elapsedSeconds > 0 && (
               <ZoneProgress
                 startSeconds={0}
