@@ -1,26 +1,10 @@
-import { compareUrgency } from "@/domain/guidance/assessment";
-import { isRefillUnneeded } from "@/domain/guidance/refillNeed";
 import { convertToCelsius } from "@/domain/temperature";
 import { buildSoakSession } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
-import {
-  assessSituation,
-  buildActiveStep,
-  buildSituation,
-  listGuidance,
-} from "@/test/support/situations";
+import { buildOldReadings, buildWarmReading, listGuidance } from "@/test/support/situations";
 
-const buildWarmReading = (correctedRh, tempC) => ({ correctedRh, tempC });
 const UNTESTED = { offsetCalibratedAt: null };
 const NEW_BOX = { setupDismissed: false };
-const SALT_TEST_READY = { saltTestStartedAt: getTimestamp({ hours: -25 }) };
-
-function buildOldReadings(values, daysAgo) {
-  return values.map((correctedRh, index) => ({
-    correctedRh,
-    daysAgo: daysAgo + 3 * (values.length - 1 - index),
-  }));
-}
 
 describe("the first finding", () => {
   it.each([
@@ -270,61 +254,4 @@ describe("the first finding", () => {
 
     expect(steps.some((step) => step.startsWith("Test the hygrometer"))).toBe(expected);
   });
-});
-
-describe("the list of findings", () => {
-  it.each([
-    [
-      "lists a ready salt test after a falling trend",
-      { readings: [70, 68, 66], humidor: SALT_TEST_READY },
-      ["falling", "saltTestReady"],
-    ],
-    [
-      "lists a falling trend after a high temperature",
-      { readings: [70, 68, buildWarmReading(66, 26)] },
-      ["tooWarm", "falling"],
-    ],
-    [
-      "lists a high temperature after an offset change",
-      { readings: [buildWarmReading(66, 26)], humidor: { offset: -5 } },
-      ["offsetChanged", "tooWarm"],
-    ],
-    ["has one finding for a shared remedy", { readings: [67, 69, 71] }, ["slightlyHigh"]],
-    ["has no rise below the range", { readings: [58, 60, 62] }, ["tooDry"]],
-    [
-      "lists a paused seasoning after the salt test",
-      { readings: [68], humidor: SALT_TEST_READY, seasoning: { state: "paused" } },
-      ["saltTestReady", "seasoningPaused"],
-    ],
-    [
-      "lists a soak of over an hour last",
-      {
-        readings: [60],
-        openSoak: buildSoakSession({ startedAt: getTimestamp({ hours: -1 }), stoppedAt: null }),
-      },
-      ["tooDry", "timerRunning"],
-    ],
-  ])("%s", (_description, situation, expectedTypes) => {
-    expect(assessSituation(situation).findings.map(({ type }) => type)).toEqual(expectedTypes);
-  });
-});
-
-describe("isRefillUnneeded", () => {
-  it.each([
-    [true, "above the range", { readings: [74, 75, 76] }],
-    [true, "while falling into the range", { readings: [78, 74, 71, 69] }],
-    [true, "during a seasoning with packs", { seasoning: { state: "active", method: "packs" } }],
-    [false, "in range", { readings: [68, 68] }],
-    [false, "after a stale high reading", { readings: buildOldReadings([76], 20) }],
-    [false, "in the humidifier step", { readings: [72], seasoning: buildActiveStep(3) }],
-  ])("is %s %s", (expected, _description, situation) => {
-    expect(isRefillUnneeded(...buildSituation(situation))).toBe(expected);
-  });
-});
-
-it("sorts a humidor at risk before one that only needs a reading", () => {
-  const stale = assessSituation({ readings: buildOldReadings([68], 20) });
-  const dry = assessSituation({ readings: [60] });
-
-  expect([stale, dry].sort(compareUrgency)).toEqual([dry, stale]);
 });

@@ -76,3 +76,14 @@ export function buildActiveStep(currentStep, duration = { days: 10 }) {
   const stepStartedAt = sub(DEFAULT_NOW, duration).toISOString();
   return { state: "active", currentStep, stepStartedAt, startedAt: getTimestamp({ days: -30 }) };
 }
+
+export const SALT_TEST_READY = { saltTestStartedAt: getTimestamp({ hours: -25 }) };
+
+export const buildWarmReading = (correctedRh, tempC) => ({ correctedRh, tempC });
+
+export function buildOldReadings(values, daysAgo) {
+  return values.map((correctedRh, index) => ({
+    correctedRh,
+    daysAgo: daysAgo + 3 * (values.length - 1 - index),
+  }));
+}
