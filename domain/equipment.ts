@@ -22,3 +22,7 @@ export function getDefaultRefillInterval({ boxType, humidifierType }: Equipment)
 export function usesSoakTimer({ humidifierType }: Equipment): boolean {
   return humidifierType === "soaked";
 }
+
+export function canBeSeasoned({ boxType }: Equipment): boolean {
+  return boxType !== "airtight";
+}

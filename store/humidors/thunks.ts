@@ -1,12 +1,14 @@
+import { canBeSeasoned } from "@/domain/equipment";
 import type { HumidorInput } from "@/domain/forms/humidorForm";
 import type { HygrometerChange } from "@/domain/hygrometerChange";
 import type { Humidor } from "@/domain/records";
 import { createBuiltInTasks } from "@/domain/reminders/tasks";
-import { createSeasoning } from "@/domain/seasoning/transitions";
+import { applySeasoningEvent, createSeasoning } from "@/domain/seasoning/transitions";
 
 import { applyHygrometerChange } from "../calibration/operations";
 import type { AppThunk } from "../createStore";
-import { patchHumidor, writeHumidor } from "../writeHumidor";
+import { getRecord } from "../snapshot";
+import { patchHumidor, type WriteContext, writeHumidor } from "../writeHumidor";
 
 /** Resolves to the new humidor's id. */
 export function addHumidor(input: HumidorInput): AppThunk<string> {
@@ -22,7 +24,6 @@ export function addHumidor(input: HumidorInput): AppThunk<string> {
           saltTestStartedAt: null,
           calibrationSkipped: false,
           setupDismissed: false,
-
           hygrometerChangedAt: null,
         };
         await transaction.saveRecords("humidors", [humidor]);
@@ -35,6 +36,11 @@ export function addHumidor(input: HumidorInput): AppThunk<string> {
     );
 }
 
+async function cancelSeasoning({ transaction, humidorId, now }: WriteContext): Promise<void> {
+  const seasoning = await getRecord(transaction, "seasonings", humidorId);
+  await transaction.saveRecords("seasonings", [applySeasoningEvent(seasoning, "cancel", now)]);
+}
+
 export function updateHumidor(
   humidorId: string,
   input: HumidorInput,
@@ -42,6 +48,7 @@ export function updateHumidor(
 ): AppThunk {
   return writeHumidor(humidorId, async (context) => {
     await patchHumidor(context, input);
+    if (!canBeSeasoned(input)) await cancelSeasoning(context);
     if (hygrometerChange) await applyHygrometerChange(context, hygrometerChange);
   });
 }

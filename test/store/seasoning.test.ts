@@ -1,9 +1,10 @@
 import { loadSeasoningReadings } from "@/store/history/thunks";
+import { updateHumidor } from "@/store/humidors/thunks";
 import { addReading } from "@/store/readings/thunks";
 import { updateSeasoning } from "@/store/seasoning/thunks";
 import { buildHumidor, HUMIDOR_ID } from "@/test/support/builders";
 import { getTimestamp } from "@/test/support/fakeClock";
-import { buildReadingInput } from "@/test/support/formInputs";
+import { buildHumidorInput, buildReadingInput } from "@/test/support/formInputs";
 import { startStore } from "@/test/support/startStore";
 
 describe("a seasoning in step 2", () => {
@@ -32,6 +33,15 @@ describe("a seasoning in step 2", () => {
       currentStep: 2,
       stepStartedAt: getTimestamp(),
     });
+  });
+
+  it.each([
+    ["notStarted", "airtight"],
+    ["active", "electric"],
+  ])("is %s after boxType changes to %s", async (expectedState, boxType) => {
+    await app.dispatchThunk(updateHumidor(HUMIDOR_ID, buildHumidorInput({ boxType })));
+
+    expect(app.getOverview().seasoning.state).toBe(expectedState);
   });
 
   it("ignores an event that was meant for another step", async () => {

@@ -16,6 +16,7 @@ import { Card } from "@/components/ui/Card";
 import { HumidorGate } from "@/components/ui/HumidorGate";
 import { Screen } from "@/components/ui/Screen";
 import { HUMIDIFIER_TEXTS } from "@/content/equipment";
+import { canBeSeasoned } from "@/domain/equipment";
 import type { HumidorOverview, SeasoningMethod } from "@/domain/records";
 import { getPackProgress } from "@/domain/seasoning/packs";
 import { canReopen, isSeasoningInProgress, STEPS } from "@/domain/seasoning/transitions";
@@ -191,7 +192,7 @@ function SeasoningScreen({ overview }: GuideProps) {
       <DishGuideScreen key={seasoning.currentStep} overview={overview} />
     );
   }
-  if (humidor.boxType === "airtight") return <AirtightScreen overview={overview} />;
+  if (!canBeSeasoned(humidor)) return <AirtightScreen overview={overview} />;
   return seasoning.state === "done" ? (
     <SummaryScreen overview={overview} />
   ) : (
