@@ -52,7 +52,7 @@ async function loadRecentReadings(reader: Reader, seasoning: Seasoning): Promise
     : readings;
 }
 
-async function loadOverview(reader: Reader, humidor: Humidor): Promise<HumidorOverview> {
+export async function loadOverview(reader: Reader, humidor: Humidor): Promise<HumidorOverview> {
   const [seasoning, openSoak] = await Promise.all([
     getRecord(reader, "seasonings", humidor.id),
     reader.findOpenSoak(humidor.id),
@@ -63,14 +63,6 @@ async function loadOverview(reader: Reader, humidor: Humidor): Promise<HumidorOv
     openSoak,
     recentReadings: await loadRecentReadings(reader, seasoning),
   };
-}
-
-export async function findOverview(
-  reader: Reader,
-  humidorId: string,
-): Promise<HumidorOverview | null> {
-  const humidor = await reader.findRecord("humidors", humidorId);
-  return humidor && loadOverview(reader, humidor);
 }
 
 export async function loadSettings(reader: Reader, locale: LocalePreferences): Promise<Settings> {

@@ -5,7 +5,7 @@ import { humidorWritten } from "./actions";
 import type { AppThunk } from "./createStore";
 import { selectOverview } from "./humidors/selectors";
 import { requestNotificationPermission, syncNotifications } from "./notifications/thunks";
-import { findOverview, getRecord } from "./snapshot";
+import { getRecord, loadOverview } from "./snapshot";
 import { refreshTasks, updateDefaultRefillInterval } from "./tasks/operations";
 import { resumeRefillTask } from "./tasks/resumeRefillTask";
 
@@ -32,11 +32,10 @@ export function writeHumidor<Result>(
       const now = clock.getNow();
       const context = { transaction, humidorId, now, createId };
       const result = await operation(context);
+      const humidor = await transaction.findRecord("humidors", humidorId);
       const before = selectOverview(getState(), humidorId);
-      const [after, tasks] = await Promise.all([
-        findOverview(transaction, humidorId),
-        refreshTasks(transaction, now),
-      ]);
+      const after = humidor && (await loadOverview(transaction, humidor));
+      const tasks = await refreshTasks(transaction, now);
       return {
         result,
         overview: after,

@@ -67,7 +67,10 @@ export interface Transaction extends Reader {
 /** Runs one operation at a time, in call order. The first operation opens the database. */
 export interface Repository {
   runQuery<Result>(query: (reader: Reader) => Promise<Result>): Promise<Result>;
-  /** Commits when `operation` resolves and rolls back when it rejects. */
+  /**
+   * Commits when `operation` resolves and rolls back when it rejects. Only reads may run in
+   * parallel: a parallel write could execute after the rollback.
+   */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Closes the database and runs `operation`. The next query or transaction opens it again. */
   runWhileClosed(operation: () => Promise<void>): Promise<void>;
