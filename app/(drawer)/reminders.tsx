@@ -2,6 +2,7 @@ import { router } from "expo-router";
 
 import { MainHeader } from "@/components/shell/MainHeader";
 import { HumidorTasks } from "@/components/tasks/HumidorTasks";
+import { ScheduleNotices, useHasScheduleNotices } from "@/components/tasks/ScheduleNotices";
 import { ScheduleOptions } from "@/components/tasks/ScheduleOptions";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,6 +14,7 @@ import { ADD_HUMIDOR_ROUTE, getAddTaskRoute } from "@/utils/routes";
 
 export default function RemindersRoute() {
   const humidors = useAppSelector(selectHumidors);
+  const hasNotices = useHasScheduleNotices();
   const addTaskButton = humidors.length > 0 && (
     <Button
       label="Add task"
@@ -24,6 +26,7 @@ export default function RemindersRoute() {
   return (
     <ListScreen
       header={<MainHeader />}
+      footer={hasNotices && <ScheduleNotices />}
       data={humidors}
       renderItem={({ item }) => <HumidorTasks humidor={item} />}
       initialNumToRender={2}

@@ -1,4 +1,5 @@
-import { NEW_HUMIDOR_SEED } from "../support/seeds";
+import { NEW_HUMIDOR_SEED } from "@/e2e/support/seeds";
+
 import { expect, test } from "../support/test";
 
 const TASK_TITLE = "Refill the humidifier";
@@ -87,4 +88,16 @@ test("moves no row when a switch is toggled", async ({ app }) => {
   await app.waitUntilScheduled(TASK_TITLE);
 
   expect(await lastRow.boundingBox()).toEqual(expectedBox);
+});
+
+test("keeps the rows in position when a switch causes a notice", async ({ app, page }) => {
+  await app.openUrl("/reminders?permission=denied", NEW_HUMIDOR_SEED);
+  const lastSwitch = page.getByRole("switch").last();
+  const expectedBox = await lastSwitch.boundingBox();
+  await expect(app.getText("Notifications are off")).toBeHidden();
+
+  await page.getByRole("switch").first().tap();
+
+  await expect(app.getText("Notifications are off")).toBeInViewport();
+  expect(await lastSwitch.boundingBox()).toEqual(expectedBox);
 });
